@@ -1,0 +1,14 @@
+import { formatNumber } from './format';
+
+export function convertFromCelsius(celsius, unit) {
+    return unit === 'F' ? (celsius * 9) / 5 + 32 : celsius;
+}
+
+export function convertToCelsius(degrees, unit) {
+    return unit === 'F' ? ((degrees - 32) * 5) / 9 : degrees;
+}
+
+/** Formats `celsius` in `unit` ('C' or 'F') to one decimal, such as "21.5 °C". */
+export function formatTemperature(celsius, unit) {
+    return `${formatNumber(convertFromCelsius(celsius, unit), 1)} °${unit}`;
+}
