@@ -1,0 +1,71 @@
+export const UNREACHABLE_RETRY_MS = 10_000;
+
+/**
+ * Holds the confirmed values and the status ('loading', 'ready' or 'unreachable') of one device.
+ * While started, it reads an unreachable device again until it responds.
+ */
+export function createDeviceReader({ initialValues, readValues, onChange }) {
+    let values = initialValues;
+    let status = 'loading';
+    let isStarted = false;
+    let activeRead = null;
+    let readTimer = null;
+
+    function cancelScheduledRead() {
+        clearTimeout(readTimer);
+    }
+
+    function scheduleRead(delayMs) {
+        cancelScheduledRead();
+        if (isStarted) readTimer = setTimeout(readNow, delayMs);
+    }
+
+    function markUnreachable() {
+        activeRead = null;
+        status = 'unreachable';
+        scheduleRead(UNREACHABLE_RETRY_MS);
+    }
+
+    async function readNow() {
+        if (!isStarted) return;
+        cancelScheduledRead();
+        const read = { newerValues: {} };
+        activeRead = read;
+        const [result] = await Promise.allSettled([readValues()]);
+        if (activeRead === read && result.status === 'fulfilled') {
+            activeRead = null;
+            values = { ...result.value, ...read.newerValues };
+            status = 'ready';
+        } else if (activeRead === read) {
+            markUnreachable();
+        }
+        onChange();
+    }
+
+    return {
+        readNow,
+        scheduleRead,
+        cancelScheduledRead,
+        markUnreachable,
+        getValues: () => values,
+        getStatus: () => (isStarted ? status : 'loading'),
+
+        /** Sets values that take precedence over the result of a read in flight. */
+        confirmValues(confirmedValues) {
+            values = { ...values, ...confirmedValues };
+            if (activeRead) Object.assign(activeRead.newerValues, confirmedValues);
+        },
+
+        startReading() {
+            isStarted = true;
+            status = 'loading';
+            readNow();
+        },
+
+        stopReading() {
+            isStarted = false;
+            activeRead = null;
+            cancelScheduledRead();
+        },
+    };
+}
