@@ -9,6 +9,17 @@ import dashboard from './en/dashboard.json';
 import info from './en/info.json';
 import wall from './en/wall.json';
 
-export const english = { ...lead, ...cameras, ...streams, ...video, ...home, ...comfort, ...safety, ...dashboard, ...info, ...wall };
+export const english = {
+    ...lead,
+    ...cameras,
+    ...streams,
+    ...video,
+    ...home,
+    ...comfort,
+    ...safety,
+    ...dashboard,
+    ...info,
+    ...wall,
+};
 
 export const translationLoaders = {};

@@ -1,0 +1,41 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import * as Font from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { startBackgroundTasks } from './features/shell/backgroundTasks';
+import { loadAppState } from './features/shell/loadAppState';
+import { ServicesContext } from './services/ServicesContext';
+import { reportError } from './utils/errorReporting';
+
+const routes = require.context('./app', true, /\.jsx?$/);
+const FONTS = { Inter_500Medium, Inter_700Bold, ...MaterialCommunityIcons.font };
+
+SplashScreen.preventAutoHideAsync().catch(reportError);
+
+/** The whole app. Each entry point renders it with its own `services`. */
+export default function App({ services }) {
+    const [isStarted, setIsStarted] = useState(false);
+
+    useEffect(() => {
+        const startup = Promise.all([Font.loadAsync(FONTS).catch(reportError), loadAppState()]).then(() => {
+            const stopBackgroundTasks = startBackgroundTasks(services);
+            setIsStarted(true);
+            return stopBackgroundTasks;
+        });
+        return () => {
+            startup.then((stopBackgroundTasks) => stopBackgroundTasks());
+        };
+    }, [services]);
+
+    useEffect(() => {
+        if (isStarted) {
+            SplashScreen.hide();
+        }
+    }, [isStarted]);
+
+    return <ServicesContext value={services}>{isStarted && <ExpoRoot context={routes} />}</ServicesContext>;
+}

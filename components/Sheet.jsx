@@ -1,0 +1,82 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Backdrop from './Backdrop';
+import { confirmDiscard } from './confirmAction';
+import SheetBackground from './SheetBackground';
+import SheetHeader, { SheetHeaderContext } from './SheetHeader';
+
+const ANIMATION = { duration: 220, easing: Easing.out(Easing.exp) };
+const FULL_HEIGHT = ['100%'];
+const TOP_MARGIN = 24;
+
+/**
+ * A bottom sheet, shown with openOverlay. `action` is an element beside the close button, such as a Save button.
+ *
+ * - `isFullHeight`: set it when the sheet has a text field, so the field can scroll above the keyboard.
+ * - `hasOwnList`: the children are their own scrollable, such as a BottomSheetFlatList. Implies full height.
+ * - `hasUnsavedChanges`: dismissing asks first.
+ */
+export default function Sheet({
+    title,
+    subtitle,
+    action,
+    maxWidth = 600,
+    isFullHeight = false,
+    hasOwnList = false,
+    hasUnsavedChanges = false,
+    onClose,
+    children,
+}) {
+    const insets = useSafeAreaInsets();
+    const fitsContent = !isFullHeight && !hasOwnList;
+
+    async function dismissSheet() {
+        if (!hasUnsavedChanges || (await confirmDiscard())) {
+            onClose();
+        }
+    }
+
+    return (
+        <View role="dialog" aria-label={title} onAccessibilityEscape={dismissSheet} style={styles.container}>
+            <Backdrop onPress={dismissSheet} />
+            <View style={[styles.column, { maxWidth }]}>
+                <SheetHeaderContext value={{ title, subtitle, action, onDismiss: dismissSheet }}>
+                    <BottomSheet
+                        accessible={false}
+                        accessibilityRole={null}
+                        accessibilityLabel={null}
+                        animationConfigs={ANIMATION}
+                        topInset={insets.top + TOP_MARGIN}
+                        snapPoints={fitsContent ? undefined : FULL_HEIGHT}
+                        enableDynamicSizing={fitsContent}
+                        enablePanDownToClose={!hasUnsavedChanges}
+                        enableContentPanningGesture={false}
+                        handleComponent={SheetHeader}
+                        backgroundComponent={SheetBackground}
+                        onClose={() => onClose()}
+                    >
+                        {hasOwnList ? (
+                            children
+                        ) : (
+                            <BottomSheetScrollView
+                                automaticallyAdjustKeyboardInsets
+                                keyboardShouldPersistTaps="handled"
+                            >
+                                <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>{children}</View>
+                            </BottomSheetScrollView>
+                        )}
+                    </BottomSheet>
+                </SheetHeaderContext>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, alignItems: 'center' },
+    column: { flex: 1, width: '100%', pointerEvents: 'box-none' },
+    content: { paddingHorizontal: 20, paddingTop: 4, gap: 20 },
+});

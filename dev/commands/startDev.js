@@ -1,0 +1,3 @@
+import { runExpo } from './runExpo';
+
+runExpo(['start', 'dev', '--localhost', '--port', process.env.PORT ?? '8081']);

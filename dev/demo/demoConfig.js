@@ -1,0 +1,6 @@
+import { createEmptyConfig } from '../../stores/configSchema';
+
+// SCAFFOLD
+export function createDemoConfig() {
+    return createEmptyConfig();
+}

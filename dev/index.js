@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { launchOptions } from './browser/scenario';
+
+import { registerRootComponent } from 'expo';
+import mapValues from 'lodash/mapValues';
+
+import App from '../App';
+import { createImages } from '../services/platform/createImages';
+import { createNetwork } from '../services/platform/createNetwork';
+import { emulateTouchScreen } from './browser/emulateTouchScreen';
+import { createStandIns } from './createStandIns';
+
+const standIns = createStandIns(launchOptions);
+const services = { ...standIns, images: createImages(standIns.files), network: createNetwork() };
+
+window.standIns = mapValues(standIns, (standIn) => standIn.controls);
+emulateTouchScreen();
+
+registerRootComponent(function DevApp() {
+    return <App services={services} />;
+});

@@ -1,0 +1,21 @@
+import { createStore, del, get, set } from 'idb-keyval';
+
+export const SECRETS_DATABASE = 'standIn.secrets';
+
+/** The keychain, in its own IndexedDB database so that no secret is in the storage behind AsyncStorage. */
+export function createSecretsStandIn() {
+    const store = createStore(SECRETS_DATABASE, 'entries');
+
+    function checkKey(key) {
+        if (typeof key !== 'string' || !/^[\w.-]+$/.test(key)) {
+            throw new Error(`Invalid keychain key: ${key}`);
+        }
+        return key;
+    }
+
+    return {
+        getSecret: async (key) => (await get(checkKey(key), store)) ?? null,
+        setSecret: async (key, value) => set(checkKey(key), value, store),
+        deleteSecret: async (key) => del(checkKey(key), store),
+    };
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export default function BackupSettings() {
+    return null;
+}

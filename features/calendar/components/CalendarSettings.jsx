@@ -1,0 +1,4 @@
+// SCAFFOLD
+export default function CalendarSettings() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export default function CrashReportSettings() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export default function DisplayGuard({ children }) {
+    return children;
+}

@@ -1,0 +1,11 @@
+import TileFrame from '../../components/TileFrame';
+import TileSummary from '../../components/TileSummary';
+
+// SCAFFOLD
+export default {
+    Tile: ({ tile }) => (
+        <TileFrame title={tile.title || tile.kind}>
+            <TileSummary icon="music" value={tile.kind} title={tile.title} />
+        </TileFrame>
+    ),
+};

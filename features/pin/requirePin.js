@@ -1,0 +1,4 @@
+// SCAFFOLD
+export async function requirePin() {
+    return true;
+}

@@ -1,0 +1,19 @@
+import Background from '../../../components/Background';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import { getText } from '../../../utils/i18n';
+
+export default function CrashScreen({ onRetry }) {
+    return (
+        <>
+            <Background />
+            <EmptyState
+                icon="alert-outline"
+                title={getText('shell.crashTitle')}
+                message={getText('shell.crashMessage')}
+            >
+                <Button variant="primary" label={getText('common.retry')} onPress={onRetry} />
+            </EmptyState>
+        </>
+    );
+}

@@ -1,0 +1,27 @@
+import { startMinuteClock, useClockStore } from '../../stores/clockStore';
+import { subscribeToForeground } from '../../utils/appState';
+import { applyDeviceRegion } from './deviceLocale';
+
+/** Runs the minute clock, and keeps date formats in step with the time zone and the system's region settings. */
+export function startClock() {
+    let timeZoneOffset = new Date().getTimezoneOffset();
+    const unsubscribeFromTicks = useClockStore.subscribe(() => {
+        if (timeZoneOffset !== new Date().getTimezoneOffset()) {
+            timeZoneOffset = new Date().getTimezoneOffset();
+            applyDeviceRegion();
+        }
+    });
+
+    let stopMinuteClock = startMinuteClock();
+    const unsubscribeFromForeground = subscribeToForeground(() => {
+        applyDeviceRegion();
+        stopMinuteClock();
+        stopMinuteClock = startMinuteClock();
+    });
+
+    return () => {
+        unsubscribeFromTicks();
+        unsubscribeFromForeground();
+        stopMinuteClock();
+    };
+}

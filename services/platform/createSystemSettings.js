@@ -1,0 +1,5 @@
+import * as Linking from 'expo-linking';
+
+export function createSystemSettings() {
+    return { openAppSettings: () => Linking.openSettings() };
+}

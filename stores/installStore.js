@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from './createPersistedStore';
+
+/** State of this installation. It is not part of a backup. */
+export const useInstallStore = createPersistedStore({
+    key: 'sconce.install',
+    schema: z.object({ isFirstRunDone: z.boolean() }),
+    initialState: { isFirstRunDone: false },
+});
