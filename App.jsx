@@ -21,7 +21,7 @@ export default function App({ services }) {
     const [isStarted, setIsStarted] = useState(false);
 
     useEffect(() => {
-        const startup = Promise.all([Font.loadAsync(FONTS).catch(reportError), loadAppState()]).then(() => {
+        const startup = Promise.all([Font.loadAsync(FONTS).catch(reportError), loadAppState(services)]).then(() => {
             const stopBackgroundTasks = startBackgroundTasks(services);
             setIsStarted(true);
             return stopBackgroundTasks;

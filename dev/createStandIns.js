@@ -2,6 +2,7 @@ import { createBillingStandIn } from './standIns/createBillingStandIn';
 import { createCalendarStandIn } from './standIns/createCalendarStandIn';
 import { createDisplayStandIn } from './standIns/createDisplayStandIn';
 import { createFilesStandIn } from './standIns/createFilesStandIn';
+import { createLocaleStandIn } from './standIns/createLocaleStandIn';
 import { createLocationStandIn } from './standIns/createLocationStandIn';
 import { createMusicStandIn } from './standIns/createMusicStandIn';
 import { createOwnerAuthenticationStandIn } from './standIns/createOwnerAuthenticationStandIn';
@@ -18,6 +19,7 @@ export function createStandIns({ query, scenario }) {
         billing: createBillingStandIn(options),
         calendar: createCalendarStandIn(options),
         display: createDisplayStandIn(options),
+        locale: createLocaleStandIn(),
         location: createLocationStandIn(options),
         music: createMusicStandIn(options),
         ownerAuthentication: createOwnerAuthenticationStandIn(options),

@@ -1,5 +1,3 @@
-import { getCalendars, getLocales } from 'expo-localization';
-
 import { translationLoaders } from '../../locales';
 import { setRegion } from '../../utils/format';
 import { setLanguage } from '../../utils/i18n';
@@ -9,13 +7,13 @@ const LANGUAGES = ['en', ...Object.keys(translationLoaders)];
 const getLanguageCode = (language) => language.split('-')[0];
 
 /** Returns the first of the device's preferred languages that the app has, or English. */
-function selectLanguage() {
-    const findLanguage = (locale) => LANGUAGES.find((language) => getLanguageCode(language) === locale.languageCode);
-    return getLocales().map(findLanguage).find(Boolean) ?? 'en';
+function selectLanguage(locale) {
+    const findLanguage = (code) => LANGUAGES.find((language) => getLanguageCode(language) === code);
+    return locale.listLanguageCodes().map(findLanguage).find(Boolean) ?? 'en';
 }
 
-export async function loadDeviceLanguage() {
-    const language = selectLanguage();
+export async function loadDeviceLanguage(locale) {
+    const language = selectLanguage(locale);
     if (language !== 'en') {
         const [translations, pluralRules] = await Promise.all([
             translationLoaders[language](),
@@ -26,14 +24,8 @@ export async function loadDeviceLanguage() {
 }
 
 /** Formats dates and numbers in the app's language with the conventions of the device's region. */
-export function applyDeviceRegion() {
-    const [{ regionCode, temperatureUnit }] = getLocales();
-    const [{ uses24hourClock, firstWeekday }] = getCalendars();
-    setRegion({
-        languageTag: [getLanguageCode(selectLanguage()), regionCode].filter(Boolean).join('-'),
-        uses24HourClock: uses24hourClock,
-        // expo-localization numbers Sunday as 1.
-        firstWeekday: firstWeekday - 1,
-        temperatureUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',
-    });
+export function applyDeviceRegion(locale) {
+    const { regionCode, ...conventions } = locale.getRegionSettings();
+    const languageTag = [getLanguageCode(selectLanguage(locale)), regionCode].filter(Boolean).join('-');
+    setRegion({ languageTag, ...conventions });
 }

@@ -3,18 +3,18 @@ import { subscribeToForeground } from '../../utils/appState';
 import { applyDeviceRegion } from './deviceLocale';
 
 /** Runs the minute clock, and keeps date formats in step with the time zone and the system's region settings. */
-export function startClock() {
+export function startClock({ locale }) {
     let timeZoneOffset = new Date().getTimezoneOffset();
     const unsubscribeFromTicks = useClockStore.subscribe(() => {
         if (timeZoneOffset !== new Date().getTimezoneOffset()) {
             timeZoneOffset = new Date().getTimezoneOffset();
-            applyDeviceRegion();
+            applyDeviceRegion(locale);
         }
     });
 
     let stopMinuteClock = startMinuteClock();
     const unsubscribeFromForeground = subscribeToForeground(() => {
-        applyDeviceRegion();
+        applyDeviceRegion(locale);
         stopMinuteClock();
         stopMinuteClock = startMinuteClock();
     });
