@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { findHeadEnd, getHeaderValue, parseMessageHead } from './messageHead';
+import { RTP_VERSION } from './rtpReader';
 import { RtspError } from './RtspError';
 
 export const MAX_HEAD_BYTES = 32 * 1024;
@@ -13,7 +14,6 @@ const MAX_STRAY_BYTES = 128 * 1024;
 
 const INTERLEAVED_MARKER = 0x24;
 const INTERLEAVED_HEADER_BYTES = 4;
-const RTP_VERSION = 2;
 const MESSAGE_PREFIXES = ['RTSP/', 'OPTIONS ', 'GET_PARAMETER ', 'SET_PARAMETER ', 'ANNOUNCE '];
 const INCOMPLETE = 0;
 

@@ -17,7 +17,7 @@ const MAX_REDIRECT_COUNT = 3;
  * @param {{native: object, getRandomBytes: Function}} platform
  * @param {{url: string, username?: string, password?: string, certificateFingerprint?: string, timeoutMs?: number}}
  *     target `url` is normalized. Without `certificateFingerprint`, the first certificate is accepted.
- * @param {{onPacket?: Function, onClose?: Function}} [callbacks] `onClose` is called only after `describe()` succeeded.
+ * @param {{onPacket?: Function, onClose?: Function}} [callbacks] See `createRtspConnection`.
  */
 export function createRtspClient({ native, getRandomBytes }, target, { onPacket = noop, onClose = noop } = {}) {
     const { username = '', password = '', timeoutMs = CONNECT_TIMEOUT_MS } = target;
@@ -33,11 +33,7 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
         if (!endpoint) throw new RtspError('notFound', 'The URL is not a valid rtsp:// or rtsps:// URL');
         if (isClosed) throw new RtspError('unreachable', 'The client was closed');
         connection?.close();
-        connection = createRtspConnection({
-            socket: new native.TcpSocket(),
-            onPacket,
-            onClose: (error) => isDescribed && onClose(error),
-        });
+        connection = createRtspConnection({ socket: new native.TcpSocket(), onPacket, onClose });
         const { host, port, useTls } = endpoint;
         const certificateFingerprint = await connection.connect({ host, port, useTls, timeoutMs });
         const pinnedFingerprint = target.certificateFingerprint || peer.certificateFingerprint;
@@ -110,7 +106,7 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
         return dropsTls ? null : redirectUrl;
     }
 
-    /** Connects, and resolves to the result of `parseSessionDescription`. */
+    /** Opens a new connection, and resolves to the result of `parseSessionDescription`. */
     async function describe() {
         url = insertPassword(target.url, password);
         let response = await requestDescription();
