@@ -1,0 +1,25 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { getSnapshot, watchDevice } from '../stores/deviceStore';
+
+function createSnapshotListStore(ids) {
+    let snapshots = [];
+    return {
+        subscribe(onChange) {
+            const unsubscribeFunctions = ids.map((id) => watchDevice(id, onChange));
+            return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        },
+        getSnapshots() {
+            const nextSnapshots = ids.map((id) => getSnapshot(id));
+            if (nextSnapshots.some((snapshot, index) => snapshot !== snapshots[index])) snapshots = nextSnapshots;
+            return snapshots;
+        },
+    };
+}
+
+/** Returns the live snapshots of the stored `ids`, in order. `ids` is compared by value. */
+export function useDevices(ids) {
+    const serializedIds = JSON.stringify(ids);
+    const store = useMemo(() => createSnapshotListStore(JSON.parse(serializedIds)), [serializedIds]);
+    return useSyncExternalStore(store.subscribe, store.getSnapshots);
+}
