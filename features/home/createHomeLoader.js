@@ -56,13 +56,13 @@ export function createHomeLoader(home) {
             return null;
         });
         if (isStopped) return;
-        refreshWatchedDevices();
         if (!state) {
             scheduleReload();
             return;
         }
         cancelReload();
-        if (state.status !== 'ready') home.unloadHome();
+        if (state.status === 'ready') refreshWatchedDevices();
+        else home.unloadHome();
         updateHomeState(state);
     }
 

@@ -108,6 +108,12 @@ export function createInMemoryDevices({ getModel, faults, emitEvent, onWrite }) 
         getWrites: () => [...writes],
         getSceneRuns: () => [...sceneRuns],
         getReadCount: () => readCount,
+        /** Reports `value` without storing it, as a bridge does when it echoes an earlier write late. */
+        emitEcho(deviceId, name, value) {
+            const storedValue = getModel().getValues(deviceId)[name];
+            setValue(deviceId, name, value);
+            setValue(deviceId, name, storedValue, { isSilent: true });
+        },
         clearWrites() {
             writes = [];
             sceneRuns = [];
