@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import ListRow from '../../components/ListRow';
+import ListSection from '../../components/ListSection';
+import Sheet from '../../components/Sheet';
+import TextField from '../../components/TextField';
+import { useHomeStore } from '../../stores/homeStore';
+import { openOverlay } from '../../stores/overlayStore';
+import DeviceSheet from './DeviceSheet';
+
+const MAX_ROW_COUNT = 80;
+
+export default function DeviceListSheet({ controls, onClose }) {
+    const [searchText, setSearchText] = useState('');
+    const devices = useHomeStore((state) => state.devices);
+    const matches = devices
+        .filter(({ type }) => type !== 'group')
+        .filter(({ id, name, roomName, type }) =>
+            `${id} ${name} ${roomName} ${type}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+        );
+    const shownDevices = matches.slice(0, MAX_ROW_COUNT);
+
+    return (
+        <Sheet title="Values and faults" isFullHeight onClose={onClose}>
+            <TextField label="Name, room, type or id" value={searchText} onChangeText={setSearchText} />
+            <ListSection footer={`Showing ${shownDevices.length} of ${matches.length}`}>
+                {shownDevices.map(({ id, name, roomName, type }) => (
+                    <ListRow
+                        key={id}
+                        title={name}
+                        subtitle={roomName}
+                        value={type}
+                        onPress={() => openOverlay(DeviceSheet, { deviceId: id, controls })}
+                    />
+                ))}
+            </ListSection>
+        </Sheet>
+    );
+}
