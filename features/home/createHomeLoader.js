@@ -4,7 +4,7 @@ import { useConfigStore } from '../../stores/configStore';
 import { refreshWatchedDevices } from '../../stores/deviceStore';
 import { INITIAL_HOME_STATE, updateHomeState, useHomeStore } from '../../stores/homeStore';
 
-export const RELOAD_DELAY_MS = 10_000;
+const RELOAD_DELAY_MS = 10_000;
 
 function chooseHome(homes) {
     const { settings, references } = useConfigStore.getState();

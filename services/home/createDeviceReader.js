@@ -1,11 +1,12 @@
-export const UNREACHABLE_RETRY_MS = 10_000;
+const UNREACHABLE_RETRY_MS = 10_000;
+const PARTIAL_READ_RETRY_MS = 30_000;
 
 /**
  * Holds the confirmed values and the status ('loading', 'ready' or 'unreachable') of one device.
- * While started, it reads an unreachable device again until it responds.
+ * While started, it repeats a read that failed in whole or in part.
  */
-export function createDeviceReader({ initialValues, readValues, onChange }) {
-    let values = initialValues;
+export function createDeviceReader({ getCachedValues, readValues, onChange }) {
+    let values = getCachedValues();
     let status = 'loading';
     let isStarted = false;
     let activeRead = null;
@@ -26,18 +27,23 @@ export function createDeviceReader({ initialValues, readValues, onChange }) {
         scheduleRead(UNREACHABLE_RETRY_MS);
     }
 
+    function markReady(nextValues) {
+        activeRead = null;
+        status = 'ready';
+        values = nextValues;
+        const isPartial = Object.keys(getCachedValues()).some((name) => !(name in values));
+        if (isPartial) scheduleRead(PARTIAL_READ_RETRY_MS);
+    }
+
     async function readNow() {
         if (!isStarted) return;
         cancelScheduledRead();
         const read = { newerValues: {} };
         activeRead = read;
         const [result] = await Promise.allSettled([readValues()]);
-        if (activeRead === read && result.status === 'fulfilled') {
-            activeRead = null;
-            values = { ...result.value, ...read.newerValues };
-            status = 'ready';
-        } else if (activeRead === read) {
-            markUnreachable();
+        if (activeRead === read) {
+            if (result.status === 'fulfilled') markReady({ ...result.value, ...read.newerValues });
+            else markUnreachable();
         }
         onChange();
     }

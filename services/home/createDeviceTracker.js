@@ -7,16 +7,16 @@ import { createEchoFilter } from './createEchoFilter';
 import { createWriteQueue } from './createWriteQueue';
 import { HOME_ERROR_CODES } from './homeErrors';
 
-export const SLOW_AFTER_MS = 3000;
-export const ERROR_DURATION_MS = 5000;
-export const READ_BACK_DELAY_MS = 1000;
+const SLOW_AFTER_MS = 3000;
+const ERROR_DURATION_MS = 5000;
+const READ_BACK_DELAY_MS = 1000;
 
 /** Tracks the live state of the device `id` of the HomeSystem `home`. Calls `onChange()` when it may have changed. */
 export function createDeviceTracker({ home, id, onChange }) {
     const echoFilter = createEchoFilter();
     const writeQueue = createWriteQueue({ sendBatch, onSettled: onChange });
     const reader = createDeviceReader({
-        initialValues: home.getCachedValues(id),
+        getCachedValues: () => home.getCachedValues(id),
         readValues: () => monitorRequest('read', home.read(id)),
         onChange,
     });

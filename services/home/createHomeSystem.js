@@ -10,6 +10,10 @@ import { limitRequestTime } from './limitRequestTime';
 // A bridge can answer these from its cache while the device behind it is unreachable.
 const STATUS_NAMES = ['batteryLevel', 'lowBattery', 'statusActive', 'statusFault', 'statusTampered'];
 
+function listReadableEntries(device) {
+    return Object.entries(device?.characteristics ?? {}).filter(([, { isReadable }]) => isReadable);
+}
+
 /**
  * Creates the HomeSystem interface over `native`, the default export of modules/home.
  * Device ids refer to the home that `listAccessories` last loaded. Errors have a code from HOME_ERROR_CODES.
@@ -98,24 +102,24 @@ export function createHomeSystem(native) {
         /** Returns the values that HomeKit had cached when the home was loaded. They may be stale. */
         getCachedValues(id) {
             const values = {};
-            for (const [name, characteristic] of Object.entries(index.devices.get(id)?.characteristics ?? {})) {
+            for (const [name, characteristic] of listReadableEntries(index.devices.get(id))) {
                 values[name] = coerceValue(name, index.characteristics.get(characteristic.id).cachedValue);
             }
             return values;
         },
 
-        /** Resolves to the device's values, with undefined for a failed read. Rejects if no primary value is read. */
+        /** Resolves to the device's values, without those whose read failed. Rejects if no primary value is read. */
         async read(id) {
-            const { characteristics, accessoryId } = getDevice(id);
-            const entries = Object.entries(characteristics).filter(([, { isReadable }]) => isReadable);
-            if (entries.length === 0 && index.accessories.get(accessoryId)?.isReachable === false) {
-                throw createHomeError(HOME_ERROR_CODES.unreachable, `Accessory "${accessoryId}" is unreachable`);
+            const device = getDevice(id);
+            const entries = listReadableEntries(device);
+            if (entries.length === 0 && index.accessories.get(device.accessoryId)?.isReachable === false) {
+                throw createHomeError(HOME_ERROR_CODES.unreachable, `Device "${id}" is unreachable`);
             }
             const results = await Promise.all(entries.map(readCharacteristic));
             const primaryResults = results.filter(({ name }) => !STATUS_NAMES.includes(name));
             if (primaryResults.length > 0 && primaryResults.every(({ error }) => error)) throw primaryResults[0].error;
             notifications.retryIds(listNotifyingIds(id));
-            return Object.fromEntries(results.map(({ name, value }) => [name, value]));
+            return Object.fromEntries(results.filter(({ error }) => !error).map(({ name, value }) => [name, value]));
         },
 
         /** Writes `value` once, snapped and clamped to the range of the named characteristic. */

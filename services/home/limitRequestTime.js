@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 
 import { createHomeError, HOME_ERROR_CODES } from './homeErrors';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Settles like `request`, or rejects as unreachable after `timeoutMs`: a HomeKit callback may never be called. */
 export function limitRequestTime(request, timeoutMs = REQUEST_TIMEOUT_MS) {

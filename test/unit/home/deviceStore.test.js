@@ -9,6 +9,7 @@ const LOCK = 'back-door-lock';
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 let controls;
+let native;
 let lampListener;
 let lockListener;
 let unwatchFunctions;
@@ -18,7 +19,7 @@ const listWrittenValues = () => controls.getWrites().map(({ value }) => value);
 
 beforeEach(async () => {
     jest.useFakeTimers();
-    ({ controls, stop: stopHome } = await startTestHome());
+    ({ controls, native, stop: stopHome } = await startTestHome());
     lampListener = jest.fn();
     lockListener = jest.fn();
     unwatchFunctions = [watchDevice(LAMP, lampListener), watchDevice(LOCK, lockListener)];
@@ -74,6 +75,15 @@ describe('watching', () => {
         expect(getSnapshot(LAMP)).toMatchObject({ status: 'slow', values: { brightness: 80 } });
         await advanceTime(7000);
         expect(getSnapshot(LAMP).status).toBe('unreachable');
+    });
+
+    test('a value whose read failed is unknown until it is read again', async () => {
+        jest.spyOn(native, 'readValue').mockRejectedValueOnce(new Error('The accessory is busy'));
+        controls.restartHub();
+        await advanceTime(0);
+        expect(getSnapshot(LAMP).values.on).toBeUndefined();
+        await advanceTime(30_000);
+        expect(getSnapshot(LAMP).values.on).toBe(true);
     });
 
     test('an unreachable device recovers without an event', async () => {

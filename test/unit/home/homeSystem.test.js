@@ -58,7 +58,7 @@ describe('read', () => {
     test('a value whose read fails is unknown', async () => {
         const { home, native } = await loadHome();
         failReadsOf(native, 'kitchen-counter.brightness');
-        expect(await home.read('kitchen-counter')).toStrictEqual({ on: false, brightness: undefined });
+        expect(await home.read('kitchen-counter')).toStrictEqual({ on: false });
     });
 
     test('it rejects when only the battery responds', async () => {
