@@ -1,3 +1,13 @@
+import { createBundlerProxy, findFreePort } from '../server/bundlerProxy';
+import { runCommand } from '../server/runCommand';
+import { startServers } from '../server/startServers';
 import { runExpo } from './runExpo';
 
-runExpo(['start', 'dev', '--localhost', '--port', process.env.PORT ?? '8081']);
+runCommand(async () => {
+    const bundlerPort = await findFreePort();
+    const pageUrl = await startServers(createBundlerProxy(bundlerPort));
+    runExpo(['start', 'dev', '--localhost', '--port', String(bundlerPort)], {
+        // The CLI announces the bundler's own port, where the page would have no relay.
+        onOutput: (text) => process.stdout.write(text.replaceAll(`http://localhost:${bundlerPort}`, pageUrl)),
+    });
+});
