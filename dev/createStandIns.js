@@ -10,6 +10,7 @@ import { createPresenceStandIn } from './standIns/createPresenceStandIn';
 import { createSecretsStandIn } from './standIns/createSecretsStandIn';
 import { createSystemSettingsStandIn } from './standIns/createSystemSettingsStandIn';
 import { createWeatherStandIn } from './standIns/createWeatherStandIn';
+import { createHomeStandIn } from './standIns/home/createHomeStandIn';
 
 export function createStandIns({ query, scenario }) {
     const files = createFilesStandIn();
@@ -19,6 +20,7 @@ export function createStandIns({ query, scenario }) {
         billing: createBillingStandIn(options),
         calendar: createCalendarStandIn(options),
         display: createDisplayStandIn(options),
+        home: createHomeStandIn(options),
         locale: createLocaleStandIn(),
         location: createLocationStandIn(options),
         music: createMusicStandIn(options),

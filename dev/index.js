@@ -6,17 +6,29 @@ import { registerRootComponent } from 'expo';
 import mapValues from 'lodash/mapValues';
 
 import App from '../App';
+import { createHomeSystem } from '../services/home/createHomeSystem';
 import { createImages } from '../services/platform/createImages';
 import { createNetwork } from '../services/platform/createNetwork';
 import { emulateTouchScreen } from './browser/emulateTouchScreen';
 import { createStandIns } from './createStandIns';
+import DebugDrawer from './drawer/DebugDrawer';
 
 const standIns = createStandIns(launchOptions);
-const services = { ...standIns, images: createImages(standIns.files), network: createNetwork() };
+const services = {
+    ...standIns,
+    home: createHomeSystem(standIns.home),
+    images: createImages(standIns.files),
+    network: createNetwork(),
+};
 
 window.standIns = mapValues(standIns, (standIn) => standIn.controls);
 emulateTouchScreen();
 
 registerRootComponent(function DevApp() {
-    return <App services={services} />;
+    return (
+        <>
+            <App services={services} />
+            <DebugDrawer standIns={standIns} />
+        </>
+    );
 });

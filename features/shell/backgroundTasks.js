@@ -3,6 +3,7 @@ import { preloadLazyComponents } from '../../utils/lazyComponent';
 import { startAlerts } from '../alerts/startAlerts';
 import { startDisplay } from '../display/startDisplay';
 import { startHistory } from '../history/startHistory';
+import { startHomeSync } from '../home/startHomeSync';
 import { startEntitlementSync } from '../premium/startEntitlementSync';
 import { startClock } from './startClock';
 
@@ -13,7 +14,15 @@ function startPreloading() {
     return () => clearTimeout(timer);
 }
 
-const TASKS = [startClock, startEntitlementSync, startDisplay, startAlerts, startHistory, startPreloading];
+const TASKS = [
+    startHomeSync,
+    startClock,
+    startEntitlementSync,
+    startDisplay,
+    startAlerts,
+    startHistory,
+    startPreloading,
+];
 
 /** Starts the work that runs whichever screen is shown. Returns a stop function. */
 export function startBackgroundTasks(services) {
