@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-// SCAFFOLD
 export default {
     kind: 'clock',
     category: 'clock',

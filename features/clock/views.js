@@ -1,11 +1,3 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import ClockTile from './components/ClockTile';
 
-// SCAFFOLD
-export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="clock-outline" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
-};
+export default { Tile: ClockTile };

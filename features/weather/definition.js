@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-// SCAFFOLD
 export default {
     kind: 'weather',
     category: 'weather',
