@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { describeAir, POLLUTANT_NAMES } from './airReadings';
+
 export default {
     kind: 'air',
     category: 'air',
@@ -8,4 +9,7 @@ export default {
     defaultSize: { w: 2, h: 2 },
     requiresHome: true,
     configSchema: z.object({}),
+    historyCharacteristics: ['airQuality', ...POLLUTANT_NAMES],
+    acceptsDevice: (device) => device.type === 'airQuality',
+    describeState: ([snapshot]) => describeAir(snapshot.values),
 };

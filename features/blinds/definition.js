@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { describeBlind, readBlind } from './blindState';
+
 export default {
     kind: 'blind',
     category: 'blind',
@@ -8,5 +9,10 @@ export default {
     defaultSize: { w: 1, h: 2 },
     freeLimit: 4,
     requiresHome: true,
-    configSchema: z.object({}),
+    configSchema: z.object({
+        isPositionInverted: z.boolean().default(false),
+        isTiltInverted: z.boolean().default(false),
+    }),
+    acceptsDevice: (device) => device.type === 'windowCovering' || device.type === 'slats',
+    describeState: ([snapshot], { config }) => describeBlind(readBlind(snapshot, config)),
 };

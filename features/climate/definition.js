@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { temperatureConfigSchema } from '../thermometers/temperatureConfig';
+import { describeClimate } from './climateText';
 
-// SCAFFOLD
 export default {
     kind: 'thermostat',
     category: 'climate',
@@ -8,5 +8,8 @@ export default {
     defaultSize: { w: 2, h: 2 },
     freeLimit: 2,
     requiresHome: true,
-    configSchema: z.object({}),
+    configSchema: temperatureConfigSchema,
+    acceptsDevice: (device) => device.type === 'thermostat' || device.type === 'heaterCooler',
+    getDeviceIcon: (device) => (device?.type === 'heaterCooler' ? 'air-conditioner' : 'thermostat'),
+    describeState: ([snapshot], { config, settings }) => describeClimate(snapshot, config.unit ?? settings.tempUnit),
 };

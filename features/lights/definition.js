@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { getText } from '../../utils/i18n';
+import { describeLights, LIGHT_TYPES, listMemberIds, summarizeLights } from './lightState';
+
+const DEVICE_ICONS = { switch: 'light-switch', outlet: 'power-plug', group: 'lightbulb-group' };
+
 export default {
     kind: 'light',
     category: 'light',
@@ -9,4 +13,10 @@ export default {
     freeLimit: 4,
     requiresHome: true,
     configSchema: z.object({}),
+    acceptsDevice: (device) => LIGHT_TYPES.includes(device.type) || listMemberIds(device).length > 0,
+    getDeviceIcon: (device) => DEVICE_ICONS[device?.type] ?? 'lightbulb',
+    describeState(snapshots) {
+        const count = listMemberIds(snapshots[0].device).length;
+        return count > 0 ? getText('lights.memberCount', { count }) : describeLights(summarizeLights(snapshots));
+    },
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { readSensor, SENSOR_TYPES } from './sensorReading';
+
 export default {
     kind: 'sensor',
     category: 'sensor',
@@ -9,4 +10,7 @@ export default {
     freeLimit: 4,
     requiresHome: true,
     configSchema: z.object({}),
+    acceptsDevice: (device) => device.type in SENSOR_TYPES,
+    getDeviceIcon: (device) => SENSOR_TYPES[device?.type]?.icon ?? 'motion-sensor',
+    describeState: ([snapshot]) => readSensor(snapshot).text,
 };

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { temperatureConfigSchema } from './temperatureConfig';
+import { readThermometer } from './thermometerReading';
 
-// SCAFFOLD
 export default {
     kind: 'thermometer',
     category: 'climate',
@@ -8,5 +8,8 @@ export default {
     defaultSize: { w: 1, h: 1 },
     freeLimit: 2,
     requiresHome: true,
-    configSchema: z.object({}),
+    configSchema: temperatureConfigSchema,
+    acceptsDevice: (device) => device.type === 'temperatureSensor',
+    describeState: ([snapshot], { config, settings }) =>
+        readThermometer(snapshot, config.unit ?? settings.tempUnit).text,
 };
