@@ -1,50 +1,45 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Background from '../../../components/Background';
-import IconButton from '../../../components/IconButton';
 import useFormFactor from '../../../hooks/useFormFactor';
-import { TileContext } from '../../../hooks/useTile';
+import { findLayout } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';
-import { getTileMetrics } from '../../../utils/tileMetrics';
-import { requirePremium } from '../../premium/requirePremium';
-import { tileViews } from '../tileViews';
+import { setPageCount } from '../../../stores/pageStore';
+import { computeGeometry, GRID_MARGINS } from '../layout/geometry';
+import DashboardHeader from './DashboardHeader';
+import PagedGrid from './PagedGrid';
+import { PAGE_DOTS_HEIGHT } from './PageDots';
+import ScrollingGrid from './ScrollingGrid';
 
-// SCAFFOLD
+const HEADER_HEIGHT = 50;
+
 export default function DashboardScreen() {
-    const tiles = useConfigStore((config) => config.layouts[0].pages[0].tiles);
-    const isPhone = useFormFactor() === 'phone';
-    const pitch = (useWindowDimensions().width - 28) / (isPhone ? 2 : 8);
+    const formFactor = useFormFactor();
+    const { width, height } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const layout = useConfigStore((config) => findLayout(config, formFactor));
+    const pageCount = layout.pages.length;
+    const isPhone = formFactor === 'phone';
+    const footerHeight = isPhone ? 0 : PAGE_DOTS_HEIGHT + insets.bottom / 2;
+    const viewport = { width, height: height - insets.top - HEADER_HEIGHT - footerHeight };
+    const Grid = isPhone ? ScrollingGrid : PagedGrid;
+
+    useEffect(() => setPageCount(pageCount), [pageCount]);
+
     return (
-        <>
+        <View style={[styles.screen, { paddingTop: insets.top }]}>
             <Background />
-            <IconButton icon="crown" label="Premium" onPress={() => requirePremium()} />
-            <ScrollView contentContainerStyle={{ margin: 19, flexDirection: 'row', flexWrap: 'wrap', gap: 12 }}>
-                {tiles.map((tile) => {
-                    const { Tile } = tileViews[tile.kind];
-                    const width = Math.min(tile.w, isPhone ? 2 : 8) * pitch - 12;
-                    const height = tile.h * 122 - 12;
-                    return (
-                        <View
-                            key={tile.id}
-                            style={[
-                                { width, height },
-                                !isPhone && { position: 'absolute', left: tile.x * pitch, top: tile.y * 122 },
-                            ]}
-                        >
-                            <TileContext
-                                value={{
-                                    ...getTileMetrics(width, height),
-                                    isVisible: true,
-                                    isEditing: false,
-                                    sliderAxis: isPhone ? 'horizontal' : 'vertical',
-                                }}
-                            >
-                                <Tile tile={tile} />
-                            </TileContext>
-                        </View>
-                    );
-                })}
-            </ScrollView>
-        </>
+            <View style={[styles.header, { paddingHorizontal: GRID_MARGINS[formFactor] }]}>
+                <DashboardHeader />
+            </View>
+            <Grid geometry={computeGeometry({ layout, formFactor, viewport })} />
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    header: { height: HEADER_HEIGHT, paddingTop: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

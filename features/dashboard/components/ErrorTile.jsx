@@ -1,0 +1,22 @@
+import TileFrame from '../../../components/TileFrame';
+import TileMessage from '../../../components/TileMessage';
+import { getText } from '../../../utils/i18n';
+import useDefaultTitle from '../hooks/useDefaultTitle';
+
+export default function ErrorTile({ tile, onRetry }) {
+    const defaultTitle = useDefaultTitle(tile);
+    const title = tile.title || defaultTitle;
+    const message = getText('dashboard.tileError');
+
+    return (
+        <TileFrame title={title} stateText={message} onPress={onRetry}>
+            <TileMessage
+                icon="alert-circle-outline"
+                title={title}
+                message={message}
+                actionLabel={getText('common.retry')}
+                isError
+            />
+        </TileFrame>
+    );
+}

@@ -1,0 +1,25 @@
+import TileFrame from '../../../components/TileFrame';
+import TileMessage from '../../../components/TileMessage';
+import useTheme from '../../../hooks/useTheme';
+import { getText } from '../../../utils/i18n';
+import useDefaultTitle from '../hooks/useDefaultTitle';
+import { requirePremiumForKind } from '../premiumAccess';
+
+/** Replaces the view of a tile that the free tier does not cover, so that it subscribes to nothing. */
+export default function LockedTile({ tile }) {
+    const theme = useTheme();
+    const defaultTitle = useDefaultTitle(tile);
+    const title = tile.title || defaultTitle;
+    const message = getText('status.premiumRequired');
+
+    return (
+        <TileFrame
+            title={title}
+            stateText={message}
+            tint={theme.textSecondary}
+            onPress={() => requirePremiumForKind(tile.kind)}
+        >
+            <TileMessage icon="crown-outline" title={title} message={message} />
+        </TileFrame>
+    );
+}

@@ -1,0 +1,29 @@
+import { Suspense } from 'react';
+
+import ErrorBoundary from '../../../components/ErrorBoundary';
+import { TileContext } from '../../../hooks/useTile';
+import { getTileMetrics } from '../../../utils/tileMetrics';
+import { tileViews } from '../tileViews';
+import ErrorTile from './ErrorTile';
+import LockedTile from './LockedTile';
+
+/** Renders the view of `tile` at `width` by `height` points. */
+export default function TileContent({ tile, width, height, formFactor, isVisible, isEditing, isLocked }) {
+    const TileView = isLocked ? LockedTile : tileViews[tile.kind].Tile;
+    const environment = {
+        ...getTileMetrics(width, height),
+        isVisible,
+        isEditing,
+        sliderAxis: formFactor === 'phone' ? 'horizontal' : 'vertical',
+    };
+
+    return (
+        <TileContext value={environment}>
+            <ErrorBoundary renderFallback={(retry) => <ErrorTile tile={tile} onRetry={retry} />}>
+                <Suspense>
+                    <TileView tile={tile} />
+                </Suspense>
+            </ErrorBoundary>
+        </TileContext>
+    );
+}
