@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { getAlarmState } from './alarmState';
+
 export default {
     kind: 'alarm',
     category: 'alarm',
@@ -8,4 +9,6 @@ export default {
     defaultSize: { w: 2, h: 1 },
     requiresHome: true,
     configSchema: z.object({}),
+    acceptsDevice: (device) => device.type === 'securitySystem',
+    describeState: ([snapshot]) => getAlarmState(snapshot).text,
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-// SCAFFOLD
 export default {
     kind: 'floorPlan',
     category: 'floorPlan',
@@ -8,5 +7,5 @@ export default {
     defaultSize: { w: 4, h: 3 },
     requiresPremium: true,
     requiresHome: true,
-    configSchema: z.object({}),
+    configSchema: z.object({ floorPlanId: z.string().min(1).nullable().default(null) }),
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { getLockState, isGate } from './lockState';
+
 export default {
     kind: 'lock',
     category: 'lock',
@@ -8,5 +9,8 @@ export default {
     defaultSize: { w: 1, h: 1 },
     freeLimit: 4,
     requiresHome: true,
-    configSchema: z.object({}),
+    configSchema: z.object({ latchAccessoryId: z.string().min(1).nullable().default(null) }),
+    acceptsDevice: (device) => device.type === 'lock' || isGate(device),
+    getDeviceIcon: (device) => (isGate(device) ? 'garage-variant' : 'lock'),
+    describeState: ([snapshot]) => getLockState(snapshot).text,
 };

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { getText } from '../../utils/i18n';
+import { getSceneTargets, isSceneActive } from './sceneState';
+
+/** The snapshot of the scene may be followed by those of the devices that it sets. */
+function describeState([{ device: scene }, ...snapshots]) {
+    if (isSceneActive(scene, snapshots)) {
+        return getText('scenes.active');
+    }
+    const count = Object.keys(getSceneTargets(scene)).length;
+    return count === 0 ? getText('kinds.scene') : getText('scenes.deviceCount', { count });
+}
+
 export default {
     kind: 'scene',
     category: 'scene',
@@ -9,4 +20,6 @@ export default {
     freeLimit: 2,
     requiresHome: true,
     configSchema: z.object({}),
+    acceptsDevice: (device) => device.type === 'scene',
+    describeState,
 };

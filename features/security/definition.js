@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { canBeMember, getMemberIcon, getSecurityState } from './securityState';
+
 export default {
     kind: 'security',
     category: 'security',
@@ -10,4 +11,7 @@ export default {
     combinesDevices: true,
     requiresHome: true,
     configSchema: z.object({}),
+    acceptsDevice: canBeMember,
+    getDeviceIcon: getMemberIcon,
+    describeState: (snapshots) => getSecurityState(snapshots).text,
 };

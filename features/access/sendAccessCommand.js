@@ -1,0 +1,63 @@
+import { getSnapshot, sendCommand, watchDevice } from '../../stores/deviceStore';
+import { resolveDeviceId } from '../../stores/homeStore';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { getConfirmingCharacteristic } from './accessStates';
+import { requestAccess, useAccessRequestStore } from './requestAccess';
+
+const CONFIRMATION_TIMEOUT_MS = 15_000;
+
+function isConfirmed({ values }, { characteristic, value }) {
+    return values[getConfirmingCharacteristic(characteristic)] === value;
+}
+
+function waitForConfirmation(action) {
+    return new Promise((resolve) => {
+        const timer = setTimeout(stopWaiting, CONFIRMATION_TIMEOUT_MS);
+        const unsubscribe = watchDevice(action.deviceId, checkSnapshot);
+        checkSnapshot(getSnapshot(action.deviceId));
+
+        function checkSnapshot(snapshot) {
+            if (isConfirmed(snapshot, action)) {
+                stopWaiting();
+            }
+        }
+
+        function stopWaiting() {
+            clearTimeout(timer);
+            unsubscribe();
+            resolve();
+        }
+    });
+}
+
+/**
+ * Sends one command to a lock, gate or alarm through requestAccess, and resolves to whether it was accepted.
+ * `canSend(snapshot)` is checked after the PIN prompt, because the device can change while that is open.
+ */
+export async function sendAccessCommand(storedId, { characteristic, value }, canSend = () => true) {
+    const deviceId = resolveDeviceId(storedId);
+    if (deviceId === null) {
+        return false;
+    }
+    const action = { deviceId, characteristic, value };
+    const isAccepted = await requestAccess({
+        id: deviceId,
+        actions: [action],
+        sendRequest: () => canSend(getSnapshot(deviceId)) && sendCommand(deviceId, characteristic, value),
+        waitForConfirmation: () => waitForConfirmation(action),
+    });
+    if (isAccepted) {
+        playSuccessHaptic();
+    }
+    return isAccepted;
+}
+
+/** Returns whether a command `isSending` to the device, and the `pendingValue` that the device has yet to confirm. */
+export function usePendingCommand(snapshot) {
+    const request = useAccessRequestStore((requests) => requests[snapshot.device?.id]);
+    const action = request?.actions[0];
+    return {
+        isSending: request?.isSending ?? false,
+        pendingValue: action && !snapshot.error && !isConfirmed(snapshot, action) ? action.value : undefined,
+    };
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import { getText } from '../../../utils/i18n';
+import { usePendingCommand } from '../../access/sendAccessCommand';
+import { performLockAction } from '../lockCommands';
+import { canPerformAction, listLockActions } from '../lockState';
+import OpenDoorButton from './OpenDoorButton';
+
+/** The separate actions of a lock or gate. Each keeps its position, so a second tap never lands on the opposite one. */
+export default function LockActions({ snapshot, latchId, isCompact = false }) {
+    const { isSending, pendingValue } = usePendingCommand(snapshot);
+
+    return (
+        <View style={styles.container}>
+            <View style={styles.buttons}>
+                {listLockActions(snapshot.device).map((action) => (
+                    <Button
+                        key={action.name}
+                        label={getText(`locks.actions.${action.name}`)}
+                        icon={isCompact ? undefined : action.icon}
+                        isCompact={isCompact}
+                        isBusy={pendingValue === action.value}
+                        isDisabled={isSending || !canPerformAction(snapshot, action)}
+                        onPress={() => performLockAction(snapshot.id, action)}
+                        style={[styles.button, isCompact ? styles.compactButton : styles.largeButton]}
+                    />
+                ))}
+            </View>
+            {latchId ? <OpenDoorButton latchId={latchId} isCompact={isCompact} /> : null}
+            {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { gap: 10 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    button: { flexGrow: 1, flexBasis: '40%' },
+    compactButton: { paddingHorizontal: 8 },
+    largeButton: { minHeight: 64, borderRadius: 32 },
+});

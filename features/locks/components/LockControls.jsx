@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import IconChip from '../../../components/IconChip';
+import { CARD_RADIUS } from '../../../constants/metrics';
+import { useDevice } from '../../../hooks/useDevice';
+import useTheme from '../../../hooks/useTheme';
+import { getStateAppearance } from '../../access/stateAppearance';
+import { useDeviceName } from '../../access/useDeviceName';
+import { getLockState } from '../lockState';
+import useLatchId from '../useLatchId';
+import LockActions from './LockActions';
+
+/** A card with the name, state and actions of one lock or gate. It takes its parent's width, from 240 points up. */
+export default function LockControls({ deviceId, style }) {
+    const theme = useTheme();
+    const snapshot = useDevice(deviceId);
+    const latchId = useLatchId(snapshot.device);
+    const name = useDeviceName(snapshot);
+    const state = getLockState(snapshot);
+    const { icon, color, isActive, valueColor } = getStateAppearance(state, theme);
+
+    return (
+        <View
+            role="group"
+            aria-label={name}
+            style={[styles.card, { backgroundColor: theme.sheet, borderColor: theme.border }, style]}
+        >
+            <View style={styles.header}>
+                <IconChip icon={icon} size={44} color={color} isActive={isActive} />
+                <View style={styles.titles}>
+                    <AppText variant="heading" numberOfLines={2}>
+                        {name}
+                    </AppText>
+                    <AppText role="status" variant="label" isSecondary color={valueColor}>
+                        {state.text}
+                    </AppText>
+                </View>
+            </View>
+            <LockActions snapshot={snapshot} latchId={latchId} isCompact />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: 14, borderRadius: CARD_RADIUS, borderWidth: 1, gap: 12 },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    titles: { flex: 1 },
+});
