@@ -2,26 +2,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH } from '../constants/metrics';
-import { getText } from '../utils/i18n';
-import { navigateBack } from '../utils/navigation';
-import AppText from './AppText';
 import Background from './Background';
-import IconButton from './IconButton';
+import ScreenHeader from './ScreenHeader';
 
 /** A pushed screen with a back button. Its children scroll in a centred column unless `hasOwnLayout` is set. */
-export default function Screen({ title, action, hasOwnLayout = false, onBack = navigateBack, children }) {
+export default function Screen({ title, action, hasOwnLayout = false, onBack, children }) {
     const insets = useSafeAreaInsets();
 
     return (
         <View style={[styles.screen, { paddingTop: insets.top }]}>
             <Background />
-            <View style={styles.header}>
-                <IconButton icon="chevron-left" label={getText('common.back')} onPress={() => onBack()} />
-                <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-                    {title}
-                </AppText>
-                {action}
-            </View>
+            <ScreenHeader title={title} action={action} onBack={onBack} />
             {hasOwnLayout ? (
                 children
             ) : (
@@ -35,7 +26,5 @@ export default function Screen({ title, action, hasOwnLayout = false, onBack = n
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    header: { paddingHorizontal: 16, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
-    title: { flex: 1 },
     content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: 16, gap: 24 },
 });

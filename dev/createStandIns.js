@@ -1,30 +1,39 @@
 import { createBillingStandIn } from './standIns/createBillingStandIn';
 import { createCalendarStandIn } from './standIns/createCalendarStandIn';
+import { createCameraDiscoveryStandIn } from './standIns/createCameraDiscoveryStandIn';
 import { createDisplayStandIn } from './standIns/createDisplayStandIn';
 import { createFilesStandIn } from './standIns/createFilesStandIn';
 import { createLocaleStandIn } from './standIns/createLocaleStandIn';
 import { createLocationStandIn } from './standIns/createLocationStandIn';
 import { createMusicStandIn } from './standIns/createMusicStandIn';
+import { createNotifierStandIn } from './standIns/createNotifierStandIn';
 import { createOwnerAuthenticationStandIn } from './standIns/createOwnerAuthenticationStandIn';
+import { createPhotoLibraryStandIn } from './standIns/createPhotoLibraryStandIn';
 import { createPresenceStandIn } from './standIns/createPresenceStandIn';
 import { createSecretsStandIn } from './standIns/createSecretsStandIn';
 import { createSystemSettingsStandIn } from './standIns/createSystemSettingsStandIn';
 import { createWeatherStandIn } from './standIns/createWeatherStandIn';
 import { createHomeStandIn } from './standIns/home/createHomeStandIn';
+import { createNetworkCameraStandIn } from './standIns/networkCamera/createNetworkCameraStandIn';
 
 export function createStandIns({ query, scenario }) {
     const files = createFilesStandIn();
     const options = { query, scenario, files };
+    const networkCamera = createNetworkCameraStandIn(options);
     return {
+        networkCamera,
         files,
         billing: createBillingStandIn(options),
         calendar: createCalendarStandIn(options),
+        cameraDiscovery: createCameraDiscoveryStandIn({ networkCamera }),
         display: createDisplayStandIn(options),
         home: createHomeStandIn(options),
         locale: createLocaleStandIn(),
         location: createLocationStandIn(options),
         music: createMusicStandIn(options),
+        notifier: createNotifierStandIn(),
         ownerAuthentication: createOwnerAuthenticationStandIn(options),
+        photoLibrary: createPhotoLibraryStandIn(options),
         presence: createPresenceStandIn(options),
         secrets: createSecretsStandIn(options),
         systemSettings: createSystemSettingsStandIn(options),

@@ -3,9 +3,11 @@ import '@expo/metro-runtime';
 import { launchOptions } from './browser/scenario';
 
 import { registerRootComponent } from 'expo';
+import { getRandomBytes } from 'expo-crypto';
 import mapValues from 'lodash/mapValues';
 
 import App from '../App';
+import { createCameraStream } from '../services/camera/createCameraStream';
 import { createHomeSystem } from '../services/home/createHomeSystem';
 import { createImages } from '../services/platform/createImages';
 import { createNetwork } from '../services/platform/createNetwork';
@@ -16,6 +18,8 @@ import DebugDrawer from './drawer/DebugDrawer';
 const standIns = createStandIns(launchOptions);
 const services = {
     ...standIns,
+    cameraStream: createCameraStream({ native: standIns.networkCamera, secrets: standIns.secrets, getRandomBytes }),
+    videoEncoder: standIns.networkCamera,
     home: createHomeSystem(standIns.home),
     images: createImages(standIns.files),
     network: createNetwork(),

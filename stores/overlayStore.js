@@ -41,3 +41,8 @@ export function closeOverlay(idOrKey, result) {
     useOverlayStore.setState({ overlays: overlays.filter((overlay) => !closedOverlays.includes(overlay)) });
     closedOverlays.forEach((overlay) => overlay.resolve(overlay === target ? result : undefined));
 }
+
+/** Whether an overlay of a layer above `layer` is open. */
+export function isLayerCovered({ overlays }, layer) {
+    return overlays.some((overlay) => LAYER_ORDER.indexOf(overlay.layer) > LAYER_ORDER.indexOf(layer));
+}

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-// SCAFFOLD
+import { getText } from '../../utils/i18n';
+
+/** A camera tile shows the RtspCamera `config.cameraId`, or else the home camera in `accessoryIds`. */
 export default {
     kind: 'camera',
     category: 'camera',
@@ -8,5 +10,7 @@ export default {
     defaultSize: { w: 3, h: 2 },
     freeLimit: 2,
     requiresHome: false,
-    configSchema: z.object({}),
+    configSchema: z.object({ cameraId: z.string().nullable().default(null) }),
+    acceptsDevice: (device) => device.type === 'camera',
+    describeState: () => getText('camera.snapshot'),
 };

@@ -1,11 +1,18 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { getText } from '../../utils/i18n';
+import CameraTile from './components/CameraTile';
+import CameraTileSettings from './components/CameraTileSettings';
+import { openCameraForm, showCamera } from './navigation';
 
-// SCAFFOLD
+async function prepareTile() {
+    const camera = await openCameraForm();
+    return camera ? { config: { cameraId: camera.id } } : null;
+}
+
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="cctv" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: CameraTile,
+    SettingsRows: CameraTileSettings,
+    prepareTile,
+    getNewTileLabel: () => getText('cameraForm.addTitle'),
+    pressDevice: (snapshot) => showCamera(snapshot.id),
+    getPinAppearance: (snapshot, theme) => ({ icon: 'cctv', color: theme.accent, isActive: false }),
 };

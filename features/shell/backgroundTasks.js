@@ -1,10 +1,13 @@
 import { reportError } from '../../utils/errorReporting';
 import { preloadLazyComponents } from '../../utils/lazyComponent';
 import { startAlerts } from '../alerts/startAlerts';
+import { startCameraConnections } from '../cameras/startCameraConnections';
 import { startDisplay } from '../display/startDisplay';
+import { startDoorbell } from '../doorbell/startDoorbell';
 import { startHistory } from '../history/startHistory';
 import { startHomeSync } from '../home/startHomeSync';
 import { startEntitlementSync } from '../premium/startEntitlementSync';
+import { startTimelapseRecovery } from '../timelapse/timelapseJobs';
 import { startClock } from './startClock';
 
 const PRELOAD_DELAY_MS = 1000;
@@ -14,12 +17,16 @@ function startPreloading() {
     return () => clearTimeout(timer);
 }
 
+/** A task that keeps running returns its stop function. */
 const TASKS = [
     startHomeSync,
     startClock,
     startEntitlementSync,
     startDisplay,
     startAlerts,
+    startDoorbell,
+    startCameraConnections,
+    startTimelapseRecovery,
     startHistory,
     startPreloading,
 ];
@@ -27,5 +34,5 @@ const TASKS = [
 /** Starts the work that runs whichever screen is shown. Returns a stop function. */
 export function startBackgroundTasks(services) {
     const stopFunctions = TASKS.map((startTask) => startTask(services));
-    return () => stopFunctions.forEach((stopTask) => stopTask());
+    return () => stopFunctions.forEach((stopTask) => stopTask?.());
 }

@@ -1,4 +1,47 @@
-// SCAFFOLD
+import ListRow from '../../../components/ListRow';
+import ListSection from '../../../components/ListSection';
+import useTheme from '../../../hooks/useTheme';
+import { getAddressEndpoint } from '../../../services/camera/cameraAddress';
+import { useConfigStore } from '../../../stores/configStore';
+import { getText } from '../../../utils/i18n';
+import DoorbellSettings from '../../doorbell/components/DoorbellSettings';
+import { getSavedUsage } from '../../premium/entitlementStore';
+import { canUse } from '../../premium/gate';
+import { requirePremium } from '../../premium/requirePremium';
+import TimelapseJobList from '../../timelapse/components/TimelapseJobList';
+import { openCameraForm } from '../navigation';
+
+async function addCamera() {
+    if (canUse(getSavedUsage(), 'camera') || (await requirePremium('limits'))) {
+        openCameraForm();
+    }
+}
+
 export default function CameraSettings() {
-    return null;
+    const theme = useTheme();
+    const cameras = useConfigStore((config) => config.cameras);
+
+    return (
+        <>
+            <ListSection title={getText('camera.networkCameras')} footer={getText('camera.networkCamerasFooter')}>
+                {cameras.map((camera) => (
+                    <ListRow
+                        key={camera.id}
+                        icon="cctv"
+                        title={camera.name}
+                        subtitle={getAddressEndpoint(camera.url)}
+                        onPress={() => openCameraForm({ camera, canDelete: true })}
+                    />
+                ))}
+                <ListRow
+                    icon="plus"
+                    iconColor={theme.accent}
+                    title={getText('cameraForm.addTitle')}
+                    onPress={addCamera}
+                />
+            </ListSection>
+            <DoorbellSettings />
+            <TimelapseJobList />
+        </>
+    );
 }

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import ListSection from '../../../components/ListSection';
+import { CARD_RADIUS } from '../../../constants/metrics';
+import { useServices } from '../../../services/ServicesContext';
+import { getText } from '../../../utils/i18n';
+import { describeFeedProblem } from '../utils/feedProblems';
+import CameraPicture from './CameraPicture';
+import FeedBadge from './FeedBadge';
+import MediaBadge from './MediaBadge';
+
+const CODEC_NAMES = { h264: 'H.264', h265: 'H.265', g711: 'G.711', aac: 'AAC' };
+
+function describeFormat({ pictureSize, videoCodec, audioCodec }) {
+    const parts = [`${pictureSize.width} × ${pictureSize.height}`, CODEC_NAMES[videoCodec], CODEC_NAMES[audioCodec]];
+    return parts.filter(Boolean).join(' · ');
+}
+
+/** The preview of the camera being tested, or the reason that there is none. */
+export default function CameraTestResult({ feed, onReviewCertificate }) {
+    const { systemSettings } = useServices();
+    const problem = describeFeedProblem(feed);
+
+    if (problem) {
+        return (
+            <ListSection>
+                <View role="alert">
+                    <EmptyState icon={problem.icon} title={problem.title} message={problem.advice}>
+                        {problem.actions.includes('trust') && (
+                            <Button label={getText('camera.reviewCertificate')} onPress={onReviewCertificate} />
+                        )}
+                        {problem.actions.includes('settings') && (
+                            <Button label={getText('common.openSettings')} onPress={systemSettings.openAppSettings} />
+                        )}
+                    </EmptyState>
+                </View>
+            </ListSection>
+        );
+    }
+    return (
+        <View style={styles.preview}>
+            <CameraPicture source={{}} feed={feed} contentFit="contain" />
+            <FeedBadge feed={feed} />
+            {feed.pictureSize && <MediaBadge text={describeFormat(feed)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    preview: {
+        aspectRatio: 16 / 9,
+        padding: 12,
+        borderRadius: CARD_RADIUS,
+        overflow: 'hidden',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+    },
+});

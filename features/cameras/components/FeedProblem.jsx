@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import { useServices } from '../../../services/ServicesContext';
+import { getText } from '../../../utils/i18n';
+import { requirePin } from '../../pin/requirePin';
+import { updateCamera } from '../cameraRecords';
+import { openCameraForm } from '../navigation';
+import { confirmCertificate } from '../utils/feedProblems';
+
+/** Fills the picture's area with what went wrong and the buttons that resolve it. */
+export default function FeedProblem({ problem, camera, feed }) {
+    const { systemSettings } = useServices();
+
+    async function editCamera() {
+        if (await requirePin('settings')) {
+            openCameraForm({ camera });
+        }
+    }
+
+    async function trustCertificate() {
+        const { certificateFingerprint } = feed;
+        if ((await requirePin('settings')) && (await confirmCertificate(certificateFingerprint))) {
+            updateCamera(camera.id, { certificateFingerprint });
+        }
+    }
+
+    const buttonsByAction = {
+        retry: { label: getText('common.retry'), onPress: feed.retry },
+        edit: camera && { label: getText('cameraForm.editTitle'), onPress: editCamera },
+        trust: { label: getText('camera.reviewCertificate'), onPress: trustCertificate },
+        settings: { label: getText('common.openSettings'), onPress: systemSettings.openAppSettings },
+    };
+    const buttons = problem.actions.map((action) => buttonsByAction[action]).filter(Boolean);
+
+    return (
+        <ScrollView contentContainerStyle={styles.content}>
+            <EmptyState icon={problem.icon} title={problem.title} message={problem.advice}>
+                {buttons.map((button, index) => (
+                    <Button key={button.label} variant={index === 0 ? 'primary' : 'secondary'} {...button} />
+                ))}
+            </EmptyState>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+});

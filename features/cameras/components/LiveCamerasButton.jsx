@@ -1,0 +1,32 @@
+import Button from '../../../components/Button';
+import useFormFactor from '../../../hooks/useFormFactor';
+import { findLayout, listTiles } from '../../../stores/configQueries';
+import { useConfigStore } from '../../../stores/configStore';
+import { getText } from '../../../utils/i18n';
+import { useLiveCamerasStore } from '../liveCamerasStore';
+
+const isHomeCameraTile = (tile) => tile.kind === 'camera' && tile.accessoryIds.length > 0;
+
+/** Switches every home camera between snapshots and live video. It is absent from a layout without one. */
+export default function LiveCamerasButton() {
+    const formFactor = useFormFactor();
+    const isLive = useLiveCamerasStore((state) => state.isLive);
+    const hasHomeCamera = useConfigStore((config) =>
+        listTiles({ layouts: [findLayout(config, formFactor)] }).some(isHomeCameraTile),
+    );
+
+    if (!hasHomeCamera) {
+        return null;
+    }
+    return (
+        <Button
+            role="switch"
+            aria-checked={isLive}
+            isCompact
+            variant={isLive ? 'primary' : 'secondary'}
+            icon={isLive ? 'video' : 'video-outline'}
+            label={getText('camera.live')}
+            onPress={() => useLiveCamerasStore.setState({ isLive: !isLive })}
+        />
+    );
+}

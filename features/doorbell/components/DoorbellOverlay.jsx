@@ -1,0 +1,20 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import ThemeProvider from '../../../components/ThemeProvider';
+import { holdPanelAwake } from '../../../stores/displayStore';
+import { useDoorbellStore } from '../doorbellStore';
+import DoorbellCall from './DoorbellCall';
+
+export default function DoorbellOverlay({ onClose }) {
+    const ring = useDoorbellStore();
+
+    useEffect(() => holdPanelAwake(), []);
+
+    return (
+        <ThemeProvider scheme="dark">
+            <StatusBar style="light" />
+            <DoorbellCall key={ring.deviceId} ring={ring} onDismiss={() => onClose()} />
+        </ThemeProvider>
+    );
+}

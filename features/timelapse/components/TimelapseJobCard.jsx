@@ -1,0 +1,71 @@
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import { confirmAction } from '../../../components/confirmAction';
+import ListSection from '../../../components/ListSection';
+import Notice from '../../../components/Notice';
+import ProgressBar from '../../../components/ProgressBar';
+import useMinuteClock from '../../../hooks/useMinuteClock';
+import { useServices } from '../../../services/ServicesContext';
+import { reportError } from '../../../utils/errorReporting';
+import { formatDate, formatNumber, formatTime } from '../../../utils/format';
+import { getText } from '../../../utils/i18n';
+import { exportTimelapse } from '../exportTimelapse';
+import { deleteTimelapse, stopTimelapse } from '../timelapseJobs';
+import { getEndTime } from '../timelapseRules';
+
+export default function TimelapseJobCard({ job }) {
+    const services = useServices();
+    const startTime = Date.parse(job.startedAt);
+    // The frame count advances between the clock's ticks, and the clock advances while the camera is away.
+    const elapsedSeconds = Math.max(job.frames * job.intervalSec, (useMinuteClock() - startTime) / 1000);
+    const canRetry = job.state === 'failed' && job.failure !== 'tooFewFrames';
+    const date = formatDate(startTime, { day: 'numeric', month: 'short' });
+
+    async function confirmDelete() {
+        const question = {
+            title: getText('timelapse.deleteTitle'),
+            confirmLabel: getText('common.delete'),
+            isDestructive: true,
+        };
+        if (!canRetry || (await confirmAction(question))) {
+            deleteTimelapse(services, job).catch(reportError);
+        }
+    }
+
+    return (
+        <ListSection isPadded title={getText('timelapse.startedAt', { date, time: formatTime(startTime) })}>
+            <AppText variant="title" isNumeric>
+                {getText('timelapse.frameCount', { count: job.frames, number: formatNumber(job.frames) })}
+            </AppText>
+            {job.state === 'recording' && (
+                <>
+                    <ProgressBar
+                        label={getText('timelapse.recording')}
+                        fraction={elapsedSeconds / (job.durationMin * 60)}
+                    />
+                    <AppText isSecondary>{getText('timelapse.endsAt', { time: formatTime(getEndTime(job)) })}</AppText>
+                    <Button icon="stop" label={getText('timelapse.stop')} onPress={() => stopTimelapse(job)} />
+                </>
+            )}
+            {job.state === 'encoding' && <Notice message={getText('timelapse.encoding')} />}
+            {job.state === 'failed' && (
+                <>
+                    <Notice
+                        severity="error"
+                        message={getText(`timelapse.failures.${job.failure}`)}
+                        actionLabel={getText('common.openSettings')}
+                        onAction={job.failure === 'photosDenied' ? services.systemSettings.openAppSettings : undefined}
+                    />
+                    {canRetry && (
+                        <Button
+                            variant="primary"
+                            label={getText('common.retry')}
+                            onPress={() => exportTimelapse(services, job.id)}
+                        />
+                    )}
+                    <Button variant="destructive" label={getText('common.delete')} onPress={confirmDelete} />
+                </>
+            )}
+        </ListSection>
+    );
+}
