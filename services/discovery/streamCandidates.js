@@ -47,9 +47,9 @@ export async function findVideoStream(platform, { urls, username, password, time
         const banner = `${reply.server ?? ''} ${reply.realm ?? ''}`;
         if (reply.status === 'ok') return { status: 'ok', url, banner };
         if (reply.status === 'passwordNeeded') return { status: 'loginRefused', banner };
-        // Any other failure may be a refused login, and a few of those make a camera lock the client out.
         if (reply.status === 'loginRefused' || reply.status === 'busy') return { status: reply.status, banner };
-        if (reply.status !== 'notFound' && reply.status !== 'unsupported') break;
+        // A failure after a challenge may be a refused login too, and a few of those cause a lockout.
+        if (reply.status === 'unreachable' && reply.realm !== null) break;
 
         if (result.status === 'ok') continue;
         result = reply.unsupportedCodec ? { status: 'ok', url, banner } : { status: 'notFound', banner };

@@ -57,6 +57,13 @@ export function estimateSweepDuration(hostCount) {
  *     for every host that answers at all, and `onCameraFound` with each result of `probeRtspPort`.
  */
 export async function sweepHosts(platform, hosts, options) {
+    if (options.signal.aborted) return;
     const limit = pLimit(MAX_CONCURRENT_HOSTS);
-    await Promise.all(hosts.map((host) => limit(() => sweepHost(platform, host, options))));
+    // A signal for each host keeps hundreds of listeners off the caller's.
+    const controllers = hosts.map(() => new AbortController());
+    const abortHosts = () => controllers.forEach((controller) => controller.abort());
+    options.signal.addEventListener('abort', abortHosts);
+    await Promise.all(
+        controllers.map(({ signal }, index) => limit(() => sweepHost(platform, hosts[index], { ...options, signal }))),
+    );
 }

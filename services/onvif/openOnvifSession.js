@@ -10,22 +10,23 @@ const CLOCK_REQUEST_TIMEOUT_MS = 2500;
 const REQUEST_TIMEOUT_MS = 5000;
 /** Cameras accept a timestamp that is a few seconds off, so a smaller difference cannot explain a refusal. */
 const CLOCK_TOLERANCE_MS = 3000;
+/** Allows for one request that the camera does not implement. */
+const MAX_UNCONFIRMED_LOGIN_COUNT = 2;
 const NONCE_BYTE_COUNT = 16;
 const LOGIN_STATUS_CODES = [401, 403];
 
+const createRefusal = ({ operation }) => ({ error: new OnvifError('loginRefused', `${operation} was not authorized`) });
 const findChallenge = (response) => selectChallenge(listHeaderValues(response, 'www-authenticate'));
 
 /** Returns `{body}` for a successful response, else `{error}`. */
-function readOutcome({ operation }, { statusCode, body: xml }) {
-    const refusal = { error: new OnvifError('loginRefused', `${operation} was not authorized`) };
-    if (LOGIN_STATUS_CODES.includes(statusCode)) return refusal;
+function readOutcome(request, { statusCode, body: xml }) {
+    if (LOGIN_STATUS_CODES.includes(statusCode)) return createRefusal(request);
     try {
         const body = parseEnvelope(xml);
         const fault = readFault(body);
         if (!fault) return { body };
-        return fault.isLoginRefused
-            ? refusal
-            : { error: new OnvifError('requestFailed', `${operation} returned a fault`) };
+        if (fault.isLoginRefused) return createRefusal(request);
+        return { error: new OnvifError('requestFailed', `${request.operation} returned a fault`) };
     } catch (error) {
         return { error };
     }
@@ -65,15 +66,19 @@ export async function openOnvifSession({ native, getRandomBytes }, { deviceEndpo
     const isClockKnown = cameraTime !== null;
     const isClockSkewed = isClockKnown && Math.abs(cameraTime - Date.now()) > CLOCK_TOLERANCE_MS;
     let readClock = isClockKnown ? createCameraClock(cameraTime) : Date.now;
-    let hasChangedClock = false;
+    let isLoginConfirmed = false;
+    let loginCount = 0;
 
-    /** A wrong timestamp is refused like a wrong password. That earns one more attempt a session, to avoid a lockout. */
+    /** A wrong timestamp is refused like a wrong password. So a doubtful clock gets one more attempt. */
     async function sendWithLogin(endpoint, request, challenge) {
+        loginCount += 1;
         const response = await postRequest(endpoint, request, { readClock, challenge });
         const outcome = readOutcome(request, response);
+        isLoginConfirmed ||= !outcome.error;
+        // A camera may refuse a login with a fault of its own wording.
+        if (!isLoginConfirmed && loginCount >= MAX_UNCONFIRMED_LOGIN_COUNT) return createRefusal(request);
         const mayBeTimestamp = isClockSkewed || (!isClockKnown && challenge !== null);
-        if (outcome.error?.status !== 'loginRefused' || !mayBeTimestamp || hasChangedClock) return outcome;
-        hasChangedClock = true;
+        if (outcome.error?.status !== 'loginRefused' || !mayBeTimestamp || isLoginConfirmed) return outcome;
         // HTTP authentication needs no timestamp.
         readClock = challenge ? null : Date.now;
         return sendWithLogin(endpoint, request, findChallenge(response) ?? challenge);
