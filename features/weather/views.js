@@ -1,11 +1,4 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import WeatherSettings from './components/WeatherSettings';
+import WeatherTile from './components/WeatherTile';
 
-// SCAFFOLD
-export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="weather-partly-cloudy" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
-};
+export default { Tile: WeatherTile, SettingsRows: WeatherSettings };

@@ -23,7 +23,7 @@ export default function ClockTime({ time, size, isColumn }) {
     return (
         <View style={isColumn ? styles.column : [styles.row, { gap: size * 0.06 }]}>
             {renderDayPeriod(time.prefix)}
-            {renderDigits(isColumn ? time.hour : time.digits)}
+            {renderDigits(isColumn ? time.hour.padStart(2, '0') : time.digits)}
             {isColumn && renderDigits(time.minute)}
             {renderDayPeriod(time.suffix)}
         </View>

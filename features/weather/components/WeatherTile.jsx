@@ -1,0 +1,65 @@
+import TileFrame from '../../../components/TileFrame';
+import TileStatus from '../../../components/TileStatus';
+import { useConfigStore } from '../../../stores/configStore';
+import { openOverlay } from '../../../stores/overlayStore';
+import { getText } from '../../../utils/i18n';
+import { createLazyComponent } from '../../../utils/lazyComponent';
+import { requirePin } from '../../pin/requirePin';
+import definition from '../definition';
+import useForecast, { retryForecast } from '../hooks/useForecast';
+import { openPlaceSheet } from '../openPlaceSheet';
+import { formatDegrees, formatUpdateTime, getConditionText } from '../utils/weatherText';
+import WeatherOverview from './WeatherOverview';
+
+const WeatherPanel = createLazyComponent(() => import('./WeatherPanel'));
+
+async function choosePlace() {
+    if (await requirePin('settings')) {
+        openPlaceSheet();
+    }
+}
+
+function getStatusProps(status) {
+    switch (status) {
+        case 'noPlace':
+            return {
+                message: getText('weather.noPlace'),
+                actionLabel: getText('weather.setPlace'),
+                onPress: choosePlace,
+            };
+        case 'unavailable':
+            return {
+                icon: 'cloud-off-outline',
+                message: getText('weather.unavailable'),
+                actionLabel: getText('common.retry'),
+                onPress: retryForecast,
+            };
+        default:
+            return { message: getText('common.loading') };
+    }
+}
+
+export default function WeatherTile({ tile }) {
+    const { status, outlook, isOutdated } = useForecast();
+    const unit = useConfigStore((config) => config.settings.tempUnit);
+    const title = tile.title || getText('kinds.weather');
+
+    if (status !== 'ready') {
+        return <TileStatus title={title} icon={tile.icon || definition.icon} {...getStatusProps(status)} />;
+    }
+
+    const { temperature, condition } = outlook.current;
+    const stateText = [formatDegrees(temperature, unit), getConditionText(condition), formatUpdateTime(outlook)].join(
+        ', ',
+    );
+    return (
+        <TileFrame
+            title={title}
+            stateText={stateText}
+            tint={tile.colour}
+            onPress={() => openOverlay(WeatherPanel, { title })}
+        >
+            <WeatherOverview outlook={outlook} unit={unit} title={tile.title} isOutdated={isOutdated} />
+        </TileFrame>
+    );
+}
