@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 
 import { snapValue } from '../../services/home/characteristicValues';
@@ -33,15 +32,13 @@ function hasCoarseStep({ step }, unit) {
     return convertFromCelsius(step, unit) - convertFromCelsius(0, unit) >= TAP_DEGREES;
 }
 
-/** Converts a setpoint to `unit`, rounded to half a degree where the device's step is finer and its range allows. */
+/** Converts a setpoint to `unit`. A device that stores 73.5 °F as 23.1 °C still shows 73.5, not 73.6. */
 export function getDisplayedSetpoint(celsius, characteristic, unit) {
-    const { min, max } = characteristic;
     const degrees = convertFromCelsius(celsius, unit);
-    if (hasCoarseStep(characteristic, unit) || celsius <= min + EPSILON || celsius >= max - EPSILON) {
-        return degrees;
-    }
     const roundedDegrees = Math.round(degrees / TAP_DEGREES) * TAP_DEGREES;
-    return clamp(roundedDegrees, convertFromCelsius(min, unit), convertFromCelsius(max, unit));
+    const roundingError = Math.abs(convertToCelsius(roundedDegrees, unit) - celsius);
+    const isStepError = !hasCoarseStep(characteristic, unit) && roundingError <= characteristic.step / 2 + EPSILON;
+    return isStepError ? roundedDegrees : degrees;
 }
 
 /** Returns the setpoint in Celsius after one tap. `direction` is 1 or -1, and `unit` is the unit shown. */
