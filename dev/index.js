@@ -13,6 +13,7 @@ import { createImages } from '../services/platform/createImages';
 import { createNetwork } from '../services/platform/createNetwork';
 import { emulateTouchScreen } from './browser/emulateTouchScreen';
 import { createStandIns } from './createStandIns';
+import { storeDemoPasswords } from './demo/storeDemoPasswords';
 import DebugDrawer from './drawer/DebugDrawer';
 
 const standIns = createStandIns(launchOptions);
@@ -27,6 +28,7 @@ const services = {
 
 window.standIns = mapValues(standIns, (standIn) => standIn.controls);
 emulateTouchScreen();
+storeDemoPasswords(standIns.secrets, launchOptions.initialConfig?.cameras ?? []);
 
 registerRootComponent(function DevApp() {
     return (

@@ -10,6 +10,7 @@ function storeState(key, state, version = 1) {
     localStorage.setItem(key, JSON.stringify({ version, state }));
 }
 
+/** Clears all stored state, then stores and returns the configuration that `scenario` starts with, if any. */
 function resetInstallation(scenario) {
     localStorage.clear();
     // IndexedDB runs requests for one database in order, so the stand-ins open theirs after these deletions.
@@ -23,6 +24,7 @@ function resetInstallation(scenario) {
     if (scenario !== 'fresh') {
         storeState('sconce.install', { isFirstRunDone: true });
     }
+    return config;
 }
 
 /**
@@ -36,13 +38,11 @@ function applyScenario() {
     url.searchParams.forEach((value, name) => query.set(name, value));
     const scenario = query.get('scenario') ?? 'demo';
 
-    if (isNewInstallation) {
-        resetInstallation(scenario);
-        url.searchParams.delete('scenario');
-        history.replaceState(null, '', url);
-    }
+    const initialConfig = isNewInstallation ? resetInstallation(scenario) : null;
+    url.searchParams.delete('scenario');
+    history.replaceState(null, '', url);
     localStorage.setItem(QUERY_STORAGE_KEY, query.toString());
-    return { query, scenario, isNewInstallation };
+    return { query, scenario, initialConfig };
 }
 
 // Runs on import, ahead of the app's modules, because stores read their storage when they are created.

@@ -70,7 +70,9 @@ export default function DiscoverySheet({ onClose }) {
                             key={camera.id}
                             icon="cctv"
                             title={camera.name || getText('kinds.camera')}
-                            subtitle={camera.host}
+                            subtitle={
+                                camera.needsLogin ? getText('discovery.needsLogin', { host: camera.host }) : camera.host
+                            }
                             value={getText(`discovery.sources.${camera.source}`)}
                             onPress={() => pickCamera(camera)}
                         />

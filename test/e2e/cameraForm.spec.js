@@ -1,0 +1,73 @@
+import { callStandIn, expect, readStoredConfig, test } from '../support/app';
+import { expectMovingVideo, getStandInCameras, openNewCameraForm } from '../support/cameras';
+
+const CLOSED_PORT_URL = 'rtsp://127.0.0.1:9/stream';
+const getPorchUrl = (password) => getStandInCameras().porch.url.replace('//', `//admin:${password}@`);
+
+async function testUrl(form, url) {
+    await form.getByLabel('URL').fill(url);
+    await form.getByRole('button', { name: 'Test' }).tap();
+}
+
+test('acceptance check 6: testing a wrong host shows "Camera unreachable" within 10 s', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await testUrl(form, CLOSED_PORT_URL);
+    await expect(form.getByText('Camera unreachable')).toBeVisible({ timeout: 10_000 });
+});
+
+test('Test previews a camera behind a login', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await testUrl(form, getPorchUrl('porch-demo'));
+    await expectMovingVideo(form);
+});
+
+test('Test names a refused login', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await testUrl(form, getPorchUrl('incorrect'));
+    await expect(form.getByText('Wrong user name or password')).toBeVisible();
+});
+
+test('a URL with another scheme gets an error beside its field', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await testUrl(form, 'http://127.0.0.1:9/stream');
+    await expect(form.getByRole('alert')).toHaveText('The URL must start with rtsp:// or rtsps://.');
+});
+
+test('a password pasted in the URL is absent from stored state', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await form.getByLabel('URL').fill(getPorchUrl('porch-demo'));
+    await form.getByRole('button', { name: 'Save' }).tap();
+
+    await expect
+        .poll(async () => (await readStoredConfig(page))?.cameras)
+        .toMatchObject([{ url: getStandInCameras().porch.url, username: 'admin' }]);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('porch-demo');
+});
+
+test('closing the form asks before typed text is lost', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await form.getByLabel('Name', { exact: true }).fill('Shed');
+    await form.getByRole('button', { name: 'Close' }).tap();
+    await page.getByRole('button', { name: 'Keep editing' }).tap();
+    await expect(form.getByLabel('Name', { exact: true })).toHaveValue('Shed');
+});
+
+test('a discovered camera needs only its login', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await form.getByRole('button', { name: 'Discover' }).tap();
+    await page.getByRole('button', { name: /^Porch, 127.0.0.1.*ONVIF/ }).tap();
+    const login = page.getByRole('dialog', { name: 'Porch' });
+    await login.getByLabel('User name').fill('admin');
+    await login.getByLabel('Password').fill('porch-demo');
+    await login.getByRole('button', { name: 'Connect' }).tap();
+
+    await expect(form.getByLabel('Name', { exact: true })).toHaveValue('Porch');
+    await expectMovingVideo(form);
+});
+
+test('discovery without local network access links to Settings', async ({ page }) => {
+    const form = await openNewCameraForm(page, { query: { localNetwork: 'denied' } });
+    await form.getByRole('button', { name: 'Discover' }).tap();
+    await page.getByRole('button', { name: 'Open Settings' }).tap();
+    expect(await callStandIn(page, 'systemSettings', 'getOpenCount')).toBe(1);
+});
