@@ -31,10 +31,12 @@ export default function useSliderGesture({
     return pan
         .enabled(!isDisabled && length > 0)
         .onStart(() => {
+            'worklet';
             startValue.set(value ?? min);
             latestValue.set(value ?? min);
         })
         .onUpdate((event) => {
+            'worklet';
             const distance = isHorizontal ? event.translationX : -event.translationY;
             const offset = startValue.get() - min + (distance / length) * (max - min);
             const nextValue = Math.min(max, Math.max(min, min + Math.round(offset / step) * step));
@@ -44,6 +46,7 @@ export default function useSliderGesture({
             }
         })
         .onEnd(() => {
+            'worklet';
             if (onChangeEnd) {
                 scheduleOnRN(onChangeEnd, latestValue.get());
             }

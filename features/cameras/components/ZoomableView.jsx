@@ -21,16 +21,15 @@ export default function ZoomableView({ label, aspectRatio, children }) {
     };
 
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+        'worklet';
         const current = transform.get();
         transform.set(zoomPicture(current, current.scale * scaleChange, { x: focalX, y: focalY }, view));
     });
     const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+        'worklet';
         transform.set(panPicture(transform.get(), { x: changeX, y: changeY }, view));
     });
-    const doubleTap = Gesture.Tap()
-        .numberOfTaps(2)
-        .maxDistance(24)
-        .onEnd(({ x, y }) => toggleZoom({ x, y }));
+    const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(24).onEnd(toggleZoom);
 
     const animatedStyle = useAnimatedStyle(() => {
         const { scale, x, y } = transform.get();
