@@ -1,4 +1,4 @@
-// SCAFFOLD
-export function createOwnerAuthenticationStandIn() {
-    return {};
+/** `?owner=rejected` fails the authentication, and `?owner=unavailable` is a device without a passcode. */
+export function createOwnerAuthenticationStandIn({ query }) {
+    return { authenticateOwner: async () => query.get('owner') ?? 'authenticated' };
 }

@@ -1,4 +1,77 @@
-// SCAFFOLD
-export function startDisplay() {
-    return () => {};
+import { AppState, Dimensions } from 'react-native';
+import { createStore } from 'zustand';
+
+import { getFormFactor } from '../../hooks/useFormFactor';
+import { useConfigStore } from '../../stores/configStore';
+import { dimPanel, startIdleTimer, useDisplayStore, wakePanel } from '../../stores/displayStore';
+import { startStoreEffect } from '../../stores/startStoreEffect';
+import { reportError } from '../../utils/errorReporting';
+import { startPin } from '../pin/pinStorage';
+import { createBrightnessController } from './createBrightnessController';
+import { getDimTimeoutSec, shouldKeepAwake } from './dimTimeout';
+import { startCameraWake, startSensorWake } from './wakeSources';
+
+function watchEnvironment(environmentStore) {
+    const subscriptions = [
+        AppState.addEventListener('change', (state) => {
+            const isAppActive = state === 'active';
+            environmentStore.setState({ isAppActive });
+            if (!isAppActive) {
+                wakePanel();
+            }
+        }),
+        Dimensions.addEventListener('change', (dimensions) => {
+            environmentStore.setState({ formFactor: getFormFactor(dimensions.window) });
+        }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function startDimTimer(environmentStore) {
+    return startStoreEffect(
+        [useConfigStore, environmentStore],
+        ({ settings }, { isAppActive, formFactor }) => (isAppActive ? getDimTimeoutSec(settings, formFactor) : 0),
+        (timeoutSec) =>
+            timeoutSec > 0 ? startIdleTimer(timeoutSec * 1000, dimPanel, { restartsOnWake: true }) : undefined,
+    );
+}
+
+function startBrightnessSync(environmentStore, display) {
+    const { updateBrightness } = createBrightnessController(display);
+    return startStoreEffect(
+        [useDisplayStore, environmentStore],
+        ({ isDimmed }, { isAppActive }) => ({ isDimmed, isAppActive }),
+        (state) => {
+            updateBrightness(state);
+        },
+    );
+}
+
+function startScreenSync(environmentStore, display) {
+    return startStoreEffect(
+        [useConfigStore, environmentStore],
+        ({ settings }, { formFactor }) => ({ formFactor, keepsAwake: shouldKeepAwake(settings, formFactor) }),
+        ({ formFactor, keepsAwake }) => {
+            display.setKeepAwake(keepsAwake).catch(reportError);
+            display.lockOrientation(formFactor === 'tablet' ? 'landscape' : 'portrait').catch(reportError);
+        },
+    );
+}
+
+/** Runs dimming, waking, keep-awake and the orientation lock. Returns a stop function. */
+export function startDisplay({ display, presence, secrets }) {
+    const environmentStore = createStore(() => ({
+        isAppActive: AppState.currentState !== 'background',
+        formFactor: getFormFactor(Dimensions.get('window')),
+    }));
+    const stopFunctions = [
+        startPin({ secrets }),
+        watchEnvironment(environmentStore),
+        startDimTimer(environmentStore),
+        startBrightnessSync(environmentStore, display),
+        startScreenSync(environmentStore, display),
+        startCameraWake(presence),
+        startSensorWake(),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
 }

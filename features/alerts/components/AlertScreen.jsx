@@ -1,0 +1,61 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+
+import Button from '../../../components/Button';
+import ThemeProvider from '../../../components/ThemeProvider';
+import useTheme from '../../../hooks/useTheme';
+import { applyAlpha } from '../../../utils/color';
+import { getText } from '../../../utils/i18n';
+import { dismissAlerts, selectShownAlerts, useAlertStore } from '../alertStore';
+import AlertDetails from './AlertDetails';
+
+export default function AlertScreen() {
+    const theme = useTheme();
+    const insets = useSafeAreaInsets();
+    const alerts = useAlertStore(useShallow(selectShownAlerts));
+
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+
+    if (alerts.length === 0) {
+        return null;
+    }
+    const { kind, toneName } = alerts[0].hazard;
+    const color = theme.tones[toneName];
+
+    return (
+        <ThemeProvider scheme="dark">
+            <StatusBar style="light" />
+            <View
+                role="alertdialog"
+                aria-label={getText(`alerts.${kind}.title`)}
+                style={[
+                    styles.screen,
+                    { backgroundColor: theme.mediaGround, paddingTop: insets.top, paddingBottom: insets.bottom + 28 },
+                ]}
+            >
+                <LinearGradient
+                    colors={[applyAlpha(color, 0.62), applyAlpha(color, 0.2)]}
+                    style={StyleSheet.absoluteFill}
+                />
+                <ScrollView contentContainerStyle={styles.content}>
+                    {alerts.map((alert, index) => (
+                        <AlertDetails key={alert.id} alert={alert} isProminent={index === 0} />
+                    ))}
+                </ScrollView>
+                <Button label={getText('common.dismiss')} onPress={dismissAlerts} style={styles.dismiss} />
+            </View>
+        </ThemeProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, gap: 12 },
+    content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 12 },
+    dismiss: { alignSelf: 'center', minWidth: 260, minHeight: 60, borderRadius: 30 },
+});

@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '../../../components/AppText';
+import Backdrop from '../../../components/Backdrop';
+import Button from '../../../components/Button';
+import { SHEET_RADIUS } from '../../../constants/metrics';
+import useTheme from '../../../hooks/useTheme';
+import { getText } from '../../../utils/i18n';
+
+/** The card around a PIN entry. `action` is a button beside Cancel. */
+export default function PinDialog({ title, action, onCancel, children }) {
+    const theme = useTheme();
+    const insets = useSafeAreaInsets();
+
+    return (
+        <View style={[styles.container, { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }]}>
+            <Backdrop />
+            <View
+                role="dialog"
+                aria-label={title}
+                onAccessibilityEscape={onCancel}
+                style={[styles.dialog, { backgroundColor: theme.sheet, borderColor: theme.border }]}
+            >
+                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                    <AppText role="heading" variant="title" size={20} style={styles.title}>
+                        {title}
+                    </AppText>
+                    {children}
+                    <View style={styles.actions}>
+                        {action}
+                        <Button isCompact variant="plain" label={getText('common.cancel')} onPress={onCancel} />
+                    </View>
+                </ScrollView>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16 },
+    dialog: { width: '100%', maxWidth: 360, flexShrink: 1, borderRadius: SHEET_RADIUS, borderWidth: 1 },
+    content: { paddingHorizontal: 20, paddingTop: 28, paddingBottom: 14, gap: 16 },
+    title: { textAlign: 'center' },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+
+import ListRow from '../../../components/ListRow';
+import ListSection from '../../../components/ListSection';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { useServices } from '../../../services/ServicesContext';
+import { updateSettings, useConfigStore } from '../../../stores/configStore';
+import { reportError } from '../../../utils/errorReporting';
+import { getText } from '../../../utils/i18n';
+
+const TEMPERATURE_UNITS = [
+    { value: 'C', label: '°C' },
+    { value: 'F', label: '°F' },
+];
+
+export default function RegionSettings() {
+    const { systemSettings } = useServices();
+    const tempUnit = useConfigStore((config) => config.settings.tempUnit);
+
+    return (
+        <>
+            <ListSection footer={getText('settings.region.languageNote')}>
+                <ListRow
+                    icon="translate"
+                    title={getText('settings.region.language')}
+                    value={getText('settings.region.nameOfThisLanguage')}
+                    onPress={() => systemSettings.openAppSettings().catch(reportError)}
+                />
+            </ListSection>
+            <ListSection>
+                <ListRow
+                    icon="thermometer"
+                    title={getText('settings.region.temperature')}
+                    trailing={
+                        <SegmentedControl
+                            label={getText('settings.region.temperature')}
+                            options={TEMPERATURE_UNITS}
+                            value={tempUnit}
+                            onChange={(unit) => updateSettings({ tempUnit: unit })}
+                            style={styles.units}
+                        />
+                    }
+                />
+            </ListSection>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    units: { width: 124 },
+});
