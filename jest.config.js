@@ -25,6 +25,7 @@ module.exports = {
     projects: [
         createNodeProject('unit'),
         createNodeProject('interop'),
+        createNodeProject('release'),
         {
             displayName: 'ios',
             preset: 'jest-expo/ios',

@@ -22,6 +22,7 @@ function haveStatus(snapshots, statuses) {
  * - `tint` colours the card; `underlay` is drawn behind the children, edge to edge.
  * - `hasControls`: the children contain controls, so the tile's own button is their sibling for assistive technology.
  * - `buttonProps` go to that button, for example `role` and `aria-checked`.
+ * - `indicatorInset` moves the spinner and the battery icon left, clear of a control in that corner.
  */
 export default function TileFrame({
     title,
@@ -32,6 +33,7 @@ export default function TileFrame({
     isPadded = true,
     hasControls = false,
     buttonProps,
+    indicatorInset = 0,
     onPress,
     children,
 }) {
@@ -69,7 +71,7 @@ export default function TileFrame({
                 <Pressable {...accessibleButtonProps} onPress={onPress} style={StyleSheet.absoluteFill} />
             )}
             {children}
-            <TileIndicators snapshots={snapshots} />
+            <TileIndicators snapshots={snapshots} inset={indicatorInset} />
         </>
     );
 

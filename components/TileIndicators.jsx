@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 /** Draws the spinner and the low battery icon in a tile's top right corner, and a failed write along its top. */
-export default function TileIndicators({ snapshots }) {
+export default function TileIndicators({ snapshots, inset }) {
     const theme = useTheme();
     const isSlow = snapshots.some((snapshot) => snapshot.status === 'slow');
     const hasLowBattery = snapshots.some((snapshot) => snapshot.values.lowBattery);
@@ -32,7 +32,7 @@ export default function TileIndicators({ snapshots }) {
         return null;
     }
     return (
-        <View style={styles.corner}>
+        <View style={[styles.corner, { marginRight: inset }]}>
             {hasLowBattery && (
                 <View accessible role="img" aria-label={getText('status.lowBattery')}>
                     <Icon name="battery-alert-variant-outline" size={20} color={theme.errorText} />

@@ -23,7 +23,13 @@ export function createStandIns({ query, scenario }) {
     return {
         networkCamera,
         files,
-        billing: createBillingStandIn(options),
+        billing: createBillingStandIn({
+            storage: localStorage,
+            startsWithPremium: query.has('premium') ? query.get('premium') === 'on' : scenario === 'demo',
+            initialFailure: query.get('billingFailure'),
+            // A store does not notify the app, which checks again when it returns to the foreground.
+            onLapse: () => document.dispatchEvent(new Event('visibilitychange')),
+        }),
         calendar: createCalendarStandIn(options),
         cameraDiscovery: createCameraDiscoveryStandIn({ networkCamera }),
         display: createDisplayStandIn(options),

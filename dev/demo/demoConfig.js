@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { createTile } from '../../features/tileDefinitions';
 import { getPasswordRef } from '../../services/camera/cameraPasswords';
 import { createEmptyConfig } from '../../stores/configSchema';
@@ -51,6 +53,23 @@ const PAGES = [
     ],
 ];
 
+const SETTINGS = {
+    weatherLat: 52.52,
+    weatherLon: 13.4,
+    calendarId: 'family',
+    calendarReference: { title: 'Family', sourceName: 'iCloud' },
+};
+
+const COUNTDOWN_DAYS = { 'Ski trip': 12, Anniversary: 38, Holidays: 143 };
+
+function createCountdowns() {
+    return Object.entries(COUNTDOWN_DAYS).map(([title, dayCount]) => ({
+        id: `countdown-${dayCount}`,
+        title,
+        date: dayjs().add(dayCount, 'day').format('YYYY-MM-DD'),
+    }));
+}
+
 /** Returns the RtspCamera records of the stand-in cameras beside the page on `pagePort`. */
 export function createDemoCameraRecords(pagePort) {
     return listDemoCameras(pagePort).map(({ name, url, username }) => {
@@ -90,5 +109,10 @@ export function createDemoConfig() {
             });
         }),
     }));
-    return { ...config, cameras: createDemoCameraRecords(location.port) };
+    return {
+        ...config,
+        cameras: createDemoCameraRecords(location.port),
+        countdowns: createCountdowns(),
+        settings: { ...config.settings, ...SETTINGS },
+    };
 }

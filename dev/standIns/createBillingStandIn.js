@@ -4,12 +4,15 @@ import { PURCHASE_CANCELLED } from '../../services/Billing';
 
 const STORAGE_KEY = 'standIn.billing';
 
-/** A store that grants a one-week trial and then yearly terms, until the subscription is cancelled. */
-export function createBillingStandIn({ query, scenario }) {
-    let failure = query.get('billingFailure');
+/**
+ * A store that grants a one-week trial and then yearly terms, until the subscription is cancelled.
+ * `storage` has the synchronous getItem and setItem of localStorage.
+ */
+export function createBillingStandIn({ storage, startsWithPremium, initialFailure = null, onLapse }) {
+    let failure = initialFailure;
 
-    const loadSubscription = () => JSON.parse(localStorage.getItem(STORAGE_KEY));
-    const saveSubscription = (subscription) => localStorage.setItem(STORAGE_KEY, JSON.stringify(subscription));
+    const loadSubscription = () => JSON.parse(storage.getItem(STORAGE_KEY));
+    const saveSubscription = (subscription) => storage.setItem(STORAGE_KEY, JSON.stringify(subscription));
 
     function startTerm(inTrial) {
         saveSubscription({ inTrial, expiresAt: dayjs().add(1, inTrial ? 'week' : 'year'), willRenew: true });
@@ -44,7 +47,6 @@ export function createBillingStandIn({ query, scenario }) {
         return getEntitlement();
     }
 
-    const startsWithPremium = query.has('premium') ? query.get('premium') === 'on' : scenario === 'demo';
     if (startsWithPremium && !loadSubscription()) {
         startTerm(false);
     }
@@ -57,8 +59,7 @@ export function createBillingStandIn({ query, scenario }) {
         cancelRenewal: () => loadSubscription() && saveSubscription({ ...loadSubscription(), willRenew: false }),
         lapseSubscription() {
             saveSubscription({ inTrial: false, expiresAt: dayjs(), willRenew: false });
-            // A store does not notify the app, which checks again when it returns to the foreground.
-            document.dispatchEvent(new Event('visibilitychange'));
+            onLapse();
         },
     };
 
