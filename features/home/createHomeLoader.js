@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { useConfigStore } from '../../stores/configStore';
 import { refreshWatchedDevices } from '../../stores/deviceStore';
 import { INITIAL_HOME_STATE, updateHomeState, useHomeStore } from '../../stores/homeStore';
+import { reportError } from '../../utils/errorReporting';
 
 const RELOAD_DELAY_MS = 10_000;
 
@@ -52,7 +53,7 @@ export function createHomeLoader(home) {
 
     async function runLoad(options) {
         const state = await fetchHomeState(options).catch((error) => {
-            console.warn(`Loading the home failed; retrying in ${RELOAD_DELAY_MS} ms`, error);
+            reportError(error);
             return null;
         });
         if (isStopped) return;

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
 import { coerceValue, describeCharacteristic } from './characteristicValues';
@@ -55,6 +56,21 @@ function addAccessory(index, accessory, home, sceneCharacteristicIds) {
     }
 }
 
+function isOnlyOneOfType(index, { accessoryId, type }) {
+    const { deviceIds } = index.accessories.get(accessoryId);
+    return deviceIds.filter((id) => index.devices.get(id)?.type === type).length === 1;
+}
+
+/** Some bridges give every service the product's name. Where a room repeats a name, the accessories' names are used. */
+function replaceRepeatedNames(devices) {
+    const groups = groupBy(devices, ({ type, roomName, name }) => `${type}\n${roomName}\n${name}`);
+    for (const group of Object.values(groups).filter(({ length }) => length > 1)) {
+        const hasDistinctAccessoryNames = uniq(group.map((device) => device.accessoryName)).length === group.length;
+        if (!hasDistinctAccessoryNames) continue;
+        for (const device of group) device.name = device.accessoryName;
+    }
+}
+
 function addGroup(index, { id, name, serviceIds }, home) {
     const members = serviceIds.map((serviceId) => index.devices.get(serviceId)).filter(Boolean);
     if (members.length === 0) return;
@@ -88,6 +104,7 @@ export function buildHomeIndex(home) {
     const sceneActions = home.scenes.flatMap((scene) => scene.actions);
     const sceneCharacteristicIds = new Set(sceneActions.map((action) => action.characteristicId));
     for (const accessory of home.accessories) addAccessory(index, accessory, home, sceneCharacteristicIds);
+    replaceRepeatedNames([...index.devices.values()].filter((device) => isOnlyOneOfType(index, device)));
     for (const group of home.groups) addGroup(index, group, home);
     for (const scene of home.scenes) addScene(index, scene, home);
     return index;

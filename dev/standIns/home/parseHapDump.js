@@ -109,17 +109,12 @@ export function convertHapDump(dump) {
     });
 }
 
-function detectEncoding(bytes) {
-    if (bytes[0] === 0xff && bytes[1] === 0xfe) return 'utf-16le';
-    return bytes[0] === 0xfe && bytes[1] === 0xff ? 'utf-16be' : 'utf-8';
-}
-
-/** Parses the bytes of a dump file: JSON in UTF-8, or in UTF-16 with a byte order mark. */
+/** Parses the bytes of a dump file, which is JSON in UTF-8. */
 export function parseHapDump(bytes) {
     if (bytes.length > MAX_DUMP_BYTES) throw new Error('The file is larger than the limit of 50 MB');
     try {
-        return JSON.parse(new TextDecoder(detectEncoding(bytes), { fatal: true }).decode(bytes));
+        return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
     } catch (error) {
-        throw new Error(`Not valid JSON: ${error.message}`, { cause: error });
+        throw new Error(`Not valid UTF-8 JSON: ${error.message}`, { cause: error });
     }
 }

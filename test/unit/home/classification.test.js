@@ -47,6 +47,18 @@ describe('devices', () => {
         expect(devices[0].name).toBe('Boiler');
     });
 
+    test("shades that share one service name take their accessories' names", async () => {
+        const shade = defineService('8C', [defineReadOnly('23', 'Smart Shade')]);
+        const { devices } = await loadDump([defineAccessory('East', [shade]), defineAccessory('West', [shade])]);
+        expect(devices.map(({ name }) => name)).toEqual(['East', 'West']);
+    });
+
+    test('the outlets of two identical power strips keep their service names', async () => {
+        const outlets = ['Left', 'Right'].map((name) => defineService('47', [defineReadOnly('23', name)]));
+        const { devices } = await loadDump([defineAccessory('Desk', outlets), defineAccessory('TV', outlets)]);
+        expect(devices.map(({ name }) => name)).toEqual(['Left', 'Right', 'Left', 'Right']);
+    });
+
     test('devices with equal names have distinct ids', async () => {
         const defineLamp = () => defineAccessory('Lamp', [defineService('43', [defineWritable('25', true)])]);
         const { devices } = await loadDump([defineLamp(), defineLamp()]);
