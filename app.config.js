@@ -1,4 +1,4 @@
-const { permissions } = require('./locales/en/lead.json');
+const { infoPlist } = require('./locales/en/lead.json');
 const { version } = require('./package.json');
 
 const entitlements = { 'com.apple.developer.homekit': true };
@@ -22,7 +22,7 @@ module.exports = {
         requireFullScreen: true,
         config: { usesNonExemptEncryption: false },
         entitlements,
-        infoPlist: { ...permissions, NSLocationDefaultAccuracyReduced: true },
+        infoPlist: { ...infoPlist, NSLocationDefaultAccuracyReduced: true },
         privacyManifests: {
             NSPrivacyTracking: false,
             NSPrivacyAccessedAPITypes: [

@@ -6,6 +6,7 @@ import { startDisplay } from '../display/startDisplay';
 import { startDoorbell } from '../doorbell/startDoorbell';
 import { startHistory } from '../history/startHistory';
 import { startHomeSync } from '../home/startHomeSync';
+import { startPin } from '../pin/pinStorage';
 import { startEntitlementSync } from '../premium/startEntitlementSync';
 import { startTimelapseRecovery } from '../timelapse/timelapseJobs';
 import { startClock } from './startClock';
@@ -19,6 +20,7 @@ function startPreloading() {
 
 /** A task that keeps running returns its stop function. */
 const TASKS = [
+    startPin,
     startHomeSync,
     startClock,
     startEntitlementSync,

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { CARD_RADIUS } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
+import { startIdleTimer } from '../../../stores/displayStore';
 import { findDevice, useHomeStore } from '../../../stores/homeStore';
 import { formatTime } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
@@ -18,9 +20,12 @@ import useCameraCall from '../../cameras/hooks/useCameraCall';
 import useCameraSource from '../../cameras/hooks/useCameraSource';
 import useIsLayerShown from '../../cameras/hooks/useIsLayerShown';
 import { findPairedCamera } from '../doorbellRules';
-import useIdleDismissal from '../useIdleDismissal';
 import DoorLockList from './DoorLockList';
 import RingWithoutCamera from './RingWithoutCamera';
+
+const IDLE_TIMEOUT_MS = 60_000;
+/** A conversation needs no touch, but a microphone that was left open must still close. */
+const TALKING_TIMEOUT_MS = 5 * 60_000;
 
 export default function DoorbellCall({ ring, onDismiss }) {
     const theme = useTheme();
@@ -31,14 +36,15 @@ export default function DoorbellCall({ ring, onDismiss }) {
     const cameraId = doorbell?.cameraId ?? pairedCameraId;
     const source = useCameraSource(cameraId);
     const call = useCameraCall(source, useIsLayerShown('doorbell'));
-    const recordTouch = useIdleDismissal({ ring, isTalking: call.isTalking, onDismiss });
+    const timeoutMs = call.isTalking ? TALKING_TIMEOUT_MS : IDLE_TIMEOUT_MS;
     const screenStyle = { backgroundColor: theme.mediaGround, paddingTop: insets.top, paddingBottom: insets.bottom };
+
+    useEffect(() => startIdleTimer(timeoutMs, onDismiss), [timeoutMs, onDismiss, ring]);
 
     return (
         <View
             role="dialog"
             aria-label={getText('doorbell.title')}
-            onTouchStart={() => recordTouch()}
             onAccessibilityEscape={onDismiss}
             style={[styles.screen, isTablet && styles.tabletScreen, screenStyle]}
         >
