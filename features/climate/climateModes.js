@@ -36,13 +36,18 @@ export function getActivity(snapshot) {
     return getMode(snapshot) === 'off' ? undefined : activities[snapshot.values[activityCharacteristic]];
 }
 
-/** Returns the modes that `device` can be set to. */
-export function listModes(device) {
+/** Returns the modes that the device can be set to. */
+export function listModes(snapshot) {
+    const { device } = snapshot;
     const { modes, modeCharacteristic } = getEncoding(device);
     const characteristic = device?.characteristics[modeCharacteristic];
     const validModes = characteristic?.isWritable ? characteristic.validValues.map((value) => modes[value]) : [];
-    const hasPowerSwitch = device?.type === 'heaterCooler' && device.characteristics.active?.isWritable;
-    return MODE_ORDER.filter((mode) => validModes.includes(mode) || (mode === 'off' && hasPowerSwitch));
+    if (device?.type === 'heaterCooler' && device.characteristics.active?.isWritable) {
+        // A device with a fixed mode still needs a choice that switches it on.
+        const onModes = validModes.length > 0 ? validModes : [getSelectedMode(snapshot) ?? 'auto'];
+        return MODE_ORDER.filter((mode) => mode === 'off' || onModes.includes(mode));
+    }
+    return MODE_ORDER.filter((mode) => validModes.includes(mode));
 }
 
 /** Returns the characteristic values that put `device` in `mode`. */

@@ -1,4 +1,4 @@
-import { formatNumber } from '../../utils/format';
+import { formatNumber, formatPercent } from '../../utils/format';
 import { getText } from '../../utils/i18n';
 import { convertFromCelsius, formatTemperature } from '../../utils/temperature';
 import { getActivity, getMode } from './climateModes';
@@ -43,4 +43,10 @@ export function describeClimate(snapshot, unit) {
         describeTarget(snapshot, unit),
     ];
     return parts.filter(Boolean).join(', ') || getText('status.unknown');
+}
+
+/** Returns the room's name and, where the device measures it, its humidity. */
+export function describeRoom({ device, values: { humidity } }) {
+    const humidityText = humidity !== undefined && getText('climate.humidity', { percent: formatPercent(humidity) });
+    return [device?.roomName, humidityText].filter(Boolean).join(' · ');
 }

@@ -1,11 +1,14 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import TemperatureUnitRows from '../thermometers/components/TemperatureUnitRows';
+import { getClimateAppearance } from './climateAppearance';
+import ThermostatTile from './components/ThermostatTile';
+import { openThermostatPanel } from './openThermostatPanel';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="thermostat" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: ThermostatTile,
+    SettingsRows: TemperatureUnitRows,
+    pressDevice: ({ id, device }) => openThermostatPanel({ id, title: device.name }),
+    getPinAppearance(snapshot, theme) {
+        const appearance = getClimateAppearance(snapshot, theme);
+        return appearance.isActive ? appearance : { ...appearance, icon: 'thermostat' };
+    },
 };

@@ -20,6 +20,13 @@ export function canWrite({ device }, characteristicName) {
     return device?.characteristics[characteristicName]?.isWritable === true;
 }
 
+/** Returns whether a light has more to set than on and off. */
+export function hasAdjustments(snapshots) {
+    return (
+        snapshots.length > 1 || ['brightness', 'hue', 'colorTemperature'].some((name) => canWrite(snapshots[0], name))
+    );
+}
+
 /** Combines the `snapshots` of one light or of a group's members. `brightness` is the mean of the lamps that are on. */
 export function summarizeLights(snapshots) {
     const responding = snapshots.filter(isResponding);
@@ -29,7 +36,6 @@ export function summarizeLights(snapshots) {
     return {
         isOn: switchedOn.length > 0,
         isOff,
-        isDimmable: responding.some((snapshot) => canWrite(snapshot, 'brightness')),
         brightness: levels.length > 0 ? Math.round(mean(levels)) : undefined,
         hasMixedBrightness: Math.max(...levels) - Math.min(...levels) > BRIGHTNESS_TOLERANCE,
         onCount: switchedOn.length,

@@ -1,11 +1,25 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { playLightHaptic } from '../../utils/haptics';
+import LightTile from './components/LightTile';
+import definition from './definition';
+import { getLightsColor } from './lampColor';
+import { toggleLight } from './lightActions';
+import { summarizeLights } from './lightState';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="lightbulb" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: LightTile,
+    pressDevice({ id }) {
+        playLightHaptic();
+        toggleLight(id);
+    },
+    getPinAppearance(snapshot, theme, memberSnapshots = []) {
+        const snapshots = memberSnapshots.length > 0 ? memberSnapshots : [snapshot];
+        const { isOn } = summarizeLights(snapshots);
+        const color = getLightsColor(snapshots, theme);
+        return {
+            icon: definition.getDeviceIcon(snapshot.device),
+            color,
+            isActive: isOn,
+            glowColor: isOn ? color : undefined,
+        };
+    },
 };

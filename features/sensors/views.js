@@ -1,11 +1,17 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import SensorTile from './components/SensorTile';
+import definition from './definition';
+import { readSensor } from './sensorReading';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="motion-sensor" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: SensorTile,
+    getPinAppearance(snapshot, theme) {
+        const { toneName, isActive, isDetected } = readSensor(snapshot);
+        const color = theme.tones[toneName];
+        return {
+            icon: definition.getDeviceIcon(snapshot.device),
+            color,
+            isActive,
+            glowColor: isDetected ? color : undefined,
+        };
+    },
 };

@@ -1,11 +1,13 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import TemperatureUnitRows from './components/TemperatureUnitRows';
+import ThermometerTile from './components/ThermometerTile';
+import definition from './definition';
+import { readThermometer } from './thermometerReading';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="thermometer" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: ThermometerTile,
+    SettingsRows: TemperatureUnitRows,
+    getPinAppearance(snapshot, theme) {
+        const { toneName, isActive } = readThermometer(snapshot, 'C');
+        return { icon: definition.icon, color: theme.tones[toneName], isActive };
+    },
 };

@@ -1,0 +1,37 @@
+import { useWindowDimensions } from 'react-native';
+
+import DeviceNotice from '../../../components/DeviceNotice';
+import ListSection from '../../../components/ListSection';
+import Sheet from '../../../components/Sheet';
+import { useDevice } from '../../../hooks/useDevice';
+import useTheme from '../../../hooks/useTheme';
+import useTemperatureUnit from '../../thermometers/useTemperatureUnit';
+import { getClimateAppearance } from '../climateAppearance';
+import { listModes } from '../climateModes';
+import { describeRoom } from '../climateText';
+import ModeSelector from './ModeSelector';
+import SetpointControls from './SetpointControls';
+import ThermostatRing from './ThermostatRing';
+
+const SHEET_WIDTH = 500;
+const SHEET_PADDING = 20;
+
+export default function ThermostatPanel({ id, title, config, onClose }) {
+    const snapshot = useDevice(id);
+    const unit = useTemperatureUnit(config);
+    const { color } = getClimateAppearance(snapshot, useTheme());
+    const contentWidth = Math.min(useWindowDimensions().width, SHEET_WIDTH) - 2 * SHEET_PADDING;
+
+    return (
+        <Sheet title={title} subtitle={describeRoom(snapshot)} maxWidth={SHEET_WIDTH} onClose={onClose}>
+            <DeviceNotice snapshots={[snapshot]} />
+            <ThermostatRing snapshot={snapshot} unit={unit} color={color} width={280} />
+            <SetpointControls snapshot={snapshot} unit={unit} width={contentWidth} height={68} />
+            {listModes(snapshot).length > 0 && (
+                <ListSection isPadded>
+                    <ModeSelector snapshot={snapshot} />
+                </ListSection>
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,130 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import IconButton from '../../../components/IconButton';
+import IconChip from '../../../components/IconChip';
+import TileFrame from '../../../components/TileFrame';
+import useTheme from '../../../hooks/useTheme';
+import useTile from '../../../hooks/useTile';
+import useTileTitle from '../../../hooks/useTileTitle';
+import { openOverlay } from '../../../stores/overlayStore';
+import { applyAlpha } from '../../../utils/color';
+import { playLightHaptic } from '../../../utils/haptics';
+import { getText } from '../../../utils/i18n';
+import { createLazyComponent } from '../../../utils/lazyComponent';
+import { fitFontSize } from '../../../utils/textFit';
+import definition from '../definition';
+import { getLightsColor } from '../lampColor';
+import { toggleLight } from '../lightActions';
+import { getLightLayout } from '../lightLayout';
+import {
+    describeLights,
+    describeMembers,
+    formatLightValue,
+    getLightLevel,
+    hasAdjustments,
+    summarizeLights,
+} from '../lightState';
+import useLight from '../useLight';
+
+const LightPanel = createLazyComponent(() => import('./LightPanel'));
+
+/** The highest opacities at which the tile's text keeps a contrast of 4.5 over every lamp colour. */
+const FILL_ALPHAS = { dark: 0.3, light: 0.4 };
+
+export default function LightCard({ tile }) {
+    const theme = useTheme();
+    const metrics = useTile();
+    const [id] = tile.accessoryIds;
+    const { device, snapshots } = useLight(id);
+    const title = useTileTitle(tile, device);
+    const { isRow, isTall, buttonSize, chipSize, gap, textWidth, valueSize, titleSize } = getLightLayout(metrics);
+    const summary = summarizeLights(snapshots);
+    const { isOn } = summary;
+    const color = tile.colour ?? getLightsColor(snapshots, theme);
+    const valueText = formatLightValue(summary);
+    const memberText = describeMembers(summary);
+    const isCrowded = Boolean(memberText) && !isRow && !isTall;
+    const emptyFraction = 1 - getLightLevel(summary) / 100;
+    const fillOffset =
+        metrics.sliderAxis === 'vertical'
+            ? { translateY: emptyFraction * metrics.height }
+            : { translateX: -emptyFraction * metrics.width };
+    const fillStyle = { backgroundColor: applyAlpha(color, FILL_ALPHAS[theme.scheme]), transform: [fillOffset] };
+    const buttonInset = Math.round(metrics.padding / 3);
+
+    function handlePress() {
+        toggleLight(id);
+        playLightHaptic();
+    }
+
+    return (
+        <TileFrame
+            title={title}
+            stateText={describeLights(summary)}
+            snapshots={snapshots}
+            tint={isOn ? color : undefined}
+            underlay={<View style={[styles.fill, fillStyle]} />}
+            indicatorInset={buttonSize - 6}
+            hasControls
+            onPress={handlePress}
+        >
+            <View
+                aria-hidden
+                style={[styles.content, isRow && styles.row, isRow && isTall && styles.indented, { gap }]}
+            >
+                <IconChip
+                    icon={tile.icon || definition.getDeviceIcon(device)}
+                    size={isCrowded ? chipSize - 6 : chipSize}
+                    color={color}
+                    isActive={isOn}
+                />
+                <View style={{ maxWidth: textWidth }}>
+                    <AppText
+                        size={fitFontSize(valueText, textWidth, valueSize)}
+                        weight="bold"
+                        isNumeric
+                        numberOfLines={1}
+                    >
+                        {valueText}
+                    </AppText>
+                    <AppText
+                        size={titleSize}
+                        isSecondary={!isOn}
+                        numberOfLines={(isTall || isRow) && !memberText ? 2 : 1}
+                    >
+                        {title}
+                    </AppText>
+                    {memberText && (
+                        <AppText
+                            size={fitFontSize(memberText, textWidth, titleSize * 0.85)}
+                            weight="bold"
+                            numberOfLines={1}
+                        >
+                            {memberText}
+                        </AppText>
+                    )}
+                </View>
+            </View>
+            {hasAdjustments(snapshots) && (
+                <IconButton
+                    icon="tune-variant"
+                    label={getText('lights.openPanel', { name: title })}
+                    size={buttonSize}
+                    color={isOn ? theme.text : theme.textSecondary}
+                    backgroundColor="transparent"
+                    onPress={() => openOverlay(LightPanel, { id, title })}
+                    style={[styles.panelButton, { top: buttonInset, right: buttonInset }]}
+                />
+            )}
+        </TileFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    content: { flex: 1, justifyContent: 'space-between', pointerEvents: 'none' },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+    indented: { paddingLeft: '4%' },
+    panelButton: { position: 'absolute' },
+});

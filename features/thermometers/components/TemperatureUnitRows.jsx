@@ -1,0 +1,20 @@
+import ListSection from '../../../components/ListSection';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { getText } from '../../../utils/i18n';
+
+export default function TemperatureUnitRows({ tile, onChange }) {
+    return (
+        <ListSection title={getText('climate.unit')} isPadded>
+            <SegmentedControl
+                label={getText('climate.unit')}
+                options={[
+                    { value: null, label: getText('climate.defaultUnit') },
+                    { value: 'C', label: '°C' },
+                    { value: 'F', label: '°F' },
+                ]}
+                value={tile.config.unit}
+                onChange={(unit) => onChange({ config: { ...tile.config, unit } })}
+            />
+        </ListSection>
+    );
+}
