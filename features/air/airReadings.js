@@ -9,6 +9,8 @@ const RATINGS = {
     4: { name: 'inferior', toneName: 'orange' },
     5: { name: 'poor', toneName: 'red' },
 };
+const WORST_RATING = 5;
+const NEUTRAL_TONE_NAME = 'teal';
 const UNIT_NAMES = {
     carbonDioxideLevel: 'partsPerMillion',
     pm25Density: 'density',
@@ -18,12 +20,12 @@ const UNIT_NAMES = {
 
 export const POLLUTANT_NAMES = Object.keys(UNIT_NAMES);
 
-export function formatRating(airQuality) {
+function formatRating(airQuality) {
     const rating = RATINGS[Math.round(airQuality)];
     return getText(rating ? `air.ratings.${rating.name}` : 'status.unknown');
 }
 
-export function formatPollutant(name, value) {
+function formatPollutant(name, value) {
     return getText('air.amount', { value: formatNumber(value), unit: getText(`air.units.${UNIT_NAMES[name]}`) });
 }
 
@@ -45,13 +47,13 @@ function getVerdict({ airQuality, carbonDioxideDetected }) {
     return RATINGS[airQuality] ? { text: formatRating(airQuality), toneName: RATINGS[airQuality].toneName } : null;
 }
 
-/** Returns the main value as `{text, toneName?, pollutantName?}`: the verdict, or else the first pollutant. */
+/** Returns the main value as `{text, toneName, pollutantName?, isUnknown?}`: the verdict, or else the first pollutant. */
 export function getAirHeadline(values) {
     const [pollutant] = listPollutants(values);
     const fallback = pollutant
         ? { text: formatPollutant(pollutant.name, pollutant.value), pollutantName: pollutant.name }
-        : { text: getText('status.unknown') };
-    return getVerdict(values) ?? fallback;
+        : { text: getText('status.unknown'), isUnknown: true };
+    return getVerdict(values) ?? { ...fallback, toneName: NEUTRAL_TONE_NAME };
 }
 
 export function describeAir(values) {
@@ -59,4 +61,22 @@ export function describeAir(values) {
         getText('air.namedAmount', { name: label, amount: formatPollutant(name, value) }),
     );
     return [getVerdict(values)?.text, ...amounts].filter(Boolean).join(', ') || getText('status.unknown');
+}
+
+/** Returns what can be charted for `device`: each pollutant that it measures, then its rating. */
+export function listAirQuantities(device) {
+    const pollutants = POLLUTANT_NAMES.map((name) => ({
+        characteristicName: name,
+        label: getText(`air.readings.${name}`),
+        formatValue: (value) => formatPollutant(name, value),
+    }));
+    const rating = {
+        characteristicName: 'airQuality',
+        label: getText('air.rating'),
+        formatValue: formatRating,
+        axisMax: WORST_RATING,
+    };
+    return [...pollutants, rating]
+        .filter(({ characteristicName }) => device?.characteristics[characteristicName])
+        .map((quantity) => ({ ...quantity, toneName: NEUTRAL_TONE_NAME }));
 }

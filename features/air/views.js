@@ -1,11 +1,14 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { openHistoryPanel } from '../history/openHistoryPanel';
+import { getAirHeadline, listAirQuantities } from './airReadings';
+import AirTile from './components/AirTile';
+import definition from './definition';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="air-filter" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: AirTile,
+    pressDevice: ({ id, device }) =>
+        openHistoryPanel({ id, title: device.name, quantities: listAirQuantities(device) }),
+    getPinAppearance({ values }, theme) {
+        const { toneName, isUnknown } = getAirHeadline(values);
+        return { icon: definition.icon, color: theme.tones[toneName], isActive: !isUnknown };
+    },
 };

@@ -1,11 +1,21 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { findTileConfig } from '../../stores/findTileConfig';
+import { readBlind } from './blindState';
+import BlindSettingsRows from './components/BlindSettingsRows';
+import BlindTile from './components/BlindTile';
+import definition from './definition';
+import { openBlindPanel } from './openBlindPanel';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="blinds-horizontal" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: BlindTile,
+    SettingsRows: BlindSettingsRows,
+    pressDevice: ({ id, device }) =>
+        openBlindPanel({ id, title: device.name, config: findTileConfig(definition, device) }),
+    getPinAppearance(snapshot, theme) {
+        const { position, isBlocked } = readBlind(snapshot, findTileConfig(definition, snapshot.device));
+        if (isBlocked) {
+            return { icon: 'alert', color: theme.tones.red, isActive: true };
+        }
+        const icon = position?.percent === 0 ? 'blinds-horizontal-closed' : definition.icon;
+        return { icon, color: theme.tones.blue, isActive: position?.percent > 0 };
+    },
 };

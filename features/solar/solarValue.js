@@ -24,7 +24,7 @@ export function convertLux(lux, { unit, scale }) {
     return unit === 'kW' ? value / 1000 : value;
 }
 
-export function formatSolarValue(value, unit) {
+function formatSolarValue(value, unit) {
     if (unit === '%') {
         return formatPercent(value);
     }
@@ -37,4 +37,21 @@ export function describeSolar({ lightLevel }, config) {
     return lightLevel === undefined
         ? getText('status.unknown')
         : formatSolarValue(convertLux(lightLevel, config), config.unit);
+}
+
+/** Returns the description of a solar tile's value that HistoryChart and HistoryPanel take. */
+export function getSolarQuantity(config) {
+    return {
+        characteristicName: 'lightLevel',
+        label: getText(`solar.roles.${config.role}`),
+        toneName: SOLAR_ROLES[config.role].toneName,
+        axisMax: config.unit === '%' ? 100 : undefined,
+        convertValue: (lux) => convertLux(lux, config),
+        formatValue: (value) => formatSolarValue(value, config.unit),
+    };
+}
+
+export function getSolarAppearance({ lightLevel = 0 }, config, theme) {
+    const { icon, toneName } = SOLAR_ROLES[config.role];
+    return { icon, color: theme.tones[toneName], isActive: convertLux(lightLevel, config) > 0 };
 }

@@ -1,11 +1,17 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { findTileConfig } from '../../stores/findTileConfig';
+import { openHistoryPanel } from '../history/openHistoryPanel';
+import SolarSettingsRows from './components/SolarSettingsRows';
+import SolarTile from './components/SolarTile';
+import definition from './definition';
+import { getSolarAppearance, getSolarQuantity } from './solarValue';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="solar-power-variant" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: SolarTile,
+    SettingsRows: SolarSettingsRows,
+    pressDevice({ id, device }) {
+        const quantity = getSolarQuantity(findTileConfig(definition, device));
+        return openHistoryPanel({ id, title: device.name, quantities: [quantity] });
+    },
+    getPinAppearance: ({ device, values }, theme) =>
+        getSolarAppearance(values, findTileConfig(definition, device), theme),
 };

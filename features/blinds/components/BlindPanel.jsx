@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import DeviceNotice from '../../../components/DeviceNotice';
+import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
+import Sheet from '../../../components/Sheet';
+import useFormFactor from '../../../hooks/useFormFactor';
+import { getText } from '../../../utils/i18n';
+import { describeCondition } from '../blindState';
+import useBlind from '../useBlind';
+import AxisSlider from './AxisSlider';
+import BlindDrawing from './BlindDrawing';
+import PositionSurface from './PositionSurface';
+
+const DRAWING_WIDTHS = { tablet: 380, phone: 250 };
+const DRAWING_HEIGHT = 220;
+
+export default function BlindPanel({ id, title, config, onClose }) {
+    const drawingWidth = DRAWING_WIDTHS[useFormFactor()];
+    const control = useBlind(id, config);
+    const { snapshot, blind, moveAxis, stopMovement } = control;
+    const conditionText = describeCondition(blind);
+    const subtitle = [snapshot.device?.roomName, conditionText].filter(Boolean).join(' · ');
+    const buttons = [
+        { action: 'open', icon: 'arrow-up', onPress: () => moveAxis('position', 100) },
+        { action: 'stop', icon: 'stop', onPress: stopMovement },
+        { action: 'close', icon: 'arrow-down', onPress: () => moveAxis('position', 0) },
+    ];
+
+    return (
+        <Sheet title={title} subtitle={subtitle} maxWidth={500} onClose={onClose}>
+            <DeviceNotice snapshots={[snapshot]} />
+            {blind.isBlocked && <Notice severity="warning" message={getText('blinds.blockedHint')} />}
+            <View style={styles.window}>
+                <PositionSurface control={control} axis="vertical" length={DRAWING_HEIGHT}>
+                    <BlindDrawing blind={blind} width={drawingWidth} height={DRAWING_HEIGHT} />
+                </PositionSurface>
+                {blind.position?.isWritable && (
+                    <View style={styles.buttons}>
+                        {buttons.map(({ action, ...buttonProps }) => (
+                            <IconButton
+                                key={action}
+                                label={getText(`blinds.actions.${action}`)}
+                                size={64}
+                                isDisabled={snapshot.status === 'unreachable'}
+                                {...buttonProps}
+                            />
+                        ))}
+                    </View>
+                )}
+            </View>
+            {blind.position && <AxisSlider control={control} axisName="position" />}
+            {blind.tilt && <AxisSlider control={control} axisName="tilt" />}
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    window: { flexDirection: 'row', justifyContent: 'center', gap: 16 },
+    buttons: { justifyContent: 'space-between' },
+});

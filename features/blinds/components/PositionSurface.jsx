@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import useSliderGesture from '../../../hooks/useSliderGesture';
+
+/** Moves the blind of `control` (see useBlind) with a drag along `axis`. A drag of `length` points is its full travel. */
+export default function PositionSurface({ control, axis, length, isDisabled, style, children }) {
+    const { snapshot, blind, previewAxis, moveAxis } = control;
+    const axisName = blind.position ? 'position' : 'tilt';
+    const gesture = useSliderGesture({
+        axis,
+        length,
+        value: blind[axisName]?.percent,
+        isDisabled: isDisabled || !blind[axisName]?.isWritable || snapshot.status === 'unreachable',
+        onChange: (percent) => previewAxis(axisName, percent),
+        onChangeEnd: (percent) => moveAxis(axisName, percent),
+    });
+
+    return (
+        <GestureDetector gesture={gesture} touchAction={axis === 'vertical' ? 'pan-x' : 'pan-y'}>
+            <View collapsable={false} style={style}>
+                {children}
+            </View>
+        </GestureDetector>
+    );
+}
