@@ -1,11 +1,10 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { getStateAppearance } from '../access/stateAppearance';
+import { getAlarmState } from './alarmState';
+import AlarmTile from './components/AlarmTile';
+import { openAlarmPanel } from './openAlarmPanel';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="shield-home" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: AlarmTile,
+    pressDevice: (snapshot) => openAlarmPanel(snapshot.id),
+    getPinAppearance: (snapshot, theme) => getStateAppearance(getAlarmState(snapshot), theme),
 };

@@ -1,11 +1,12 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { createLazyComponent } from '../../utils/lazyComponent';
+import { getStateAppearance } from '../access/stateAppearance';
+import LockTile from './components/LockTile';
+import { getLockState } from './lockState';
+import { openLockMenu } from './openLockMenu';
 
-// SCAFFOLD
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="lock" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: LockTile,
+    SettingsRows: createLazyComponent(() => import('./components/LatchSettings')),
+    pressDevice: (snapshot) => openLockMenu(snapshot.id),
+    getPinAppearance: (snapshot, theme) => getStateAppearance(getLockState(snapshot), theme),
 };

@@ -1,11 +1,10 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import SceneTile from './components/SceneTile';
+import definition from './definition';
+import { pressScene } from './pressScene';
+import { isSceneActive } from './sceneState';
 
-// SCAFFOLD
-export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="creation" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
-};
+function getPinAppearance({ device }, theme, targetSnapshots) {
+    return { icon: definition.icon, color: theme.accent, isActive: isSceneActive(device, targetSnapshots) };
+}
+
+export default { Tile: SceneTile, pressDevice: pressScene, getPinAppearance };

@@ -1,11 +1,18 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import { getText } from '../../utils/i18n';
+import { createLazyComponent } from '../../utils/lazyComponent';
+import { getStateAppearance } from '../access/stateAppearance';
+import SecurityTile from './components/SecurityTile';
+import { openSecuritySheet } from './openSecuritySheet';
+import { getMemberState } from './securityState';
 
-// SCAFFOLD
+function getPinAppearance(snapshot, theme) {
+    const state = getMemberState(snapshot);
+    return { ...getStateAppearance(state, theme), isActive: state.name === 'open', stateText: state.text };
+}
+
 export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="window-closed-variant" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
+    Tile: SecurityTile,
+    SettingsRows: createLazyComponent(() => import('./components/MemberSettings')),
+    pressDevice: (snapshot) => openSecuritySheet([snapshot.id], getText('kinds.security')),
+    getPinAppearance,
 };

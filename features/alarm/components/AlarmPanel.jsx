@@ -1,0 +1,30 @@
+import Notice from '../../../components/Notice';
+import Sheet from '../../../components/Sheet';
+import { useDevice } from '../../../hooks/useDevice';
+import { getText } from '../../../utils/i18n';
+import DoubleTapGuard from '../../access/components/DoubleTapGuard';
+import StateBanner from '../../access/components/StateBanner';
+import { useDeviceName } from '../../access/useDeviceName';
+import { getAlarmState } from '../alarmState';
+import AlarmModes from './AlarmModes';
+
+/** The width is that of the narrowest phone. The buttons stretch in a wider sheet. */
+const MODES_BOX = { width: 320, height: 196 };
+
+export default function AlarmPanel({ deviceId, tile, onClose }) {
+    const snapshot = useDevice(deviceId);
+    const name = useDeviceName(snapshot);
+    const { statusFault, statusTampered } = snapshot.values;
+
+    return (
+        <DoubleTapGuard>
+            <Sheet title={tile?.title || name} subtitle={snapshot.device?.roomName} maxWidth={460} onClose={onClose}>
+                <StateBanner state={getAlarmState(snapshot)} tile={tile} />
+                {statusFault && <Notice severity="warning" message={getText('alarm.fault')} />}
+                {statusTampered && <Notice severity="warning" message={getText('alarm.tampered')} />}
+                {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+                <AlarmModes snapshot={snapshot} tile={tile} box={MODES_BOX} />
+            </Sheet>
+        </DoubleTapGuard>
+    );
+}

@@ -1,0 +1,32 @@
+import Notice from '../../../components/Notice';
+import Sheet from '../../../components/Sheet';
+import { useDevice } from '../../../hooks/useDevice';
+import { getText } from '../../../utils/i18n';
+import DoubleTapGuard from '../../access/components/DoubleTapGuard';
+import StateBanner from '../../access/components/StateBanner';
+import { useDeviceName } from '../../access/useDeviceName';
+import { getLockState } from '../lockState';
+import useLatchId from '../useLatchId';
+import LockActions from './LockActions';
+
+const FAULT_STATE_NAMES = ['jammed', 'obstructed'];
+
+export default function LockMenu({ deviceId, tile, onClose }) {
+    const snapshot = useDevice(deviceId);
+    const latchId = useLatchId(snapshot.device);
+    const name = useDeviceName(snapshot);
+    const state = getLockState(snapshot);
+
+    return (
+        <DoubleTapGuard>
+            <Sheet title={tile?.title || name} subtitle={snapshot.device?.roomName} maxWidth={460} onClose={onClose}>
+                <StateBanner state={state} tile={tile} />
+                {FAULT_STATE_NAMES.includes(state.name) && (
+                    <Notice severity="warning" message={getText(`locks.advice.${state.name}`)} />
+                )}
+                {snapshot.values.lowBattery && <Notice severity="warning" message={getText('status.lowBattery')} />}
+                <LockActions snapshot={snapshot} latchId={latchId} />
+            </Sheet>
+        </DoubleTapGuard>
+    );
+}

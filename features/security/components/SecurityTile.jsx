@@ -1,0 +1,38 @@
+import TileFrame from '../../../components/TileFrame';
+import TileItemGrid from '../../../components/TileItemGrid';
+import TileSplit from '../../../components/TileSplit';
+import TileSummary from '../../../components/TileSummary';
+import { useDevices } from '../../../hooks/useDevices';
+import useTheme from '../../../hooks/useTheme';
+import { getText } from '../../../utils/i18n';
+import { getUnavailableTextKey } from '../../access/accessStates';
+import { getStateAppearance } from '../../access/stateAppearance';
+import { openSecuritySheet } from '../openSecuritySheet';
+import { getSecurityState } from '../securityState';
+import useMembers from '../useMembers';
+
+export default function SecurityTile({ tile }) {
+    const snapshots = useDevices(tile.accessoryIds);
+    const members = useMembers(snapshots);
+    const title = tile.title || (members.length === 1 ? members[0].title : getText('kinds.security'));
+    const state = getSecurityState(snapshots);
+    const { tint, ...appearance } = getStateAppearance(state, useTheme(), tile);
+    // Unreachable members read "?", so TileFrame must not see them and show "No response" instead.
+    const frameSnapshots = members.every((member) => member.isMissing)
+        ? snapshots
+        : snapshots.filter((snapshot) => !getUnavailableTextKey(snapshot));
+
+    return (
+        <TileFrame
+            title={title}
+            stateText={`${state.text}, ${state.detail}`}
+            snapshots={frameSnapshots}
+            tint={tint}
+            onPress={() => openSecuritySheet(tile.accessoryIds, title)}
+        >
+            <TileSplit renderAside={members.length > 1 && ((box) => <TileItemGrid items={members} box={box} />)}>
+                <TileSummary {...appearance} value={state.text} title={title} detail={state.detail} />
+            </TileSplit>
+        </TileFrame>
+    );
+}

@@ -1,0 +1,8 @@
+import { openOverlay } from '../../stores/overlayStore';
+import { createLazyComponent } from '../../utils/lazyComponent';
+
+const SecuritySheet = createLazyComponent(() => import('./components/SecuritySheet'));
+
+export function openSecuritySheet(memberIds, title) {
+    return openOverlay(SecuritySheet, { memberIds, title });
+}
