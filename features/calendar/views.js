@@ -1,11 +1,4 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import CalendarSettings from './components/CalendarSettings';
+import CalendarTile from './components/CalendarTile';
 
-// SCAFFOLD
-export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="calendar-month" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
-};
+export default { Tile: CalendarTile, SettingsRows: CalendarSettings };

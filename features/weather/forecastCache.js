@@ -4,10 +4,9 @@ import random from 'lodash/random';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-import { HOUR_MS } from '../../services/weather/parseForecast';
+import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createPersistedStore, waitForStores } from '../../stores/createPersistedStore';
 
-const MINUTE_MS = 60_000;
 const MAX_DELAY_MS = 24 * HOUR_MS;
 /** Longer than the 25 hours of the day on which daylight saving time ends. */
 const HISTORY_MS = 26 * HOUR_MS;

@@ -2,7 +2,8 @@ import sortBy from 'lodash/sortBy';
 import sortedUniqBy from 'lodash/sortedUniqBy';
 import { z } from 'zod';
 
-export const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../../constants/time';
+
 const MAX_ENTRY_COUNT = 1000;
 
 const optionalNumberSchema = z.number().nullish();

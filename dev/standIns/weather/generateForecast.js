@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
-import { HOUR_MS } from '../../../services/weather/parseForecast';
+import { HOUR_MS } from '../../../constants/time';
 
 const HOURLY_ENTRY_COUNT = 55;
 const FORECAST_HOUR_COUNT = 9 * 24;

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import AppText from '../../../components/AppText';
+import TileSections from '../../../components/TileSections';
 import useTile from '../../../hooks/useTile';
 import { getWeatherLayout } from '../utils/weatherLayout';
 import { formatUpdateTime } from '../utils/weatherText';
@@ -35,18 +34,5 @@ export default function WeatherOverview({ outlook, unit, title, isOutdated }) {
         ),
     };
 
-    return (
-        <View style={styles.overview}>
-            {Object.entries(frames).map(([name, frame]) => (
-                <View key={name} style={[styles.section, frame]}>
-                    {renderers[name]({ width: frame.width, height: frame.height })}
-                </View>
-            ))}
-        </View>
-    );
+    return <TileSections frames={frames} renderers={renderers} />;
 }
-
-const styles = StyleSheet.create({
-    overview: { flex: 1, pointerEvents: 'none' },
-    section: { position: 'absolute' },
-});

@@ -5,7 +5,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
-import { HOUR_MS } from '../../../services/weather/parseForecast';
+import { HOUR_MS } from '../../../constants/time';
 import { getCondition, isNightSymbol, isWetCondition } from './conditions';
 
 export const FORECAST_DAY_COUNT = 6;

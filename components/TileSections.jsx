@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+
+/** Fills a TileFrame with one section for each of `frames`, drawn by `renderers[name]({ width, height })`. */
+export default function TileSections({ frames, renderers }) {
+    return (
+        <View style={styles.sections}>
+            {Object.entries(frames).map(([name, frame]) => (
+                <View key={name} style={[styles.section, frame]}>
+                    {renderers[name]({ width: frame.width, height: frame.height })}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sections: { flex: 1, pointerEvents: 'box-none' },
+    section: { position: 'absolute', pointerEvents: 'box-none' },
+});
