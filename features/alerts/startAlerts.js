@@ -4,21 +4,20 @@ import { startStoreEffect } from '../../stores/startStoreEffect';
 import { selectShownAlerts, startHazardMonitor, useAlertStore } from './alertStore';
 import AlertScreen from './components/AlertScreen';
 
-function showAlertScreen() {
+function updateAlertScreen(shownAlerts) {
+    if (shownAlerts.length === 0) {
+        closeOverlay(AlertScreen);
+        return;
+    }
     const releaseHold = holdPanelAwake();
     openOverlay(AlertScreen, {}, { layer: 'alert' }).then(releaseHold);
-    return () => closeOverlay(AlertScreen);
 }
 
 /** Wakes the panel and covers it while any alert is neither cleared nor dismissed. Returns a stop function. */
 export function startAlerts() {
     const stopFunctions = [
         startHazardMonitor(),
-        startStoreEffect(
-            [useAlertStore],
-            (state) => selectShownAlerts(state).length > 0,
-            (hasAlerts) => (hasAlerts ? showAlertScreen() : undefined),
-        ),
+        startStoreEffect([useAlertStore], selectShownAlerts, updateAlertScreen),
     ];
     return () => stopFunctions.forEach((stop) => stop());
 }

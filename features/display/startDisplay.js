@@ -6,7 +6,6 @@ import { useConfigStore } from '../../stores/configStore';
 import { dimPanel, startIdleTimer, useDisplayStore, wakePanel } from '../../stores/displayStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
 import { reportError } from '../../utils/errorReporting';
-import { startPin } from '../pin/pinStorage';
 import { createBrightnessController } from './createBrightnessController';
 import { getDimTimeoutSec, shouldKeepAwake } from './dimTimeout';
 import { startCameraWake, startSensorWake } from './wakeSources';
@@ -59,13 +58,12 @@ function startScreenSync(environmentStore, display) {
 }
 
 /** Runs dimming, waking, keep-awake and the orientation lock. Returns a stop function. */
-export function startDisplay({ display, presence, secrets }) {
+export function startDisplay({ display, presence }) {
     const environmentStore = createStore(() => ({
         isAppActive: AppState.currentState !== 'background',
         formFactor: getFormFactor(Dimensions.get('window')),
     }));
     const stopFunctions = [
-        startPin({ secrets }),
         watchEnvironment(environmentStore),
         startDimTimer(environmentStore),
         startBrightnessSync(environmentStore, display),

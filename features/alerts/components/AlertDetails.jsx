@@ -64,7 +64,8 @@ export default function AlertDetails({ alert: { hazard, deviceId, raisedAt }, is
                 <AppText role="heading" variant="title" size={20}>
                     {title}
                 </AppText>
-                <AppText size={15}>{[roomName, sourceText].filter(Boolean).join(' · ')}</AppText>
+                <AppText size={17}>{roomName}</AppText>
+                <AppText variant="caption">{sourceText}</AppText>
             </View>
             {action}
         </View>

@@ -6,15 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
 import Button from '../../../components/Button';
-import ThemeProvider from '../../../components/ThemeProvider';
-import useTheme from '../../../hooks/useTheme';
+import { WHITE } from '../../../constants/colors';
+import { ThemeContext } from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
+import { createTheme } from '../../../utils/theme';
 import { dismissAlerts, selectShownAlerts, useAlertStore } from '../alertStore';
 import AlertDetails from './AlertDetails';
 
+// An alert looks the same in both schemes and with any accent colour.
+const ALERT_THEME = createTheme({ scheme: 'dark', accent: WHITE, hasPhoto: false });
+
 export default function AlertScreen() {
-    const theme = useTheme();
     const insets = useSafeAreaInsets();
     const alerts = useAlertStore(useShallow(selectShownAlerts));
 
@@ -26,17 +29,21 @@ export default function AlertScreen() {
         return null;
     }
     const { kind, toneName } = alerts[0].hazard;
-    const color = theme.tones[toneName];
+    const color = ALERT_THEME.tones[toneName];
 
     return (
-        <ThemeProvider scheme="dark">
+        <ThemeContext value={ALERT_THEME}>
             <StatusBar style="light" />
             <View
                 role="alertdialog"
                 aria-label={getText(`alerts.${kind}.title`)}
                 style={[
                     styles.screen,
-                    { backgroundColor: theme.mediaGround, paddingTop: insets.top, paddingBottom: insets.bottom + 28 },
+                    {
+                        backgroundColor: ALERT_THEME.mediaGround,
+                        paddingTop: insets.top,
+                        paddingBottom: insets.bottom + 28,
+                    },
                 ]}
             >
                 <LinearGradient
@@ -50,7 +57,7 @@ export default function AlertScreen() {
                 </ScrollView>
                 <Button label={getText('common.dismiss')} onPress={dismissAlerts} style={styles.dismiss} />
             </View>
-        </ThemeProvider>
+        </ThemeContext>
     );
 }
 

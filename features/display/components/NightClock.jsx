@@ -25,7 +25,7 @@ export default function NightClock() {
     }
     const { x, y } = getClockOffset(now);
     const transform = [{ translateX: x * width * MAX_SHIFT }, { translateY: y * height * MAX_SHIFT }];
-    const color = applyAlpha(theme.tones.amber, 0.6);
+    const color = applyAlpha(theme.tones.amber, 0.85);
     const timeSize = Math.round(width * TIME_SIZE);
 
     return (

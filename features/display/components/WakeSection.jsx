@@ -1,3 +1,4 @@
+import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
 import Notice from '../../../components/Notice';
 import SwitchRow from '../../../components/SwitchRow';
@@ -20,14 +21,22 @@ export default function WakeSection() {
     return (
         <>
             <ListSection title={getText('display.wakeSources')} footer={getText('display.wakeNote')}>
-                <SwitchRow
-                    icon="gesture-tap"
-                    title={getText('display.touch')}
-                    subtitle={getText(isTouchRequired ? 'display.touchRequired' : 'display.touchNote')}
-                    isOn={wakeTouch || isTouchRequired}
-                    isDisabled={isTouchRequired}
-                    onChange={(isOn) => updateSettings({ wakeTouch: isOn })}
-                />
+                {isTouchRequired ? (
+                    <ListRow
+                        icon="gesture-tap"
+                        title={getText('display.touch')}
+                        subtitle={getText('display.touchRequired')}
+                        value={getText('common.on')}
+                    />
+                ) : (
+                    <SwitchRow
+                        icon="gesture-tap"
+                        title={getText('display.touch')}
+                        subtitle={getText('display.touchNote')}
+                        isOn={wakeTouch}
+                        onChange={(isOn) => updateSettings({ wakeTouch: isOn })}
+                    />
+                )}
                 <SwitchRow
                     icon="camera-front-variant"
                     title={getText('display.frontCamera')}

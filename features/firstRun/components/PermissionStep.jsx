@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
@@ -10,14 +10,22 @@ import StepLayout from './StepLayout';
 export default function PermissionStep({ name, onGrant, onSkip }) {
     const { requestAccess } = usePermission(name);
     const [phase, setPhase] = useState('explaining');
+    const isSkipped = useRef(false);
 
     async function requestPermission() {
         setPhase('requesting');
-        if ((await requestAccess()) === 'denied') {
+        const status = await requestAccess();
+        if (status === 'denied') {
             setPhase('denied');
-        } else {
+        } else if (!isSkipped.current) {
             onGrant();
         }
+    }
+
+    // Skipping stays possible during a request, so one that never settles cannot block first run.
+    function skipStep() {
+        isSkipped.current = true;
+        onSkip();
     }
 
     const actions = (
@@ -26,9 +34,9 @@ export default function PermissionStep({ name, onGrant, onSkip }) {
                 variant="primary"
                 label={getText('common.continue')}
                 isBusy={phase === 'requesting'}
-                onPress={phase === 'denied' ? onSkip : requestPermission}
+                onPress={phase === 'denied' ? skipStep : requestPermission}
             />
-            {phase === 'explaining' && <Button variant="plain" label={getText('firstRun.skip')} onPress={onSkip} />}
+            {phase !== 'denied' && <Button variant="plain" label={getText('firstRun.skip')} onPress={skipStep} />}
         </>
     );
 
