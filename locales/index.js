@@ -8,6 +8,7 @@ import safety from './en/safety.json';
 import dashboard from './en/dashboard.json';
 import info from './en/info.json';
 import wall from './en/wall.json';
+import backup from './en/backup.json';
 
 export const english = {
     ...lead,
@@ -20,6 +21,7 @@ export const english = {
     ...dashboard,
     ...info,
     ...wall,
+    ...backup,
 };
 
 export const translationLoaders = {};
