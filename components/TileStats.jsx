@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { fitFontSize } from '../utils/textFit';
 import AppText from './AppText';
 
-/** A grid of secondary values. Each of `stats` is `{label, text, unit?}`. */
-export default function TileStats({ stats, width, rowHeight, columnCount = stats.length }) {
-    const cellWidth = Math.floor(width / columnCount);
+/** A row of secondary values. Each of `stats` is `{label, text, unit?}`. */
+export default function TileStats({ stats, width, rowHeight }) {
+    const cellWidth = Math.floor(width / stats.length);
     const captionSize = Math.max(11, Math.round(rowHeight * 0.19));
     const textSize = Math.min(...stats.map(({ text }) => fitFontSize(text, cellWidth - 6, rowHeight * 0.36)));
 
     return (
-        <View style={[styles.grid, { width }]}>
+        <View style={[styles.row, { width }]}>
             {stats.map(({ label, text, unit }) => (
                 <View key={label} style={[styles.cell, { width: cellWidth, height: rowHeight }]}>
                     <AppText size={captionSize} isSecondary numberOfLines={1}>
@@ -31,7 +31,7 @@ export default function TileStats({ stats, width, rowHeight, columnCount = stats
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', pointerEvents: 'none' },
+    row: { flexDirection: 'row', alignSelf: 'center', pointerEvents: 'none' },
     cell: { justifyContent: 'center' },
     unit: { marginTop: -2 },
 });

@@ -17,7 +17,7 @@ function getRowLayout({ contentWidth, contentHeight }, statCount) {
     const chartWidth = sideWidth - statsWidth;
     return {
         header: { width: headerWidth, height: contentHeight, isStacked: headerWidth < WIDE_MIN_WIDTH },
-        stats: { count, columnCount: count, width: statsWidth, rowHeight: 60 },
+        stats: { count, width: statsWidth, rowHeight: 60 },
         chart: chartWidth >= MIN_CHART_WIDTH ? { width: chartWidth, height: contentHeight } : null,
     };
 }
@@ -28,22 +28,16 @@ function getColumnLayout({ contentWidth, contentHeight, scale }, statCount) {
     const rowHeight = Math.max(50, Math.round(35 * scale));
     const statsWidth = statCount * rowHeight * 1.15;
     const hasStatsBeside = contentWidth - statsWidth >= 3.6 * headerHeight;
-    const columnCount = hasStatsBeside ? statCount : clamp(Math.floor(contentWidth / MIN_STAT_WIDTH), 1, statCount);
-    const maxRowCount = Math.floor((contentHeight - headerHeight) / rowHeight);
-    const rowCount = hasStatsBeside || statCount === 0 ? 0 : Math.min(Math.ceil(statCount / columnCount), maxRowCount);
-    const chartHeight = contentHeight - headerHeight - rowCount * rowHeight - 6 * scale;
+    const count = Math.min(statCount, Math.floor(contentWidth / MIN_STAT_WIDTH));
+    const statsHeight = hasStatsBeside || count === 0 ? 0 : rowHeight;
+    const chartHeight = contentHeight - headerHeight - statsHeight - 10;
     return {
         header: {
             width: contentWidth - (hasStatsBeside ? Math.ceil(statsWidth) + 1 : 0),
             height: headerHeight,
             isStacked,
         },
-        stats: {
-            count: hasStatsBeside ? statCount : rowCount * columnCount,
-            columnCount,
-            width: hasStatsBeside ? statsWidth : contentWidth,
-            rowHeight,
-        },
+        stats: { count, width: hasStatsBeside ? statsWidth : contentWidth, rowHeight },
         chart: chartHeight >= MIN_CHART_HEIGHT ? { width: contentWidth, height: chartHeight } : null,
     };
 }

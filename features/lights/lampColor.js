@@ -7,6 +7,7 @@ const NEUTRAL_WHITE = { mireds: 200, h: 47, s: 42 };
 const WARM_WHITE = { mireds: 500, h: 33, s: 88 };
 const MAX_WHITE_SATURATION = 12;
 const MIN_DRAWN_SATURATION = 42;
+const FILL_LIGHTNESS = 74;
 
 /** The hue and saturation that each lamp had when a white was chosen. Many lamps go on reporting them. */
 const replacedColors = new Map();
@@ -36,6 +37,11 @@ export function getLampColor({ device, values: { hue, saturation, colorTemperatu
         return colord({ h: hue, s: Math.max(saturation, MIN_DRAWN_SATURATION), v: 100 }).toHex();
     }
     return colorTemperature === undefined ? undefined : getWhiteColor(colorTemperature);
+}
+
+/** Returns `color` at a lightness on which dark text is readable whatever the hue. */
+export function getFillColor(color) {
+    return colord({ ...colord(color).toHsl(), l: FILL_LIGHTNESS }).toHex();
 }
 
 /** Returns the colour of the first lamp of `snapshots` that is on. */

@@ -22,7 +22,7 @@ export function getLightLayout({ contentWidth, contentHeight, scale }) {
         chipSize,
         gap,
         textWidth: isRow ? contentWidth - chipSize - gap - buttonSize * 0.7 : contentWidth,
-        valueSize: contentHeight * (isRow ? 0.34 : 0.27),
+        valueSize: isRow ? contentHeight * 0.34 : Math.min(contentHeight * 0.27, contentWidth / 3),
         titleSize: Math.max(12, Math.round(13.5 * scale) - (isRow ? 0 : 1)),
     };
 }

@@ -41,8 +41,8 @@ export default function BlindDrawing({ blind: { position, tilt }, color, width, 
         <Svg aria-hidden width={width} height={height}>
             <Defs>
                 <LinearGradient id={`${id}sky`} x1="0" y1="0" x2="0" y2="1">
-                    <Stop offset="0" stopColor={theme.tones.indigo} />
-                    <Stop offset="1" stopColor={theme.tones.blue} />
+                    <Stop offset="0" stopColor={theme.tones.indigo} stopOpacity={theme.isDark ? 0.4 : 0.7} />
+                    <Stop offset="1" stopColor={theme.tones.blue} stopOpacity={0.6} />
                 </LinearGradient>
                 <ClipPath id={`${id}frame`}>
                     <Rect {...frame} />

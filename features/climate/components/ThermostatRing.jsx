@@ -11,6 +11,8 @@ import { describeOperation, formatCurrentDegrees } from '../climateText';
 import { listSetpointNames } from '../setpoints';
 
 const SWEEP_RADIANS = (4 * Math.PI) / 3;
+/** The part of the arc on each side of a setpoint that its knob covers. */
+const KNOB_FRACTION = 0.04;
 const DEFAULT_RANGE = { min: 10, max: 35 };
 
 function createRingGeometry(width, min, max) {
@@ -44,6 +46,9 @@ export default function ThermostatRing({ snapshot, unit, color, width }) {
     const { strokeWidth, getPoint, getArc } = createRingGeometry(width, min, max);
     const targets = names.map((name) => values[name]);
     const hasThresholds = names.length > 1;
+    const isCurrentMarkVisible = targets.every(
+        (target) => Math.abs(target - values.currentTemperature) > (max - min) * KNOB_FRACTION,
+    );
     const height = width / RING_ASPECT_RATIO;
     const degreesText = formatCurrentDegrees(snapshot, unit);
     const operationText = describeOperation(snapshot);
@@ -58,7 +63,7 @@ export default function ThermostatRing({ snapshot, unit, color, width }) {
                         stroke={color}
                     />
                 )}
-                {values.currentTemperature !== undefined && (
+                {values.currentTemperature !== undefined && isCurrentMarkVisible && (
                     <Circle {...getPoint(values.currentTemperature)} r={strokeWidth * 0.25} fill={theme.text} />
                 )}
                 {names.map((name) => (

@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     compact: { marginVertical: -COMPACT_OVERHANG },
     readout: { pointerEvents: 'none' },
     degrees: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-    title: { textAlign: 'center', paddingHorizontal: 12, pointerEvents: 'none' },
+    title: { textAlign: 'center', pointerEvents: 'none' },
 });

@@ -55,7 +55,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
                 {hasAxes && knownValues.length > 0 && <AppText {...textProps}>{formatValue(axisMax)}</AppText>}
                 {label && (
                     <AppText {...textProps} numberOfLines={1}>
-                        {label}
+                        {getText('history.caption', { name: label })}
                     </AppText>
                 )}
             </View>

@@ -4,17 +4,18 @@ import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import IconChip from '../../../components/IconChip';
 import TileFrame from '../../../components/TileFrame';
-import useTheme from '../../../hooks/useTheme';
+import { DEFAULT_ACCENT } from '../../../constants/colors';
+import useTheme, { ThemeContext } from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { openOverlay } from '../../../stores/overlayStore';
-import { applyAlpha } from '../../../utils/color';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import { fitFontSize } from '../../../utils/textFit';
+import { createTheme } from '../../../utils/theme';
 import definition from '../definition';
-import { getLightsColor } from '../lampColor';
+import { getFillColor, getLightsColor } from '../lampColor';
 import { toggleLight } from '../lightActions';
 import { getLightLayout } from '../lightLayout';
 import {
@@ -29,11 +30,11 @@ import useLight from '../useLight';
 
 const LightPanel = createLazyComponent(() => import('./LightPanel'));
 
-/** The highest opacities at which the tile's text keeps a contrast of 4.5 over every lamp colour. */
-const FILL_ALPHAS = { dark: 0.3, light: 0.4 };
+/** A card that is on is light in both schemes, because a translucent warm colour over a dark card looks brown. */
+const LIT_THEME = createTheme({ scheme: 'light', accent: DEFAULT_ACCENT, hasPhoto: true });
 
 export default function LightCard({ tile }) {
-    const theme = useTheme();
+    const appTheme = useTheme();
     const metrics = useTile();
     const [id] = tile.accessoryIds;
     const { device, snapshots } = useLight(id);
@@ -41,6 +42,7 @@ export default function LightCard({ tile }) {
     const { isRow, isTall, buttonSize, chipSize, gap, textWidth, valueSize, titleSize } = getLightLayout(metrics);
     const summary = summarizeLights(snapshots);
     const { isOn } = summary;
+    const theme = isOn ? LIT_THEME : appTheme;
     const color = tile.colour ?? getLightsColor(snapshots, theme);
     const valueText = formatLightValue(summary);
     const memberText = describeMembers(summary);
@@ -50,7 +52,7 @@ export default function LightCard({ tile }) {
         metrics.sliderAxis === 'vertical'
             ? { translateY: emptyFraction * metrics.height }
             : { translateX: -emptyFraction * metrics.width };
-    const fillStyle = { backgroundColor: applyAlpha(color, FILL_ALPHAS[theme.scheme]), transform: [fillOffset] };
+    const fillStyle = { backgroundColor: getFillColor(color), transform: [fillOffset] };
     const buttonInset = Math.round(metrics.padding / 3);
 
     function handlePress() {
@@ -59,65 +61,67 @@ export default function LightCard({ tile }) {
     }
 
     return (
-        <TileFrame
-            title={title}
-            stateText={describeLights(summary)}
-            snapshots={snapshots}
-            tint={isOn ? color : undefined}
-            underlay={<View style={[styles.fill, fillStyle]} />}
-            indicatorInset={buttonSize - 6}
-            hasControls
-            onPress={handlePress}
-        >
-            <View
-                aria-hidden
-                style={[styles.content, isRow && styles.row, isRow && isTall && styles.indented, { gap }]}
+        <ThemeContext value={theme}>
+            <TileFrame
+                title={title}
+                stateText={describeLights(summary)}
+                snapshots={snapshots}
+                tint={isOn ? color : undefined}
+                underlay={<View style={[styles.fill, fillStyle]} />}
+                indicatorInset={buttonSize - 6}
+                hasControls
+                onPress={handlePress}
             >
-                <IconChip
-                    icon={tile.icon || definition.getDeviceIcon(device)}
-                    size={isCrowded ? chipSize - 6 : chipSize}
-                    color={color}
-                    isActive={isOn}
-                />
-                <View style={{ maxWidth: textWidth }}>
-                    <AppText
-                        size={fitFontSize(valueText, textWidth, valueSize)}
-                        weight="bold"
-                        isNumeric
-                        numberOfLines={1}
-                    >
-                        {valueText}
-                    </AppText>
-                    <AppText
-                        size={titleSize}
-                        isSecondary={!isOn}
-                        numberOfLines={(isTall || isRow) && !memberText ? 2 : 1}
-                    >
-                        {title}
-                    </AppText>
-                    {memberText && (
+                <View
+                    aria-hidden
+                    style={[styles.content, isRow && styles.row, isRow && isTall && styles.indented, { gap }]}
+                >
+                    <IconChip
+                        icon={tile.icon || definition.getDeviceIcon(device)}
+                        size={isCrowded ? chipSize - 6 : chipSize}
+                        color={color}
+                        isActive={isOn}
+                    />
+                    <View style={{ maxWidth: textWidth }}>
                         <AppText
-                            size={fitFontSize(memberText, textWidth, titleSize * 0.85)}
+                            size={fitFontSize(valueText, textWidth, valueSize)}
                             weight="bold"
+                            isNumeric
                             numberOfLines={1}
                         >
-                            {memberText}
+                            {valueText}
                         </AppText>
-                    )}
+                        <AppText
+                            size={titleSize}
+                            isSecondary={!isOn}
+                            numberOfLines={isTall || (isRow && !memberText) ? 2 : 1}
+                        >
+                            {title}
+                        </AppText>
+                        {memberText && (
+                            <AppText
+                                size={fitFontSize(memberText, textWidth, titleSize * 0.85)}
+                                weight="bold"
+                                numberOfLines={1}
+                            >
+                                {memberText}
+                            </AppText>
+                        )}
+                    </View>
                 </View>
-            </View>
-            {hasAdjustments(snapshots) && (
-                <IconButton
-                    icon="tune-variant"
-                    label={getText('lights.openPanel', { name: title })}
-                    size={buttonSize}
-                    color={isOn ? theme.text : theme.textSecondary}
-                    backgroundColor="transparent"
-                    onPress={() => openOverlay(LightPanel, { id, title })}
-                    style={[styles.panelButton, { top: buttonInset, right: buttonInset }]}
-                />
-            )}
-        </TileFrame>
+                {hasAdjustments(snapshots) && (
+                    <IconButton
+                        icon="tune-variant"
+                        label={getText('lights.openPanel', { name: title })}
+                        size={buttonSize}
+                        color={isOn ? theme.text : theme.textSecondary}
+                        backgroundColor="transparent"
+                        onPress={() => openOverlay(LightPanel, { id, title })}
+                        style={[styles.panelButton, { top: buttonInset, right: buttonInset }]}
+                    />
+                )}
+            </TileFrame>
+        </ThemeContext>
     );
 }
 

@@ -13,6 +13,7 @@ import LevelScale from './LevelScale';
 const TALL_MIN_HEIGHT = 150;
 const STRIP_MIN_WIDTH = 380;
 const STRIP_SUMMARY_WIDTH = 240;
+const STAT_WIDTH = 130;
 
 function listSensorStats({ device, values: { batteryLevel } }) {
     return [
@@ -34,6 +35,7 @@ export default function ReadingTile({ tile, snapshot, reading, defaultIcon }) {
     const hasScale = Boolean(reading.scale) && (isTall || isStrip);
     const scaleHeight = isStrip ? contentHeight * 0.7 : Math.max(42, Math.round(32 * scale));
     const summaryWidth = isStrip ? Math.max(STRIP_SUMMARY_WIDTH, contentWidth * 0.42) : contentWidth;
+    const stats = listSensorStats(snapshot);
     const sideWidth = isStrip ? contentWidth - summaryWidth - 12 : contentWidth;
 
     return (
@@ -56,7 +58,11 @@ export default function ReadingTile({ tile, snapshot, reading, defaultIcon }) {
                 />
                 {hasScale && <LevelScale {...reading.scale} color={color} width={sideWidth} height={scaleHeight} />}
                 {isStrip && !hasScale && (
-                    <TileStats stats={listSensorStats(snapshot)} width={sideWidth} rowHeight={scaleHeight} />
+                    <TileStats
+                        stats={stats}
+                        width={Math.min(sideWidth, stats.length * STAT_WIDTH)}
+                        rowHeight={scaleHeight}
+                    />
                 )}
             </View>
         </TileFrame>
