@@ -4,7 +4,7 @@ const MODE_APPEARANCES = {
     off: { icon: 'power' },
     heat: { icon: 'fire', toneName: 'orange' },
     cool: { icon: 'snowflake', toneName: 'blue' },
-    auto: { icon: 'sun-snowflake-variant', toneName: 'green' },
+    auto: { icon: 'thermostat-auto', toneName: 'green' },
 };
 const UNKNOWN_MODE_APPEARANCE = { icon: 'thermostat' };
 const MODES_BY_ACTIVITY = { heating: 'heat', cooling: 'cool' };

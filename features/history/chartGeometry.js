@@ -1,8 +1,8 @@
 import { INTERVAL_MS } from './series';
 
-const AXIS_MULTIPLIERS = [1, 1.2, 1.6, 2, 3, 4, 6, 8, 10];
+const AXIS_MULTIPLIERS = [1, 1.2, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10];
 
-/** Returns the lowest round number that is at least `value`, and whose half is round too. */
+/** Returns the lowest round number that is at least `value`. */
 export function getAxisMax(value) {
     if (value <= 0) {
         return 1;

@@ -41,7 +41,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
     const inset = 2 * strokeWidth;
     const box = { left: strokeWidth, right: width - inset, top: inset, bottom: plotHeight - inset };
     const { linePath, areaPath, lastPoint } = plotValues(values, axisMax, box);
-    const gridLines = hasAxes ? [box.top, (box.top + box.bottom) / 2, box.bottom] : [box.bottom];
+    const gridLines = hasAxes ? [box.top, box.bottom] : [box.bottom];
     const textProps = { size: fontSize, isSecondary: true, allowFontScaling: false };
 
     return (

@@ -79,7 +79,7 @@ export default function LightCard({ tile }) {
                     <IconChip
                         icon={tile.icon || definition.getDeviceIcon(device)}
                         size={isCrowded ? chipSize - 6 : chipSize}
-                        color={color}
+                        color={theme.elevated}
                         isActive={isOn}
                     />
                     <View style={{ maxWidth: textWidth }}>
