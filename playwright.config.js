@@ -7,7 +7,11 @@ const PORT = process.env.PORT ?? '8190';
 const existingServerUrl = process.env.SCONCE_URL;
 
 export default defineConfig({
-    testDir: 'test/e2e',
+    testMatch: '*.spec.js',
+    projects: [
+        { name: 'e2e', testDir: 'test/e2e' },
+        { name: 'interop', testDir: 'test/interop' },
+    ],
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     retries: process.env.CI ? 2 : 0,

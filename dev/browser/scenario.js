@@ -1,6 +1,8 @@
+import { HISTORY_STORAGE_KEY } from '../../features/history/series';
 import { CONFIG_FORMAT_VERSION } from '../../stores/configSchema';
 import { CONFIG_STORAGE_KEY } from '../../stores/configStore';
 import { createDemoConfig } from '../demo/demoConfig';
+import { createDemoHistory } from '../demo/demoHistory';
 import { FILES_DATABASE } from '../standIns/createFilesStandIn';
 import { SECRETS_DATABASE } from '../standIns/createSecretsStandIn';
 
@@ -20,6 +22,9 @@ function resetInstallation(scenario) {
     const config = window.initialConfig ?? (scenario === 'demo' ? createDemoConfig() : null);
     if (config) {
         storeState(CONFIG_STORAGE_KEY, config, CONFIG_FORMAT_VERSION);
+    }
+    if (scenario === 'demo') {
+        storeState(HISTORY_STORAGE_KEY, createDemoHistory(Date.now()));
     }
     if (scenario !== 'fresh') {
         storeState('sconce.install', { isFirstRunDone: true });

@@ -1,5 +1,4 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
-import { TABLET } from '../support/browser';
 import { expectMovingVideo, getStandInCameras, openAppWithCamera } from '../support/cameras';
 import { dragTouch, startTouch } from '../support/touch';
 
@@ -68,11 +67,13 @@ test('a pinch stops at 4×', async ({ page }) => {
 
 test("a pan stops at the picture's edge", async ({ page }) => {
     await openDriveFullScreen(page);
+    const view = await page.getByTestId('zoomed-picture').boundingBox();
+    const pictureWidth = Math.min(view.width, (view.height * 16) / 9);
     await pinchOutTenfold(page);
     for (let dragCount = 0; dragCount < 3; dragCount += 1) {
         await dragTouch(page, { x: 100, y: 400 }, { x: 1100, y: 400 });
     }
-    await expect.poll(() => readZoom(page)).toEqual({ scale: 4, x: (TABLET.width * 3) / 2 });
+    await expect.poll(() => readZoom(page)).toEqual({ scale: 4, x: Math.round((4 * pictureWidth - view.width) / 2) });
 });
 
 test('Live switches every home camera from snapshots to video', async ({ page }) => {
