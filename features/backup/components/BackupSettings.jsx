@@ -1,4 +1,13 @@
-// SCAFFOLD
+import CloudSections from './CloudSections';
+import FileSection from './FileSection';
+import UndoSection from './UndoSection';
+
 export default function BackupSettings() {
-    return null;
+    return (
+        <>
+            <UndoSection />
+            <CloudSections />
+            <FileSection />
+        </>
+    );
 }

@@ -1,0 +1,46 @@
+import ListSection from '../../../components/ListSection';
+import Notice from '../../../components/Notice';
+import useTheme from '../../../hooks/useTheme';
+import { useServices } from '../../../services/ServicesContext';
+import { showToast } from '../../../stores/toastStore';
+import { getText } from '../../../utils/i18n';
+import { backUpToCloud } from '../cloud/backUpToCloud';
+import { useCloudStatusStore } from '../cloud/cloudStores';
+import { formatBackupDate } from '../formatBackupDate';
+import useBackupAction from '../useBackupAction';
+import ActionRow from './ActionRow';
+
+function describeLastBackup(ownSlot) {
+    return ownSlot
+        ? getText('backup.cloud.lastBackup', { date: formatBackupDate(ownSlot.createdAt) })
+        : getText('backup.cloud.noBackup');
+}
+
+export default function BackUpSection({ ownSlot, isLoading }) {
+    const theme = useTheme();
+    const services = useServices();
+    const hasFailed = useCloudStatusStore((state) => state.hasFailed);
+    const { runAction, pendingAction, errorMessage } = useBackupAction();
+    const message = hasFailed ? getText('backup.problems.cloudFailed') : errorMessage;
+
+    async function backUpNow() {
+        await backUpToCloud(services);
+        showToast(getText('backup.cloud.backedUp'));
+    }
+
+    return (
+        <>
+            <ListSection title={getText('backup.cloud.title')} footer={getText('backup.cloud.footer')}>
+                <ActionRow
+                    icon="cloud-upload"
+                    iconColor={theme.accent}
+                    title={getText('backup.cloud.backUpNow')}
+                    subtitle={isLoading ? getText('common.loading') : describeLastBackup(ownSlot)}
+                    isBusy={pendingAction !== null}
+                    onPress={() => runAction('backUp', backUpNow, 'cloudFailed')}
+                />
+            </ListSection>
+            {message && <Notice severity="error" message={message} />}
+        </>
+    );
+}
