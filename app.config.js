@@ -1,3 +1,4 @@
+const { intents } = require('./locales/en/backup.json');
 const { infoPlist } = require('./locales/en/lead.json');
 const { version } = require('./package.json');
 
@@ -58,6 +59,8 @@ module.exports = {
             },
         ],
         ['react-native-cloud-storage', { enableKeyValueStorage: true }],
+        './plugins/withAppIntents',
+        ['./plugins/withNativeStrings', { english: { infoPlist, intents } }],
     ],
     experiments: { reactCompiler: true },
 };

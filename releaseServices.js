@@ -5,12 +5,17 @@ import homeModule from './modules/home';
 import musicModule from './modules/music';
 import networkCameraModule from './modules/network-camera';
 import presenceModule from './modules/presence';
+import shortcutsModule from './modules/shortcuts';
 import { createCalendar } from './services/calendar/createCalendar';
 import { createCameraStream } from './services/camera/createCameraStream';
+import { createCrashReporter } from './services/crashReports/createCrashReporter';
 import { createCameraDiscovery } from './services/discovery/createCameraDiscovery';
 import { createHomeSystem } from './services/home/createHomeSystem';
 import { createMusic } from './services/music/createMusic';
+import { createCloud } from './services/platform/createCloud';
+import { createDevice } from './services/platform/createDevice';
 import { createDisplay } from './services/platform/createDisplay';
+import { createDocuments } from './services/platform/createDocuments';
 import { createFiles } from './services/platform/createFiles';
 import { createImages } from './services/platform/createImages';
 import { createLocale } from './services/platform/createLocale';
@@ -20,6 +25,7 @@ import { createOwnerAuthentication } from './services/platform/createOwnerAuthen
 import { createPhotoLibrary } from './services/platform/createPhotoLibrary';
 import { createPresence } from './services/platform/createPresence';
 import { createSecrets } from './services/platform/createSecrets';
+import { createShortcuts } from './services/platform/createShortcuts';
 import { createSystemSettings } from './services/platform/createSystemSettings';
 import { createWeather } from './services/weather/createWeather';
 
@@ -33,7 +39,14 @@ export function createReleaseServices() {
         calendar: createCalendar(),
         cameraDiscovery: createCameraDiscovery({ native: networkCameraModule, getRandomBytes }),
         cameraStream: createCameraStream({ native: networkCameraModule, secrets, getRandomBytes }),
+        cloud: createCloud(files),
+        crashReporter: createCrashReporter({
+            dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+            loadSentry: () => import('@sentry/react-native'),
+        }),
+        device: createDevice(),
         display: createDisplay(),
+        documents: createDocuments(),
         home: createHomeSystem(homeModule),
         images: createImages(files),
         locale: createLocale(),
@@ -43,6 +56,7 @@ export function createReleaseServices() {
         ownerAuthentication: createOwnerAuthentication(),
         photoLibrary: createPhotoLibrary(),
         presence: createPresence(presenceModule),
+        shortcuts: createShortcuts(shortcutsModule),
         systemSettings: createSystemSettings(),
         videoEncoder: { encodeVideo: networkCameraModule.encodeVideo },
         weather: createWeather({

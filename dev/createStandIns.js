@@ -1,7 +1,12 @@
+import { createCrashReporter } from '../services/crashReports/createCrashReporter';
+import { createShortcuts } from '../services/platform/createShortcuts';
+import { createCloudStandIn } from './standIns/cloud/createCloudStandIn';
 import { createBillingStandIn } from './standIns/createBillingStandIn';
 import { createCalendarStandIn } from './standIns/createCalendarStandIn';
 import { createCameraDiscoveryStandIn } from './standIns/createCameraDiscoveryStandIn';
+import { createDeviceStandIn } from './standIns/createDeviceStandIn';
 import { createDisplayStandIn } from './standIns/createDisplayStandIn';
+import { createDocumentsStandIn } from './standIns/createDocumentsStandIn';
 import { createFilesStandIn } from './standIns/createFilesStandIn';
 import { createLocaleStandIn } from './standIns/createLocaleStandIn';
 import { createLocationStandIn } from './standIns/createLocationStandIn';
@@ -11,6 +16,8 @@ import { createOwnerAuthenticationStandIn } from './standIns/createOwnerAuthenti
 import { createPhotoLibraryStandIn } from './standIns/createPhotoLibraryStandIn';
 import { createPresenceStandIn } from './standIns/createPresenceStandIn';
 import { createSecretsStandIn } from './standIns/createSecretsStandIn';
+import { createSentryStandIn } from './standIns/createSentryStandIn';
+import { createShortcutsStandIn } from './standIns/createShortcutsStandIn';
 import { createSystemSettingsStandIn } from './standIns/createSystemSettingsStandIn';
 import { createWeatherStandIn } from './standIns/createWeatherStandIn';
 import { createHomeStandIn } from './standIns/home/createHomeStandIn';
@@ -20,6 +27,8 @@ export function createStandIns({ query, scenario }) {
     const files = createFilesStandIn();
     const options = { query, scenario, files };
     const networkCamera = createNetworkCameraStandIn(options);
+    const sentry = createSentryStandIn();
+    const shortcuts = createShortcutsStandIn(options);
     return {
         networkCamera,
         files,
@@ -32,7 +41,14 @@ export function createStandIns({ query, scenario }) {
         }),
         calendar: createCalendarStandIn(options),
         cameraDiscovery: createCameraDiscoveryStandIn({ networkCamera }),
+        cloud: createCloudStandIn(options),
+        crashReporter: {
+            ...createCrashReporter({ dsn: 'stand-in', loadSentry: async () => sentry }),
+            controls: sentry.controls,
+        },
+        device: createDeviceStandIn(options),
         display: createDisplayStandIn(options),
+        documents: createDocumentsStandIn(),
         home: createHomeStandIn(options),
         locale: createLocaleStandIn(),
         location: createLocationStandIn(options),
@@ -42,6 +58,7 @@ export function createStandIns({ query, scenario }) {
         photoLibrary: createPhotoLibraryStandIn(options),
         presence: createPresenceStandIn(options),
         secrets: createSecretsStandIn(options),
+        shortcuts: { ...shortcuts, ...createShortcuts(shortcuts) },
         systemSettings: createSystemSettingsStandIn(options),
         weather: createWeatherStandIn(options),
     };

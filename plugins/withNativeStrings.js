@@ -10,7 +10,10 @@ const LOCALES_DIRECTORY = path.join(__dirname, '../locales');
 function readTranslations() {
     const fileNames = readdirSync(LOCALES_DIRECTORY).filter((fileName) => fileName.endsWith('.json'));
     return Object.fromEntries(
-        fileNames.map((fileName) => [path.basename(fileName, '.json'), require(path.join(LOCALES_DIRECTORY, fileName))]),
+        fileNames.map((fileName) => [
+            path.basename(fileName, '.json'),
+            require(path.join(LOCALES_DIRECTORY, fileName)),
+        ]),
     );
 }
 
@@ -27,7 +30,10 @@ module.exports = function withNativeStrings(config, { english }) {
     const locales = mapValues({ en: english, ...readTranslations() }, ({ infoPlist, intents }) => {
         const intentStrings = mapKeys({ ...english.intents, ...intents }, (_, key) => `intents.${key}`);
         return {
-            ios: { ...escapeValues({ ...english.infoPlist, ...infoPlist }), 'Localizable.strings': escapeValues(intentStrings) },
+            ios: {
+                ...escapeValues({ ...english.infoPlist, ...infoPlist }),
+                'Localizable.strings': escapeValues(intentStrings),
+            },
         };
     });
     return merge(config, { locales, ios: { infoPlist: { CFBundleLocalizations: Object.keys(locales) } } });

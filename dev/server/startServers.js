@@ -3,6 +3,8 @@ import { DEMO_CAMERA_HOST, DEMO_STREAMS, getDemoCameraPort, listDemoCameras } fr
 import { TcpSocket, UdpSocket } from '../node/nodeSockets';
 import { startPageServer } from '../relay/startPageServer';
 import { startRtspCamera } from '../rtspCamera/startRtspCamera';
+import { CLOUD_PATH } from '../standIns/cloud/cloudProtocol';
+import { createCloudHandler } from './createCloudHandler';
 import { CLIPS_DIRECTORY } from './paths';
 
 const DEFAULT_PORT = 8081;
@@ -14,8 +16,8 @@ function readPagePort() {
 }
 
 /**
- * Starts the page server with its relay on `PORT`, and the stand-in cameras. `handlers` is the `onRequest` and
- * `onUpgrade` of `startPageServer`. Resolves to the page's URL.
+ * Starts the page server with its relay and cloud on `PORT`, and the stand-in cameras. `handlers` is the `onRequest`
+ * and `onUpgrade` of `startPageServer`. Resolves to the page's URL.
  */
 export async function startServers(handlers) {
     const port = readPagePort();
@@ -25,7 +27,12 @@ export async function startServers(handlers) {
         streams: DEMO_STREAMS.map((stream) => ({ ...stream, clipPath: path.join(CLIPS_DIRECTORY, stream.clipName) })),
     });
     const isLoopbackOnly = process.env.RELAY_LOOPBACK_ONLY === '1';
-    await startPageServer({ port, sockets: { TcpSocket, UdpSocket }, isLoopbackOnly, ...handlers });
+    const handleCloudRequest = createCloudHandler();
+    const onRequest = (request, response) =>
+        request.url.startsWith(`${CLOUD_PATH}/`)
+            ? handleCloudRequest(request, response)
+            : handlers.onRequest(request, response);
+    await startPageServer({ port, sockets: { TcpSocket, UdpSocket }, isLoopbackOnly, ...handlers, onRequest });
 
     const pageUrl = `http://localhost:${port}`;
     console.log(`Sconce: ${pageUrl}`);

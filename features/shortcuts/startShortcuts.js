@@ -54,7 +54,9 @@ function startOptionSync(shortcuts) {
 /** Runs the requests of the Shortcuts app, and keeps its lists of cameras and scenes current. */
 export function startShortcuts({ shortcuts, billing }) {
     const stopOptionSync = startOptionSync(shortcuts);
-    const stopServing = shortcuts.serveRequests((request) => runShortcut(request, billing).then(() => null, announceRefusal));
+    const stopServing = shortcuts.serveRequests((request) =>
+        runShortcut(request, billing).then(() => null, announceRefusal),
+    );
     return () => {
         stopOptionSync();
         stopServing();

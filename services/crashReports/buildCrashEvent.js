@@ -9,7 +9,10 @@ const BUNDLE_FILENAME = 'app:///main.jsbundle';
 function buildFrame(frame, message) {
     // A stack starts with the error's message, and the stack parser can mistake a line of that for a frame.
     const isFunctionName = FUNCTION_NAME_PATTERN.test(frame.function ?? '') && !message.includes(frame.function);
-    return { ...pick(frame, ['filename', 'lineno', 'colno', 'in_app']), function: isFunctionName ? frame.function : '?' };
+    return {
+        ...pick(frame, ['filename', 'lineno', 'colno', 'in_app']),
+        function: isFunctionName ? frame.function : '?',
+    };
 }
 
 function buildException({ type, value = '', mechanism, stacktrace }, error) {

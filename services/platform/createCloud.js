@@ -42,7 +42,8 @@ export function createCloud(files) {
         setItem: (key, text) => CloudKVStorage.setItem(key, text),
         removeItem: (key) => CloudKVStorage.removeItem(key),
         listFileNames: async (cloudPath) => (await listEntryNames(cloudPath)).map(getFileName),
-        readText: async (cloudPath) => ((await requestFile(cloudPath)) ? CloudStorage.readFile(cloudPath, SCOPE) : null),
+        readText: async (cloudPath) =>
+            (await requestFile(cloudPath)) ? CloudStorage.readFile(cloudPath, SCOPE) : null,
 
         onChange(listener) {
             CloudKVStorage.subscribeToExternalChanges(listener);

@@ -15,6 +15,7 @@ const CALLER_PATHS = {
     music: /^services\/music\//,
     'network-camera': /^services\/(camera|discovery|onvif|rtsp)\//,
     presence: /^services\/platform\/createPresence/,
+    shortcuts: /^services\/platform\/createShortcuts/,
 };
 const NATIVE_RECEIVERS = '^(native|nativeModule|\\w*[sS]ocket|decoder|player)$';
 const INHERITED_MEMBERS = ['addListener', 'release'];

@@ -44,7 +44,12 @@ export default function CloudSections() {
                 />
             )}
             <BackUpSection isLoading={status === 'pending'} ownSlot={slots.find(({ id }) => id === ownSlotId)} />
-            <SlotListSection isLoading={status === 'pending'} slots={slots} ownSlotId={ownSlotId} onChange={reloadSlots} />
+            <SlotListSection
+                isLoading={status === 'pending'}
+                slots={slots}
+                ownSlotId={ownSlotId}
+                onChange={reloadSlots}
+            />
         </>
     );
 }

@@ -16,7 +16,8 @@ export default function SlotListSection({ slots, ownSlotId, isLoading, onChange 
     async function openSlot(slot) {
         const backup = await readSlot(services.cloud, slot);
         // The next automatic backup would write this installation's own slot again.
-        const onDelete = slot.id === ownSlotId ? undefined : () => deleteSlot(services.cloud, slot.id).finally(onChange);
+        const onDelete =
+            slot.id === ownSlotId ? undefined : () => deleteSlot(services.cloud, slot.id).finally(onChange);
         await openRestoreSheet(services, backup, { isFromCloud: true, onDelete });
     }
 

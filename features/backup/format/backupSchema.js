@@ -23,7 +23,9 @@ function isBase64Image(text) {
 }
 
 function hasUniqueRecordIds({ layouts, cameras, floorPlans, countdowns }) {
-    return [layouts, cameras, floorPlans, countdowns].every((records) => uniqBy(records, 'id').length === records.length);
+    return [layouts, cameras, floorPlans, countdowns].every(
+        (records) => uniqBy(records, 'id').length === records.length,
+    );
 }
 
 /** Moves a user name in `camera.url` to its field and discards a password, so the camera asks for it again. */

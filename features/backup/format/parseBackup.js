@@ -4,7 +4,14 @@ import { BACKUP_FORMAT, getBackupSchema } from './backupSchema';
 
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 /** Schema issues with one of these messages have a text of their own. */
-const NAMED_PROBLEMS = ['unsafePath', 'tileOverlap', 'tileOutOfBounds', 'duplicateId', 'invalidImage', 'invalidAddress'];
+const NAMED_PROBLEMS = [
+    'unsafePath',
+    'tileOverlap',
+    'tileOutOfBounds',
+    'duplicateId',
+    'invalidImage',
+    'invalidAddress',
+];
 
 function countMatches(text, pattern) {
     return text.match(pattern)?.length ?? 0;

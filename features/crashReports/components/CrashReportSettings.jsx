@@ -18,7 +18,12 @@ export default function CrashReportSettings() {
     }
     return (
         <ListSection footer={getText('crashReports.explanation')}>
-            <SwitchRow icon="bug" title={getText('crashReports.title')} isOn={isEnabled} onChange={setCrashReportsEnabled} />
+            <SwitchRow
+                icon="bug"
+                title={getText('crashReports.title')}
+                isOn={isEnabled}
+                onChange={setCrashReportsEnabled}
+            />
         </ListSection>
     );
 }
