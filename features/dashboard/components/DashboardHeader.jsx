@@ -6,8 +6,10 @@ import IconButton from '../../../components/IconButton';
 import useTheme from '../../../hooks/useTheme';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
+import LiveCamerasButton from '../../cameras/components/LiveCamerasButton';
+import { enterEditMode } from '../editing/editActions';
 
-export default function DashboardHeader({ onEdit }) {
+export default function DashboardHeader({ layout }) {
     const theme = useTheme();
     const homeName = useHomeStore((state) => state.homeName);
     const buttonColors = { color: theme.textSecondary, backgroundColor: 'transparent' };
@@ -17,7 +19,13 @@ export default function DashboardHeader({ onEdit }) {
             <AppText role="heading" variant="title" size={20} numberOfLines={1} style={styles.title}>
                 {homeName || getText('dashboard.defaultTitle')}
             </AppText>
-            <IconButton icon="pencil-outline" label={getText('common.edit')} onPress={onEdit} {...buttonColors} />
+            <LiveCamerasButton />
+            <IconButton
+                icon="pencil-outline"
+                label={getText('common.edit')}
+                onPress={() => enterEditMode(layout)}
+                {...buttonColors}
+            />
             <IconButton
                 icon="cog-outline"
                 label={getText('dashboard.settings')}

@@ -7,24 +7,29 @@ import useFormFactor from '../../../hooks/useFormFactor';
 import { findLayout } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';
 import { setPageCount } from '../../../stores/pageStore';
-import { computeGeometry, GRID_MARGINS } from '../layout/geometry';
+import EditToolbar from '../editing/components/EditToolbar';
+import { useEditStore } from '../editing/editStore';
+import { GRID_MARGINS } from '../layout/geometry';
 import DashboardHeader from './DashboardHeader';
-import PagedGrid from './PagedGrid';
+import EmptyDashboard from './EmptyDashboard';
 import { PAGE_DOTS_HEIGHT } from './PageDots';
-import ScrollingGrid from './ScrollingGrid';
+import TileGrid from './TileGrid';
 
-const HEADER_HEIGHT = 50;
+const HEADER_HEIGHT = 52;
 
 export default function DashboardScreen() {
     const formFactor = useFormFactor();
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const layout = useConfigStore((config) => findLayout(config, formFactor));
+    const savedLayout = useConfigStore((config) => findLayout(config, formFactor));
+    const draft = useEditStore((state) => (state.draft?.id === savedLayout.id ? state.draft : null));
+    const layout = draft ?? savedLayout;
     const pageCount = layout.pages.length;
     const isPhone = formFactor === 'phone';
+    const isEmpty = !draft && layout.pages.every(({ tiles }) => tiles.length === 0);
+    const top = insets.top + HEADER_HEIGHT;
     const footerHeight = isPhone ? 0 : PAGE_DOTS_HEIGHT + insets.bottom / 2;
-    const viewport = { width, height: height - insets.top - HEADER_HEIGHT - footerHeight };
-    const Grid = isPhone ? ScrollingGrid : PagedGrid;
+    const viewport = { top, width, height: height - top - footerHeight };
 
     useEffect(() => setPageCount(pageCount), [pageCount]);
 
@@ -32,14 +37,24 @@ export default function DashboardScreen() {
         <View style={[styles.screen, { paddingTop: insets.top }]}>
             <Background />
             <View style={[styles.header, { paddingHorizontal: GRID_MARGINS[formFactor] }]}>
-                <DashboardHeader />
+                {draft ? <EditToolbar isPhone={isPhone} /> : <DashboardHeader layout={savedLayout} />}
             </View>
-            <Grid geometry={computeGeometry({ layout, formFactor, viewport })} />
+            {isEmpty ? (
+                <EmptyDashboard layout={layout} />
+            ) : (
+                <TileGrid
+                    key={formFactor}
+                    layout={layout}
+                    formFactor={formFactor}
+                    viewport={viewport}
+                    isEditing={Boolean(draft)}
+                />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
-    header: { height: HEADER_HEIGHT, paddingTop: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+    screen: { flex: 1, overflow: 'hidden' },
+    header: { height: HEADER_HEIGHT, paddingTop: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -1,41 +1,42 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePageStore } from '../../../stores/pageStore';
+import { createLongPressGesture } from '../editing/dragGesture';
+import useEdgePaging from '../editing/useEdgePaging';
 import usePageSwipe from '../hooks/usePageSwipe';
 import useSettledValue from '../hooks/useSettledValue';
 import PageDots from './PageDots';
 import TileLayer from './TileLayer';
 
 /** The tablet's swipeable pages. The neighbours of the current page mount once it has come to rest. */
-export default function PagedGrid({ geometry }) {
+export default function PagedGrid({ geometry, motion }) {
     const { pages, viewport } = geometry;
-    const pageIndex = usePageStore((state) => Math.min(state.pageIndex, pages.length - 1));
+    const pageCount = pages.length;
+    const pageIndex = usePageStore((state) => Math.min(state.pageIndex, pageCount - 1));
     const settledIndex = useSettledValue(pageIndex);
-    const { swipeGesture, scrollOffset } = usePageSwipe({
-        pageIndex,
-        pageCount: pages.length,
-        pageWidth: viewport.width,
-    });
+    const { swipeGesture, scrollOffset } = usePageSwipe({ pageIndex, pageCount, pageWidth: viewport.width });
     const canvasStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollOffset.get() }] }));
-    const isPageMounted = (index) =>
-        index === pageIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1);
+    useEdgePaging(motion, viewport.width);
 
     return (
         <>
-            <GestureDetector gesture={swipeGesture}>
-                <View style={[styles.viewport, viewport]}>
-                    <Animated.View style={[styles.canvas, { width: pages.length * viewport.width }, canvasStyle]}>
+            <GestureDetector gesture={Gesture.Race(createLongPressGesture(geometry, motion), swipeGesture)}>
+                <View style={[styles.viewport, { height: viewport.height }]}>
+                    <Animated.View style={[styles.canvas, { width: pageCount * viewport.width }, canvasStyle]}>
                         <TileLayer
                             geometry={geometry}
-                            isPageMounted={isPageMounted}
+                            motion={motion}
+                            isPageMounted={({ index }) =>
+                                index === pageIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1)
+                            }
                             isOnScreen={(placement) => placement.pageIndex === pageIndex}
                         />
                     </Animated.View>
                 </View>
             </GestureDetector>
-            {pages.length > 1 && <PageDots pageIndex={pageIndex} pageCount={pages.length} />}
+            {pageCount > 1 && <PageDots pageIndex={pageIndex} pageCount={pageCount} />}
         </>
     );
 }

@@ -3,6 +3,7 @@ import { Suspense } from 'react';
 import ErrorBoundary from '../../../components/ErrorBoundary';
 import { TileContext } from '../../../hooks/useTile';
 import { getTileMetrics } from '../../../utils/tileMetrics';
+import { openRelink } from '../openSheets';
 import { tileViews } from '../tileViews';
 import ErrorTile from './ErrorTile';
 import LockedTile from './LockedTile';
@@ -15,6 +16,7 @@ export default function TileContent({ tile, width, height, formFactor, isVisible
         isVisible,
         isEditing,
         sliderAxis: formFactor === 'phone' ? 'horizontal' : 'vertical',
+        onRelink: () => openRelink(tile),
     };
 
     return (

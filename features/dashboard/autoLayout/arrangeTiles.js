@@ -1,0 +1,84 @@
+import chunk from 'lodash/chunk';
+import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
+import range from 'lodash/range';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
+
+import { MAX_TILE_WIDTH, TABLET_COLUMN_COUNT, TABLET_ROW_COUNT } from '../../../constants/grid';
+
+// A page is divided into horizontal bands. A block is one tall tile or two stacked short ones, as high as a band.
+// Blocks are distributed over the bands in order, and widened until each band spans the page.
+
+const BAND_HEIGHT = 2;
+const BANDS_PER_PAGE = TABLET_ROW_COUNT / BAND_HEIGHT;
+const PENALTIES = { groupAcrossBands: 6, groupAcrossPages: 20, missingBand: 14, singleBlock: 1000 };
+
+function createBlocks(tiles, groupIndex) {
+    const [tallTiles, shortTiles] = partition(tiles, ({ h }) => h >= BAND_HEIGHT);
+    return [...chunk(tallTiles, 1), ...chunk(shortTiles, BAND_HEIGHT)].map((blockTiles) => ({
+        tiles: blockTiles,
+        groupIndex,
+        width: Math.max(...blockTiles.map(({ w }) => w)),
+    }));
+}
+
+/** Splits `blocks` into the bands with the least stretching and the fewest split groups, by dynamic programming. */
+function breakIntoBands(blocks) {
+    // solutions[start][slot] covers the blocks from index `start`, where the next band is number `slot` of its page.
+    const solutions = [];
+    solutions[blocks.length] = range(BANDS_PER_PAGE).map((slot) => ({
+        cost: ((BANDS_PER_PAGE - slot) % BANDS_PER_PAGE) * PENALTIES.missingBand,
+        bands: [],
+    }));
+
+    function evaluateBand(start, end, slot) {
+        const band = blocks.slice(start, end);
+        const slack = TABLET_COLUMN_COUNT - sumBy(band, 'width');
+        const nextSlot = (slot + 1) % BANDS_PER_PAGE;
+        const splitPenalty = nextSlot === 0 ? PENALTIES.groupAcrossPages : PENALTIES.groupAcrossBands;
+        const rest = solutions[end][nextSlot];
+        const cost =
+            (slack < 0 ? Infinity : slack ** 2) +
+            (band.length === 1 ? PENALTIES.singleBlock : 0) +
+            (blocks[end]?.groupIndex === band.at(-1).groupIndex ? splitPenalty : 0);
+        return { cost: cost + rest.cost, bands: [band, ...rest.bands] };
+    }
+
+    for (let start = blocks.length - 1; start >= 0; start -= 1) {
+        const ends = range(start + 1, Math.min(blocks.length, start + TABLET_COLUMN_COUNT) + 1);
+        solutions[start] = range(BANDS_PER_PAGE).map((slot) =>
+            minBy(
+                ends.map((end) => evaluateBand(start, end, slot)),
+                'cost',
+            ),
+        );
+    }
+    return solutions[0][0].bands;
+}
+
+/** Returns the width of each block of `band`. Spare columns go to the narrowest, stacks first. */
+function justifyBand(band) {
+    const widths = band.map(({ width }) => width);
+    for (let slack = TABLET_COLUMN_COUNT - sum(widths); slack > 0; slack -= 1) {
+        const index = minBy(range(band.length), (blockIndex) => widths[blockIndex] - band[blockIndex].tiles.length / 2);
+        widths[index] = Math.min(widths[index] + 1, MAX_TILE_WIDTH);
+    }
+    return widths;
+}
+
+function placeBand(band, slot) {
+    const widths = justifyBand(band);
+    return band.flatMap(({ tiles }, blockIndex) => {
+        const x = sum(widths.slice(0, blockIndex));
+        const w = widths[blockIndex];
+        const h = BAND_HEIGHT / tiles.length;
+        return tiles.map((tile, index) => ({ ...tile, x, y: slot * BAND_HEIGHT + index * h, w, h }));
+    });
+}
+
+/** Places `tileGroups` on tablet pages in order, keeping each group together. Returns the tiles of each page. */
+export function arrangeTiles(tileGroups) {
+    const bands = breakIntoBands(tileGroups.flatMap(createBlocks));
+    return chunk(bands, BANDS_PER_PAGE).map((pageBands) => pageBands.flatMap(placeBand));
+}

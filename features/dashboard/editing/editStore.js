@@ -1,0 +1,72 @@
+import { create } from 'zustand';
+
+import { useConfigStore } from '../../../stores/configStore';
+import { setPageCount, showPage, usePageStore } from '../../../stores/pageStore';
+import { findTile } from '../layout/layoutEdits';
+import { saveLayout, saveLayouts } from '../saveLayouts';
+
+const MAX_UNDO_COUNT = 200;
+const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null };
+
+/** `draft` is the layout being edited, or null outside Edit mode. It is independent of what is mounted. */
+export const useEditStore = create(() => NOT_EDITING);
+
+export function getDraft() {
+    return useEditStore.getState().draft;
+}
+
+/** Starts a draft of `layout`, unless one is open already. */
+export function startDraft(layout) {
+    if (getDraft()?.id !== layout.id) {
+        useEditStore.setState({ ...NOT_EDITING, draft: layout });
+    }
+}
+
+/** Makes `nextDraft` the draft. Consecutive edits with the same `mergeKey`, such as keystrokes, are undone as one. */
+export function applyEdit(nextDraft, mergeKey = null) {
+    const { draft, undoStack, mergeKey: previousMergeKey } = useEditStore.getState();
+    if (nextDraft === draft) {
+        return;
+    }
+    const isMerged = mergeKey !== null && mergeKey === previousMergeKey;
+    const undoEntry = { draft, pageIndex: usePageStore.getState().pageIndex };
+    useEditStore.setState({
+        draft: nextDraft,
+        undoStack: isMerged ? undoStack : [...undoStack, undoEntry].slice(-MAX_UNDO_COUNT),
+        mergeKey,
+    });
+    setPageCount(nextDraft.pages.length);
+}
+
+/** Restores the previous draft and shows the page that the undone edit was made on. */
+export function undoEdit() {
+    const { undoStack } = useEditStore.getState();
+    if (undoStack.length === 0) {
+        return;
+    }
+    const { draft, pageIndex } = undoStack.at(-1);
+    useEditStore.setState({ draft, undoStack: undoStack.slice(0, -1), mergeKey: null });
+    setPageCount(draft.pages.length);
+    if (pageIndex !== usePageStore.getState().pageIndex) {
+        showPage(pageIndex);
+    }
+}
+
+export function showDraftTile(tileId) {
+    showPage(findTile(getDraft(), tileId).pageIndex, tileId);
+}
+
+/** Leaves Edit mode, and deletes the floor plans that only the draft used. */
+export function discardDraft() {
+    saveLayouts(useConfigStore.getState().layouts);
+    useEditStore.setState(NOT_EDITING);
+}
+
+/** Saves the draft and leaves Edit mode. StorageGuard tells the owner if the write fails. */
+export function commitDraft() {
+    const { draft, undoStack } = useEditStore.getState();
+    if (undoStack.length > 0) {
+        saveLayout(draft);
+    }
+    discardDraft();
+}

@@ -1,0 +1,21 @@
+import { openOverlay } from '../../stores/overlayStore';
+import { createLazyComponent } from '../../utils/lazyComponent';
+import { requirePin } from '../pin/requirePin';
+
+const TilePickerSheet = createLazyComponent(() => import('./picker/components/TilePickerSheet'));
+const RelinkSheet = createLazyComponent(() => import('./picker/components/RelinkSheet'));
+const TileSettingsSheet = createLazyComponent(() => import('./tileSettings/components/TileSettingsSheet'));
+
+export function openTilePicker() {
+    return openOverlay(TilePickerSheet);
+}
+
+export function openTileSettings(tile) {
+    return openOverlay(TileSettingsSheet, { initialTile: tile });
+}
+
+export async function openRelink(tile) {
+    if (await requirePin('edit')) {
+        await openOverlay(RelinkSheet, { tile });
+    }
+}

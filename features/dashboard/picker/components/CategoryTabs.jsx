@@ -1,0 +1,40 @@
+import uniqBy from 'lodash/uniqBy';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getText } from '../../../../utils/i18n';
+import FilterChip from './FilterChip';
+
+/** The categories of `definitions`: a sidebar on a tablet, a row on a phone. */
+export default function CategoryTabs({ definitions, selectedCategory, isPhone, onSelect }) {
+    const insets = useSafeAreaInsets();
+
+    return (
+        <ScrollView
+            role="tablist"
+            aria-label={getText('picker.categories')}
+            horizontal={isPhone}
+            showsHorizontalScrollIndicator={false}
+            automaticallyAdjustKeyboardInsets={!isPhone}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.tabs, !isPhone && styles.sidebar]}
+            contentContainerStyle={isPhone ? styles.rowContent : { paddingBottom: insets.bottom + 16 }}
+        >
+            {uniqBy(definitions, 'category').map(({ kind, category, icon }) => (
+                <FilterChip
+                    key={category}
+                    icon={icon}
+                    label={getText(category === kind ? `kinds.${kind}` : `picker.categoryNames.${category}`)}
+                    isSelected={category === selectedCategory}
+                    onPress={() => onSelect(category)}
+                />
+            ))}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    tabs: { flexGrow: 0, flexShrink: 0 },
+    sidebar: { width: 200, marginLeft: 20 },
+    rowContent: { paddingHorizontal: 20, paddingBottom: 10 },
+});

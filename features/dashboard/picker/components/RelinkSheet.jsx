@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Sheet from '../../../../components/Sheet';
+import useFormFactor from '../../../../hooks/useFormFactor';
+import { findLayout, listTiles } from '../../../../stores/configQueries';
+import { useConfigStore } from '../../../../stores/configStore';
+import { resolveDeviceId, useHomeStore } from '../../../../stores/homeStore';
+import { getText } from '../../../../utils/i18n';
+import { getTileDefinition } from '../../../tileDefinitions';
+import useDefaultTitle from '../../hooks/useDefaultTitle';
+import { findTile, updateTile } from '../../layout/layoutEdits';
+import { saveLayout } from '../../saveLayouts';
+import { getEmptyReason, listSourceOptions, omitPlacedOptions, searchOptions, sortByRoom } from '../pickerOptions';
+import OptionList from './OptionList';
+import SearchField from './SearchField';
+
+/** Points a "Not found" `tile`, and its copy in a separate layout, at another device. */
+export default function RelinkSheet({ tile, onClose }) {
+    const formFactor = useFormFactor();
+    const config = useConfigStore();
+    const devices = useHomeStore((state) => state.devices);
+    const defaultTitle = useDefaultTitle(tile);
+    const [query, setQuery] = useState('');
+    const allOptions = listSourceOptions(getTileDefinition(tile.kind), { devices, cameras: config.cameras });
+    const placedTiles = listTiles({ layouts: [findLayout(config, formFactor)] });
+    const unplacedOptions = omitPlacedOptions(allOptions, placedTiles, resolveDeviceId);
+
+    function relinkTile({ fields }) {
+        // A camera tile prefers its `cameraId`, so the id of a deleted camera must not outlive the relink.
+        const patch = tile.config.cameraId ? { config: { cameraId: null }, ...fields } : fields;
+        config.layouts
+            .filter((layout) => findTile(layout, tile.id))
+            .forEach((layout) => saveLayout(updateTile(layout, tile.id, patch)));
+        onClose();
+    }
+
+    return (
+        <Sheet
+            title={getText('status.relink')}
+            subtitle={getText('picker.relinkHint', { title: tile.title || defaultTitle })}
+            hasOwnList
+            onClose={onClose}
+        >
+            <View style={styles.body}>
+                <SearchField query={query} onChange={setQuery} />
+                <OptionList
+                    options={sortByRoom(searchOptions(unplacedOptions, query))}
+                    emptyReason={getEmptyReason(allOptions, query)}
+                    getStatus={() => 'linkable'}
+                    onChoose={relinkTile}
+                />
+            </View>
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flex: 1, paddingHorizontal: 20, gap: 10 },
+});
