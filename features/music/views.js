@@ -1,11 +1,3 @@
-import TileFrame from '../../components/TileFrame';
-import TileSummary from '../../components/TileSummary';
+import MusicTile from './components/MusicTile';
 
-// SCAFFOLD
-export default {
-    Tile: ({ tile }) => (
-        <TileFrame title={tile.title || tile.kind}>
-            <TileSummary icon="music" value={tile.kind} title={tile.title} />
-        </TileFrame>
-    ),
-};
+export default { Tile: MusicTile };
