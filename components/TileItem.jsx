@@ -19,7 +19,7 @@ export default function TileItem({ icon, color, title, value, width, height }) {
         gap: fontSize * 0.6,
         paddingHorizontal: fontSize * 0.75,
         borderRadius: Math.min(CONTROL_RADIUS, height / 3),
-        backgroundColor: theme.fill,
+        backgroundColor: theme.isDark ? theme.card : theme.fill,
     };
 
     return (

@@ -4,18 +4,19 @@ import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import { useDevice } from '../../../hooks/useDevice';
+import { findTileConfig } from '../../../stores/findTileConfig';
 import useTheme from '../../../hooks/useTheme';
 import { getStateAppearance } from '../../access/stateAppearance';
 import { useDeviceName } from '../../access/useDeviceName';
+import definition from '../definition';
 import { getLockState } from '../lockState';
-import useLatchId from '../useLatchId';
 import LockActions from './LockActions';
 
 /** A card with the name, state and actions of one lock or gate. It takes its parent's width, from 240 points up. */
 export default function LockControls({ deviceId, style }) {
     const theme = useTheme();
     const snapshot = useDevice(deviceId);
-    const latchId = useLatchId(snapshot.device);
+    const { latchAccessoryId } = findTileConfig(definition, snapshot.device);
     const name = useDeviceName(snapshot);
     const state = getLockState(snapshot);
     const { icon, color, isActive, valueColor } = getStateAppearance(state, theme);
@@ -37,7 +38,7 @@ export default function LockControls({ deviceId, style }) {
                     </AppText>
                 </View>
             </View>
-            <LockActions snapshot={snapshot} latchId={latchId} isCompact />
+            <LockActions snapshot={snapshot} latchId={latchAccessoryId} isCompact />
         </View>
     );
 }

@@ -1,19 +1,20 @@
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { useDevice } from '../../../hooks/useDevice';
+import { findTileConfig } from '../../../stores/findTileConfig';
 import { getText } from '../../../utils/i18n';
 import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
 import { useDeviceName } from '../../access/useDeviceName';
+import definition from '../definition';
 import { getLockState } from '../lockState';
-import useLatchId from '../useLatchId';
 import LockActions from './LockActions';
 
 const FAULT_STATE_NAMES = ['jammed', 'obstructed'];
 
 export default function LockMenu({ deviceId, tile, onClose }) {
     const snapshot = useDevice(deviceId);
-    const latchId = useLatchId(snapshot.device);
+    const { latchAccessoryId } = tile?.config ?? findTileConfig(definition, snapshot.device);
     const name = useDeviceName(snapshot);
     const state = getLockState(snapshot);
 
@@ -25,7 +26,7 @@ export default function LockMenu({ deviceId, tile, onClose }) {
                     <Notice severity="warning" message={getText(`locks.advice.${state.name}`)} />
                 )}
                 {snapshot.values.lowBattery && <Notice severity="warning" message={getText('status.lowBattery')} />}
-                <LockActions snapshot={snapshot} latchId={latchId} />
+                <LockActions snapshot={snapshot} latchId={latchAccessoryId} />
             </Sheet>
         </DoubleTapGuard>
     );

@@ -1,0 +1,49 @@
+import { useConfigStore } from '../../stores/configStore';
+import { findTileConfig } from '../../stores/findTileConfig';
+import { formatNumber } from '../../utils/format';
+import { getText } from '../../utils/i18n';
+import { convertFromCelsius } from '../../utils/temperature';
+import { getUnavailableTextKey } from '../access/accessStates';
+import { getSceneTargets } from '../scenes/sceneState';
+import { findPinKind } from './pinViews';
+
+const TEMPERATURE_KINDS = ['thermostat', 'thermometer'];
+const UNAVAILABLE_ICONS = { unreachable: 'access-point-off', notFound: 'link-variant-off' };
+
+/** A group or a scene has no values of its own. Returns the ids of the devices that its state comes from. */
+export function listMemberIds(device) {
+    return device?.type === 'scene' ? Object.keys(getSceneTargets(device)) : (device?.memberIds ?? []);
+}
+
+/** Returns the wording of the tile that would show the device of `snapshot`. */
+export function describePin(snapshot, memberSnapshots = []) {
+    const { device } = snapshot;
+    const definition = findPinKind(device)?.definition;
+    const unavailableTextKey = getUnavailableTextKey(snapshot);
+    if (unavailableTextKey || !definition) {
+        return getText(unavailableTextKey ?? 'status.unknown');
+    }
+    const snapshots =
+        device.type === 'group'
+            ? memberSnapshots.filter((member) => member.device && definition.acceptsDevice(member.device))
+            : [snapshot, ...memberSnapshots];
+    const options = { config: findTileConfig(definition, device), settings: useConfigStore.getState().settings };
+    return definition.describeState(snapshots.length > 0 ? snapshots : [snapshot], options);
+}
+
+/** Returns `{icon, color, isActive, glowColor, reading}` for a pin. A `reading` is drawn instead of the icon. */
+export function getPinAppearance({ snapshot, memberSnapshots, theme, unit }) {
+    const pinKind = findPinKind(snapshot.device);
+    if (getUnavailableTextKey(snapshot) || !pinKind) {
+        return { icon: UNAVAILABLE_ICONS[snapshot.status] ?? 'dots-horizontal', isActive: false };
+    }
+    if (snapshot.error) {
+        return { icon: 'exclamation-thick', color: theme.tones.red, isActive: true };
+    }
+    const { currentTemperature } = snapshot.values;
+    const hasReading = TEMPERATURE_KINDS.includes(pinKind.definition.kind) && currentTemperature !== undefined;
+    return {
+        ...pinKind.views.getPinAppearance(snapshot, theme, memberSnapshots),
+        reading: hasReading ? `${formatNumber(convertFromCelsius(currentTemperature, unit))}°` : undefined,
+    };
+}

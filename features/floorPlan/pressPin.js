@@ -1,0 +1,20 @@
+import { useConfigStore } from '../../stores/configStore';
+import { getSnapshot } from '../../stores/deviceStore';
+import { showToast } from '../../stores/toastStore';
+import { getText } from '../../utils/i18n';
+import { getUnavailableTextKey } from '../access/accessStates';
+import { getDeviceName } from '../access/useDeviceName';
+import { describePin } from './pinState';
+import { findPinKind } from './pinViews';
+
+/** Controls the pin's device. Where it cannot be controlled, shows its name and state instead. */
+export function pressPin({ accessoryId }) {
+    const snapshot = getSnapshot(accessoryId);
+    const pressDevice = findPinKind(snapshot.device)?.views.pressDevice;
+    if (pressDevice && !getUnavailableTextKey(snapshot)) {
+        pressDevice(snapshot);
+    } else {
+        const name = getDeviceName(snapshot, useConfigStore.getState().references);
+        showToast(getText('floorPlan.pinState', { name, state: describePin(snapshot) }));
+    }
+}
