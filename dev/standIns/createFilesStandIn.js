@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 export const FILES_DATABASE = 'standIn.files';
@@ -37,6 +38,8 @@ export function createFilesStandIn({ bundledFiles = {} } = {}) {
     return {
         readBytes,
         writeBytes,
+        readBase64: async (path) => base64.encode(await readBytes(path)),
+        writeBase64: async (path, text) => writeBytes(path, base64.decode(text)),
         hasFile: async (path) => path in bundledFiles || (await keys(store)).includes(path),
         importFile: async (uri, path) => writeBytes(path, await fetchBytes(uri)),
         getFreeBytes: async () => freeBytes,

@@ -1,13 +1,16 @@
 import { reportError } from '../../utils/errorReporting';
 import { preloadLazyComponents } from '../../utils/lazyComponent';
 import { startAlerts } from '../alerts/startAlerts';
+import { startBackup } from '../backup/startBackup';
 import { startCameraConnections } from '../cameras/startCameraConnections';
+import { startCrashReports } from '../crashReports/startCrashReports';
 import { startDisplay } from '../display/startDisplay';
 import { startDoorbell } from '../doorbell/startDoorbell';
 import { startHistory } from '../history/startHistory';
 import { startHomeSync } from '../home/startHomeSync';
 import { startPin } from '../pin/pinStorage';
 import { startEntitlementSync } from '../premium/startEntitlementSync';
+import { startShortcuts } from '../shortcuts/startShortcuts';
 import { startTimelapseRecovery } from '../timelapse/timelapseJobs';
 import { startClock } from './startClock';
 
@@ -20,6 +23,7 @@ function startPreloading() {
 
 /** A task that keeps running returns its stop function. */
 const TASKS = [
+    startCrashReports,
     startPin,
     startHomeSync,
     startClock,
@@ -30,6 +34,8 @@ const TASKS = [
     startCameraConnections,
     startTimelapseRecovery,
     startHistory,
+    startBackup,
+    startShortcuts,
     startPreloading,
 ];
 
