@@ -1,8 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-import { createDemoHome } from '../../dev/demo/demoHome';
 import { buildHome, buildSimpleAccessory } from '../../dev/standIns/home/rawHomeBuilders';
-import { buildHomeIndex } from '../../services/home/buildHomeIndex';
 import { describeCharacteristic } from '../../services/home/characteristicValues';
 
 /**
@@ -40,8 +38,4 @@ export function buildSnapshot(type, values = {}, { status = 'ready', error = nul
     const device = buildDevice(type, { ...mapValues(values, () => ({})), ...characteristics }, fields);
     if (status === 'notFound') return { id: device.id, device: null, status, values: {}, error };
     return { id: device.id, device, status, values, error };
-}
-
-export function listDemoDevices() {
-    return [...buildHomeIndex(createDemoHome()).devices.values()];
 }
