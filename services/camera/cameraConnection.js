@@ -37,16 +37,17 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
     });
     let demand = 'idle';
     let pictureStatus = 'connecting';
-    let failureStatus = null;
-    let certificateFingerprint = camera.certificateFingerprint;
+    let failure = null;
+    let certificateFingerprint = camera.certificateFingerprint ?? null;
     let stopStream = null;
     let firstFrameTime = null;
     let pendingRetry = null;
     let idleTimer = null;
 
     function publishState(patch) {
-        const status = failureStatus ?? (demand === 'play' ? pictureStatus : 'paused');
-        const state = { ...store.getState(), ...patch, status };
+        const status = failure?.status ?? (demand === 'play' ? pictureStatus : 'paused');
+        const details = { unsupportedCodec: null, certificateFingerprint, ...failure?.details };
+        const state = { ...store.getState(), ...details, ...patch, status };
         if (!isEqual(state, store.getState())) store.setState(state);
     }
 
@@ -58,15 +59,14 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
     function handleDescription(description) {
         certificateFingerprint = description.certificateFingerprint;
         const { videoCodec, audioCodec, unsupportedAudioCodec } = description.codecs;
-        if (failureStatus === 'certificateChanged') failureStatus = null;
-        publishState({ videoCodec, audioCodec, unsupportedAudioCodec, certificateFingerprint });
+        publishState({ videoCodec, audioCodec, unsupportedAudioCodec });
     }
 
     function handleVideoFrame(frame) {
         if (firstFrameTime === null) {
             firstFrameTime = performance.now();
-            failureStatus = null;
-            publishState({ unsupportedCodec: null });
+            failure = null;
+            publishState();
         }
         video.pushFrame(frame);
     }
@@ -104,14 +104,14 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
         pendingRetry = { time: performance.now() + delayMs, timer };
     }
 
-    function handleFailure({ status, details }, wasLoginAccepted) {
+    function handleFailure(error, wasLoginAccepted) {
         const playedMs = firstFrameTime === null ? null : performance.now() - firstFrameTime;
-        const delayMs = getRetryDelay({ status, playedMs, wasLoginAccepted });
+        const delayMs = getRetryDelay({ status: error.status, playedMs, wasLoginAccepted });
         const isReconnecting = delayMs === RECONNECT_DELAY_MS;
         disconnect();
         scheduleRetry(delayMs);
-        failureStatus = isReconnecting ? null : status;
-        setPictureStatus(isReconnecting ? 'stalled' : 'connecting', details);
+        failure = isReconnecting ? null : error;
+        setPictureStatus(isReconnecting ? 'stalled' : 'connecting');
     }
 
     function setDemand(nextDemand) {
@@ -131,7 +131,7 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
         if (firstFrameTime !== null) return;
         disconnect();
         cancelRetry();
-        failureStatus = null;
+        failure = null;
         connectIfNeeded();
         setPictureStatus('connecting');
     }
@@ -145,7 +145,7 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
     }
 
     if (loginRetryTime > performance.now()) {
-        failureStatus = 'loginRefused';
+        failure = { status: 'loginRefused' };
         scheduleRetry(loginRetryTime - performance.now());
     }
 
@@ -159,7 +159,7 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
         saveFrame: async (path, maxDimension) =>
             store.getState().status === 'live' && decoder.saveFrame(path, maxDimension),
         /** Returns the `performance.now()` time before which a refused login must not be sent again, if there is one. */
-        getLoginRetryTime: () => (failureStatus === 'loginRefused' ? pendingRetry?.time : undefined),
+        getLoginRetryTime: () => (failure?.status === 'loginRefused' ? pendingRetry?.time : undefined),
         release,
     };
 }

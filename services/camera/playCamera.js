@@ -1,3 +1,4 @@
+import { reportError } from '../../utils/errorReporting';
 import { playStream } from '../rtsp/playStream';
 import { convertToRtspError, RtspError } from '../rtsp/RtspError';
 import { parseCameraAddress } from './cameraAddress';
@@ -38,9 +39,7 @@ export function playCamera({ secrets, ...platform }, camera, callbacks) {
         // Some cameras check the login only at SETUP or PLAY, so it takes a frame to prove it.
         function handleVideoFrame(frame) {
             if (!wasLoginAccepted && camera.passwordRef && !isDraft(camera)) {
-                markPasswordAccepted(secrets, camera, login.password).catch((error) =>
-                    console.warn(`Could not record that the login was accepted: ${error.message}`),
-                );
+                markPasswordAccepted(secrets, camera, login.password).catch(reportError);
             }
             wasLoginAccepted = true;
             callbacks.onVideoFrame(frame);

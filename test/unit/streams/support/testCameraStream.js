@@ -1,0 +1,53 @@
+import { NullVideoDecoder } from '../../../../dev/node/NullVideoDecoder';
+import { createCameraStream } from '../../../../services/camera/createCameraStream';
+import { CAMERA_URL, createInMemoryCamera } from './inMemoryCamera';
+
+export const CAMERA = { id: 'porch', url: CAMERA_URL, username: '', passwordRef: null };
+
+export const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
+export const getStatus = (stream) => stream.getState().status;
+
+const openedStreams = [];
+
+afterEach(() => {
+    if (openedStreams.length === 0) return;
+    openedStreams.splice(0).forEach((stream) => stream.close());
+    jest.advanceTimersByTime(0);
+});
+
+export function createSecrets() {
+    const values = new Map();
+    return {
+        values,
+        getSecret: async (key) => values.get(key) ?? null,
+        setSecret: async (key, value) => void values.set(key, value),
+        deleteSecret: async (key) => void values.delete(key),
+    };
+}
+
+export class SpiedVideoDecoder extends NullVideoDecoder {
+    constructor() {
+        super();
+        ['configure', 'decode', 'release'].forEach((method) => jest.spyOn(this, method));
+    }
+}
+
+/** Creates a CameraStream on `createInMemoryCamera(options)`, and installs new fake timers. */
+export function createTestCameraStream(options) {
+    jest.useFakeTimers({ now: 0 });
+    const { platform, ...controls } = createInMemoryCamera(options);
+    const secrets = createSecrets();
+    const audioPlayer = { configure: jest.fn(), play: jest.fn(), release: jest.fn() };
+    const native = { ...platform.native, VideoDecoder: SpiedVideoDecoder, AudioPlayer: jest.fn(() => audioPlayer) };
+    const cameraStream = createCameraStream({ ...platform, native, secrets });
+
+    /** Opens a handle, and lets the handshake and the first frame pass. */
+    async function openStream(camera = CAMERA, demand = 'play') {
+        const stream = cameraStream.openStream(camera, { demand });
+        openedStreams.push(stream);
+        await advanceTime(10);
+        return stream;
+    }
+
+    return { ...controls, secrets, audioPlayer, openStream };
+}
