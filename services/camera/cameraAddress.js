@@ -15,7 +15,9 @@ const INVALID_CHARACTER_PATTERN = /[\x00-\x1f\x7f\u2028\u2029\ud800-\udfff]/u;
 const USERNAME_PARAMETER_PATTERN = /[/?&;_](?:user(?:name)?|usr|login(?:use)?|account)=(.*?)(?=[&;]|[_/?][a-z]+=|$)/i;
 // The value ends at "&", at the next parameter that follows the same separator, or at a ".sdp" suffix.
 const PASSWORD_PARAMETER_PATTERN =
-    /(([/?&;_])(?:pass(?:word|wd)?|pwd?|psw|loginpass?)=)(.*?)(?=&|(?:\2|[;?])[a-z]+=|\.sdp(?:\?|$)|$)/gi;
+    /(([/?&;_])(?:[a-z]*(?:password|passwd|pwd)|pass|pw|psw|loginpass?)=)(.*?)(?=&|(?:\2|[;?])[a-z]+=|\.sdp(?:\?|$)|$)/gi;
+// The login of a source URL that a proxy takes in its query.
+const NESTED_LOGIN_PATTERN = /(=\w+:\/\/[^:/@]*:)([^/]*)(?=@)/g;
 
 /** Percent-decodes `text`. Text that is not valid percent-encoding, such as "100%", is literal. */
 function decodeCredential(text) {
@@ -42,7 +44,10 @@ function normalizeHost(text) {
 /** Parses "host[:port][/path]" into `{host, port, path}` or `{error}`. */
 function parseLocation(text) {
     const [, rawAuthority, path] = AUTHORITY_AND_PATH_PATTERN.exec(text);
-    const authority = rawAuthority.trim().replace(/\s*([.:])\s*/g, '$1');
+    const authority = rawAuthority
+        .trim()
+        .replace(/\s+/g, ' ')
+        .replace(/ ?([.:]) ?/g, '$1');
     const [, hostText = authority, portText = ''] = /^(\[.*\]|[^:]*):([^:]*)$/.exec(authority) ?? [];
     const host = normalizeHost(hostText);
     if (!host) return { error: 'invalidHost' };
@@ -54,13 +59,17 @@ function parseLocation(text) {
 /** Tells whether the text before an "@" is a host and path, not a login. */
 function containsPath(text) {
     const [, authority, path] = AUTHORITY_AND_PATH_PATTERN.exec(text);
-    const hasLoginParameter = USERNAME_PARAMETER_PATTERN.test(path) || path.search(PASSWORD_PARAMETER_PATTERN) !== -1;
+    const hasLoginParameter = [USERNAME_PARAMETER_PATTERN, PASSWORD_PARAMETER_PATTERN, NESTED_LOGIN_PATTERN].some(
+        (pattern) => `${path}@`.search(pattern) !== -1,
+    );
     return path !== '' && (!authority.includes(':') || hasLoginParameter);
 }
 
+/** Rates how likely a candidate's host is a real one: an IP address, then an RTSP port, then a dotted name. */
 function rateCandidate({ error, login, host, port }) {
     if (error) return 0;
-    if (/^(\[.*\]|[\d.]+)$/.test(host) || String(port).endsWith('554')) return 2;
+    if (/^(\[.*\]|[\d.]+)$/.test(host)) return 3;
+    if (String(port).endsWith('554')) return 2;
     if (host.includes('.')) return login === '' ? 2 : 1;
     return 0;
 }
@@ -80,11 +89,14 @@ function splitLogin(text) {
 
 function extractPathPasswords(path) {
     const passwords = [];
-    const maskedPath = path.replace(PASSWORD_PARAMETER_PATTERN, (parameter, prefix, _separator, value) => {
-        if (value === '' || value === PASSWORD_PLACEHOLDER) return parameter;
+    function maskPassword(value) {
+        if (value === '' || value === PASSWORD_PLACEHOLDER) return value;
         passwords.push(decodeCredential(value));
-        return prefix + PASSWORD_PLACEHOLDER;
-    });
+        return PASSWORD_PLACEHOLDER;
+    }
+    const maskedPath = path
+        .replace(PASSWORD_PARAMETER_PATTERN, (_match, prefix, _separator, value) => prefix + maskPassword(value))
+        .replace(NESTED_LOGIN_PATTERN, (_match, prefix, value) => prefix + maskPassword(value));
     return { maskedPath, passwords };
 }
 

@@ -6,9 +6,10 @@ import { splitAnnexB } from './codecs/annexB';
 import { RtspError } from './RtspError';
 import { resolveControlUrl } from './rtspUrl';
 
-export const MAX_SDP_LINE_COUNT = 2000;
+export const MAX_SDP_LINE_COUNT = 1000;
+export const MAX_SDP_LINE_LENGTH = 16 * 1024;
 
-const PAYLOAD_TYPE_COUNT = 128;
+const MAX_FORMATS_PER_TRACK = 32;
 const G711_SAMPLE_RATE = 8000;
 // RFC 3551, section 6: these payload types need no rtpmap.
 const STATIC_ENCODINGS = {
@@ -38,7 +39,7 @@ const MAX_SETS_PER_KEY = 16;
 /** Rewrites a line that the client uses in the exact spelling that sdp-transform requires. Drops any other line. */
 function normalizeLine(rawLine) {
     const line = rawLine.replace(/[\s\0]+/g, ' ').trim();
-    const media = /^m ?= ?(\w+)\S* \S+ \S+ ?(.*)$/i.exec(line);
+    const media = /^m ?= ?(\w+)\b\S* \S+ \S+ ?(.*)$/i.exec(line);
     if (media) return [`m=${media[1].toLowerCase()} 0 RTP/AVP ${media[2]}`];
     if (/^m ?=/i.test(line)) return ['m=invalid 0 RTP/AVP'];
     const attribute = /^a ?= ?(rtpmap|fmtp|control) ?: ?(.*)$/i.exec(line);
@@ -55,21 +56,19 @@ function listFormats(media, baseUrl) {
     const listedTypes = (String(media.payloads).match(/\d+/g) ?? []).map(Number);
     // Some cameras number the rtpmap differently from the m= line.
     const payloadTypes = new Set([...listedTypes, ...media.rtp.map(({ payload }) => payload)]);
-    return [...payloadTypes]
-        .filter((payloadType) => payloadType < PAYLOAD_TYPE_COUNT)
-        .map((payloadType) => {
-            const rtpmap = media.rtp.find(({ payload }) => payload === payloadType);
-            const fmtp = media.fmtp.find(({ payload }) => payload === payloadType) ?? media.fmtp[0];
-            return {
-                payloadType,
-                controlUrl: resolveControlUrl(baseUrl, String(media.control ?? '')),
-                encoding: String(rtpmap?.codec || STATIC_ENCODINGS[payloadType] || `RTP ${payloadType}`).toUpperCase(),
-                clockRate: Number(rtpmap?.rate) || null,
-                channelCount: Number(rtpmap?.encoding) || 1,
-                parameters: parseFormatParameters(fmtp?.config),
-                isSendOnly: media.direction === 'sendonly',
-            };
-        });
+    return [...payloadTypes].slice(0, MAX_FORMATS_PER_TRACK).map((payloadType) => {
+        const rtpmap = media.rtp.find(({ payload }) => payload === payloadType);
+        const fmtp = media.fmtp.find(({ payload }) => payload === payloadType) ?? media.fmtp[0];
+        return {
+            payloadType,
+            controlUrl: resolveControlUrl(baseUrl, String(media.control ?? '')),
+            encoding: String(rtpmap?.codec || STATIC_ENCODINGS[payloadType] || `RTP ${payloadType}`).toUpperCase(),
+            clockRate: Number(rtpmap?.rate) || null,
+            channelCount: Number(rtpmap?.encoding) || 1,
+            parameters: parseFormatParameters(fmtp?.config),
+            isSendOnly: media.direction === 'sendonly',
+        };
+    });
 }
 
 /** Invalid base64 gives no NAL units, since cameras repeat their parameter sets in the stream. */
@@ -122,8 +121,9 @@ function getAudioCodecName(track) {
 export function parseSessionDescription(text, baseUrl) {
     const lines = text.split(/[\r\n]+/).flatMap(normalizeLine);
     if (lines.length === 0) throw new RtspError('notFound', 'The DESCRIBE response contains no SDP');
-    if (lines.length > MAX_SDP_LINE_COUNT) {
-        throw new RtspError('unreachable', `The SDP exceeds ${MAX_SDP_LINE_COUNT} lines`);
+    if (lines.length > MAX_SDP_LINE_COUNT || lines.some((line) => line.length > MAX_SDP_LINE_LENGTH)) {
+        const message = `The SDP exceeds ${MAX_SDP_LINE_COUNT} lines or ${MAX_SDP_LINE_LENGTH} characters in a line`;
+        throw new RtspError('unreachable', message);
     }
     const session = parse(lines.join('\n'));
     const listFormatsOfType = (type) =>

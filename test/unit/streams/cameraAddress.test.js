@@ -43,6 +43,18 @@ describe('parseCameraAddress', () => {
         expect(address).toEqual({ url: 'rtsp://cam/live', username: 'me@example.org', password: 'secret' });
     });
 
+    test('prefers an IP address to a login that resembles a host and port', () => {
+        const address = parseCameraAddress('rtsp://front.desk:554/x@192.0.2.5/live');
+        expect(address).toEqual({ url: 'rtsp://192.0.2.5/live', username: 'front.desk', password: '554/x' });
+    });
+
+    test('replaces the password of a URL in the query with a placeholder', () => {
+        expect(parseCameraAddress('rtsp://proxy/live?src=rtsp://admin:secret@192.0.2.5/main')).toMatchObject({
+            url: 'rtsp://proxy/live?src=rtsp://admin:{password}@192.0.2.5/main',
+            password: 'secret',
+        });
+    });
+
     test('decodes a percent-encoded password', () => {
         expect(parseCameraAddress('rtsp://admin:p%40ss@cam/live').password).toBe('p@ss');
     });
@@ -55,6 +67,7 @@ describe('parseCameraAddress', () => {
         '/user=admin&password=SECRET&channel=1&stream=0.sdp',
         '/user=admin_password=SECRET_channel=1_stream=0.sdp?real_stream',
         '/video?usr=admin&pwd=SECRET',
+        '/video?user=admin&userPwd=SECRET',
         '/live;username=admin;PASS=SECRET;profile=2',
     ])('replaces the password in %s with a placeholder', (path) => {
         expect(parseCameraAddress(`rtsp://cam:88${path.replace('SECRET', 'top_s@cret')}`)).toEqual({

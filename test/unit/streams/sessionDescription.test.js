@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import attempt from 'lodash/attempt';
 
 import { resolveControlUrl, resolveHeaderUrl } from '../../../services/rtsp/rtspUrl';
-import { MAX_SDP_LINE_COUNT, parseSessionDescription } from '../../../services/rtsp/sessionDescription';
+import {
+    MAX_SDP_LINE_COUNT,
+    MAX_SDP_LINE_LENGTH,
+    parseSessionDescription,
+} from '../../../services/rtsp/sessionDescription';
 
 const BASE_URL = 'rtsp://cam/live/';
 const VIDEO = 'm=video 0 RTP/AVP 96\na=rtpmap:96 H264/90000\na=control:video';
@@ -93,6 +97,14 @@ describe('audio', () => {
 
 test('an oversized SDP is refused', () => {
     expect(() => parseLines(...Array(MAX_SDP_LINE_COUNT).fill(VIDEO))).toThrow('The SDP exceeds');
+});
+
+test('an oversized line is refused', () => {
+    expect(() => parseLines(VIDEO, `a=fmtp:96 ${'a'.repeat(MAX_SDP_LINE_LENGTH)}`)).toThrow('The SDP exceeds');
+});
+
+test('a media line of one huge word is skipped', () => {
+    expect(parseLines(`m=${'a'.repeat(250_000)}`, VIDEO).video.codec).toBe('h264');
 });
 
 test('cut and corrupted SDP throws nothing but an RtspError', () => {
