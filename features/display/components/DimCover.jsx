@@ -49,6 +49,7 @@ export default function DimCover() {
             aria-label={getText('display.wake')}
             accessibilityViewIsModal
             onAccessibilityTap={wakePanel}
+            delayPressIn={0}
             onPressIn={handlePressIn}
             onPressOut={() => setIsPressed(false)}
             onLongPress={wakePanel}
