@@ -15,7 +15,7 @@ export function getBlindLayout({ contentWidth, contentHeight, scale }, canMove) 
     const buttonSize = Math.max(MIN_TARGET_SIZE, Math.round(30 * scale));
     const buttonsWidth = canMove && isWide ? 2.15 * buttonSize : 0;
     const buttonsHeight = canMove && isTall && !isWide ? buttonSize + gap : 0;
-    const drawingWidth = isRow ? Math.max(52, (contentWidth - 160) * 0.5) : contentWidth;
+    const drawingWidth = isRow ? Math.max(52, (contentWidth - buttonsWidth) / 2 - 32) : contentWidth;
     const footerHeight = getLineHeight(valueSize) + getLineHeight(titleSize) + buttonsHeight;
     return {
         isRow,

@@ -9,6 +9,7 @@ const ROW_STEPPER_WIDTH = 190;
 const TALL_MIN_HEIGHT = 150;
 const SPLIT_MIN_ASPECT_RATIO = 1.6;
 const MODE_ROW_MIN_WIDTH = 220;
+const CHIP_MIN_WIDTH = 230;
 
 function getShortLayout({ contentWidth, contentHeight }, setpointCount) {
     if (contentWidth < ROW_MIN_WIDTH) {
@@ -22,7 +23,7 @@ function getShortLayout({ contentWidth, contentHeight }, setpointCount) {
             name: 'split',
             gap,
             ringWidth,
-            titleLineCount: 2,
+            titleLineCount: 1,
             stepperWidth: remainingWidth,
             stepperHeight: MIN_TARGET_SIZE,
         };
@@ -40,7 +41,8 @@ function getSplitLayout({ contentWidth, contentHeight, scale }, setpointCount) {
         name: 'split',
         gap,
         ringWidth,
-        hasChip: true,
+        hasChip: stepperWidth >= CHIP_MIN_WIDTH,
+        titleLineCount: 2,
         isStacked: true,
         stepperWidth,
         stepperHeight: Math.max(MIN_TARGET_SIZE, Math.round((setpointCount > 1 ? 33 : 40) * scale)),

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 
 const TALL_MIN_HEIGHT = 150;
 const WIDE_MIN_WIDTH = 200;
-const MIN_STAT_WIDTH = 52;
-const STRIP_STAT_WIDTH = 66;
+const MIN_STAT_WIDTH = 48;
+const STRIP_STAT_WIDTH = 60;
 const MIN_CHART_WIDTH = 90;
 const MIN_CHART_HEIGHT = 44;
 const STACKED_HEADER_HEIGHT = 88;

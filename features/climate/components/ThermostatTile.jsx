@@ -119,7 +119,7 @@ export default function ThermostatTile({ tile }) {
 const styles = StyleSheet.create({
     column: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
     row: { flex: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-    side: { alignSelf: 'stretch', justifyContent: 'space-around' },
+    side: { alignSelf: 'stretch', justifyContent: 'space-evenly' },
     compact: { marginVertical: -COMPACT_OVERHANG },
     readout: { pointerEvents: 'none' },
     degrees: { flexDirection: 'row', alignItems: 'center', gap: 2 },
