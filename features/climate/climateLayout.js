@@ -61,6 +61,7 @@ function getColumnLayout({ contentWidth, contentHeight, scale }, setpointCount) 
     const ringHeight = freeHeight - (hasModes ? modeRowHeight : 0);
     return {
         name: 'column',
+        hasSpareHeight: ringHeight >= 1.5 * contentWidth,
         titleLineCount: ringHeight >= contentWidth ? 2 : 1,
         ringWidth: Math.min(contentWidth, ringHeight * RING_ASPECT_RATIO),
         isStacked,

@@ -1,15 +1,16 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
 
-const SOLAR_TILE = { id: 'edited', kind: 'solar', accessoryIds: ['solar-production'] };
+const SOLAR_TILE = { kind: 'solar', accessoryIds: ['solar-production'] };
+
+// Playwright taps only an element that is still, and tiles jiggle in Edit mode.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 /** Opens the settings sheet of the app's only tile. */
 async function openTileSettings(page, tile) {
     await openApp(page, { tiles: [tile] });
-    const { x, y, width, height } = await page.getByTestId(`tile-${tile.id}`).boundingBox();
     await page.getByRole('button', { name: 'Edit', exact: true }).tap();
-    await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-    return page.getByRole('dialog');
+    await page.getByRole('button', { name: /^Edit ./ }).tap();
+    return page.getByRole('dialog', { name: 'Tile settings' });
 }
 
 async function saveTileSettings(page) {
@@ -39,7 +40,6 @@ test('a solar scale that is not a number says what to enter', async ({ page }) =
 
 test("a thermometer's own unit overrides Settings", async ({ page }) => {
     const sheet = await openTileSettings(page, {
-        id: 'edited',
         kind: 'thermometer',
         accessoryIds: ['garden-thermometer'],
     });

@@ -7,6 +7,7 @@ import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { fitFontSize } from '../../../utils/textFit';
+import { hasTileIndicator, TILE_INDICATOR_WIDTH } from '../../../utils/tileIndicator';
 import { getBlindLayout } from '../blindLayout';
 import { describeBlind, describeCondition, describeTilt, formatBlindValue } from '../blindState';
 import { openBlindPanel } from '../openBlindPanel';
@@ -17,7 +18,6 @@ import TravelButtons from './TravelButtons';
 
 const MIN_DRAG_LENGTH = 100;
 const TILT_MIN_TEXT_WIDTH = 260;
-const INDICATOR_WIDTH = 22;
 
 export default function BlindTile({ tile }) {
     const theme = useTheme();
@@ -32,7 +32,7 @@ export default function BlindTile({ tile }) {
     const valueText = blind.isBlocked ? conditionText : formatBlindValue(blind);
     const tiltText = blind.position && textWidth >= TILT_MIN_TEXT_WIDTH && describeTilt(blind);
     const caption = [!blind.isBlocked && conditionText, title, tiltText].filter(Boolean).join(' · ');
-    const hasIndicator = !layout.isRow && (snapshot.values.lowBattery || snapshot.status === 'slow');
+    const hasIndicator = !layout.isRow && hasTileIndicator(snapshot);
 
     return (
         <PositionSurface
@@ -55,7 +55,7 @@ export default function BlindTile({ tile }) {
                         <BlindDrawing
                             blind={blind}
                             color={tile.colour}
-                            width={layout.drawingWidth - (hasIndicator ? INDICATOR_WIDTH : 0)}
+                            width={layout.drawingWidth - (hasIndicator ? TILE_INDICATOR_WIDTH : 0)}
                             height={drawingHeight}
                         />
                         {tile.icon !== '' && (

@@ -8,6 +8,7 @@ import { useDevice } from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';
+import { hasTileIndicator, TILE_INDICATOR_WIDTH } from '../../../utils/tileIndicator';
 import useTemperatureUnit from '../../thermometers/useTemperatureUnit';
 import { getClimateAppearance } from '../climateAppearance';
 import { getClimateLayout } from '../climateLayout';
@@ -46,7 +47,7 @@ export default function ThermostatTile({ tile }) {
             size={Math.round(13 * Math.sqrt(metrics.scale))}
             weight="bold"
             numberOfLines={layout.titleLineCount}
-            style={styles.title}
+            style={[styles.title, hasTileIndicator(snapshot) && styles.besideIndicator]}
         >
             {title}
         </AppText>
@@ -88,7 +89,7 @@ export default function ThermostatTile({ tile }) {
                 </View>
             )}
             {layout.name === 'column' && (
-                <View style={styles.column}>
+                <View style={[styles.column, layout.hasSpareHeight && styles.spread]}>
                     {heading}
                     {ring}
                     {steppers}
@@ -98,7 +99,7 @@ export default function ThermostatTile({ tile }) {
             {layout.name === 'split' && (
                 <View style={[styles.row, { gap: layout.gap }]}>
                     {ring}
-                    <View style={[styles.column, styles.side]}>
+                    <View style={[styles.column, styles.spread]}>
                         {heading}
                         {steppers}
                         {modes}
@@ -119,9 +120,10 @@ export default function ThermostatTile({ tile }) {
 const styles = StyleSheet.create({
     column: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
     row: { flex: 1, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
-    side: { alignSelf: 'stretch', justifyContent: 'space-evenly' },
+    spread: { alignSelf: 'stretch', justifyContent: 'space-evenly' },
     compact: { marginVertical: -COMPACT_OVERHANG },
     readout: { pointerEvents: 'none' },
     degrees: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    besideIndicator: { paddingHorizontal: TILE_INDICATOR_WIDTH },
     title: { textAlign: 'center', pointerEvents: 'none' },
 });

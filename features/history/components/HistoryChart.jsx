@@ -31,6 +31,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
     const series = useHistory(snapshot, characteristicName);
     const values = series.values.map((value) => (value === null ? null : convertValue(value)));
     const knownValues = values.filter((value) => value !== null);
+    const isEmpty = knownValues.length <= 1;
     const axisMax = quantity.axisMax ?? getAxisMax(Math.max(0, ...knownValues));
     const hasAxes = height >= AXES_MIN_HEIGHT && width >= AXES_MIN_WIDTH;
     const fontSize = clamp(Math.round(Math.min(height / 14, width / 40)), 11, 15);
@@ -53,7 +54,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
         >
             <View style={[styles.captions, { height: captionHeight }]}>
                 {hasAxes && knownValues.length > 0 && <AppText {...textProps}>{formatValue(axisMax)}</AppText>}
-                {label && (
+                {label && !isEmpty && (
                     <AppText {...textProps} numberOfLines={1}>
                         {getText('history.caption', { name: label })}
                     </AppText>
@@ -79,7 +80,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
                 {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={inset} fill={color} />}
             </Svg>
             {hasAxes && <TimeAxis series={series} width={width} height={axisHeight} fontSize={fontSize} />}
-            {knownValues.length <= 1 && (
+            {isEmpty && (
                 <View style={styles.emptyMessage}>
                     <AppText {...textProps} numberOfLines={2} style={styles.centered}>
                         {getText('history.empty')}
