@@ -1,19 +1,10 @@
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
-import net from 'node:net';
 import path from 'node:path';
 
+import { findFreePort } from '../server/bundlerProxy';
 import { runCommand, startCommand } from './childProcesses';
 
 const HOST = '127.0.0.1';
-
-export async function findFreePort() {
-    const server = net.createServer().listen(0, HOST);
-    await once(server, 'listening');
-    const { port } = server.address();
-    await once(server.close(), 'close');
-    return port;
-}
 
 async function createTlsConfig(directory, port) {
     const [keyPath, certificatePath] = ['key', 'crt'].map((extension) => path.join(directory, `${port}.${extension}`));

@@ -1,4 +1,4 @@
-import { findFreePort } from '../../dev/mediaServer/startMediamtx';
+import { findFreePort } from '../../dev/server/bundlerProxy';
 import { createTemporaryPath, decodeSamples, inspectCamera, listFrameChecksums, serveSource } from './support';
 
 const SECONDS = ['--seconds', '2'];

@@ -1,4 +1,4 @@
-import { findFreePort } from '../../dev/mediaServer/startMediamtx';
+import { findFreePort } from '../../dev/server/bundlerProxy';
 import { openNodeStream, waitForStatus } from '../../dev/node/nodeStreams';
 import { serveSource } from './support';
 
