@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import useTheme from '../hooks/useTheme';
 import useTile from '../hooks/useTile';
-import { estimateTextWidth } from '../utils/textFit';
+import { estimateLineCount } from '../utils/textFit';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -12,7 +12,7 @@ export default function TileMessage({ icon, title, message, actionLabel, isError
     const { scale, contentWidth, contentHeight } = useTile();
     const messageSize = Math.round(13.5 * scale);
     const captionSize = Math.max(11, Math.round(12 * Math.sqrt(scale)));
-    const messageLineCount = Math.ceil(estimateTextWidth(message, messageSize) / contentWidth);
+    const messageLineCount = estimateLineCount(message, contentWidth, messageSize);
     const lineCount = messageLineCount + [title, actionLabel].filter(Boolean).length;
     const iconSize = Math.round(24 * scale);
     const hasRoomForIcon = iconSize + lineCount * messageSize * 1.4 <= contentHeight;

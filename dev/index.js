@@ -13,7 +13,7 @@ import { createImages } from '../services/platform/createImages';
 import { createNetwork } from '../services/platform/createNetwork';
 import { emulateTouchScreen } from './browser/emulateTouchScreen';
 import { createStandIns } from './createStandIns';
-import { storeDemoPasswords } from './demo/storeDemoPasswords';
+import { storeDemoPasswords } from './demo/demoCameraRecords';
 import DebugDrawer from './drawer/DebugDrawer';
 
 const standIns = createStandIns(launchOptions);

@@ -26,3 +26,18 @@ export function fitFontSize(text, maxWidth, maxFontSize) {
     const fittingSize = maxWidth / Math.max(estimateTextWidth(text, 1), 1);
     return Math.floor(clamp(fittingSize, MIN_FONT_SIZE, maxFontSize));
 }
+
+/** Estimates how many lines `text` takes when it wraps at spaces within `maxWidth` points. */
+export function estimateLineCount(text, maxWidth, fontSize) {
+    let lineCount = 0;
+    let usedWidth = Infinity;
+    for (const word of text.split(' ')) {
+        usedWidth += estimateTextWidth(` ${word}`, fontSize);
+        if (usedWidth > maxWidth) {
+            const wordWidth = estimateTextWidth(word, fontSize);
+            lineCount += Math.ceil(wordWidth / maxWidth);
+            usedWidth = wordWidth % maxWidth;
+        }
+    }
+    return lineCount;
+}

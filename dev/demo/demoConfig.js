@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
 import { createTile } from '../../features/tileDefinitions';
-import { getPasswordRef } from '../../services/camera/cameraPasswords';
 import { createEmptyConfig } from '../../stores/configSchema';
-import { listDemoCameras } from './demoCameras';
+import { createDemoCameraRecords } from './demoCameraRecords';
+import { demoFloorPlan } from './demoFloorPlan';
 
 const OPENING_IDS = ['front-door-contact', 'patio-door-contact', 'kitchen-window', 'bedroom-window', 'garage-door'];
 
@@ -22,13 +22,13 @@ const PAGES = [
         ['lock', 5, 2, 1, 1, ['front-door-lock'], { config: { latchAccessoryId: 'front-door-latch' } }],
         ['lock', 5, 3, 1, 1, ['garage-door']],
         ['alarm', 6, 2, 2, 1, ['house-alarm']],
-        ['scene', 6, 3, 1, 1, ['scene-evening']],
-        ['scene', 7, 3, 1, 1, ['scene-night']],
+        ['scene', 6, 3, 1, 1, ['scene-evening'], { icon: 'weather-sunset' }],
+        ['scene', 7, 3, 1, 1, ['scene-night'], { icon: 'weather-night' }],
         ['calendar', 0, 4, 5, 2],
         ['music', 5, 4, 3, 2],
     ],
     [
-        ['floorPlan', 0, 0, 5, 4],
+        ['floorPlan', 0, 0, 5, 4, [], { config: { floorPlanId: demoFloorPlan.id } }],
         ['blind', 5, 0, 2, 2, ['living-blind']],
         ['blind', 7, 0, 1, 2, ['bedroom-shade']],
         ['air', 5, 2, 3, 2, ['living-air']],
@@ -49,7 +49,7 @@ const PAGES = [
         ['lock', 3, 4, 2, 1, ['driveway-gate']],
         ['lock', 3, 5, 2, 1, ['back-door-lock']],
         ['sensor', 5, 4, 2, 1, ['porch-motion']],
-        ['scene', 7, 4, 1, 1, ['scene-arrive']],
+        ['scene', 7, 4, 1, 1, ['scene-arrive'], { icon: 'home-import-outline' }],
     ],
 ];
 
@@ -68,26 +68,6 @@ function createCountdowns() {
         title,
         date: dayjs().add(dayCount, 'day').format('YYYY-MM-DD'),
     }));
-}
-
-/** Returns the RtspCamera records of the stand-in cameras beside the page on `pagePort`. */
-export function createDemoCameraRecords(pagePort) {
-    return listDemoCameras(pagePort).map(({ name, url, username }) => {
-        const id = name.toLowerCase();
-        return {
-            id,
-            name,
-            url,
-            username,
-            passwordRef: username ? getPasswordRef(id) : null,
-            codec: 'h264',
-            audio: 'g711',
-            source: 'manual',
-            certificateFingerprint: null,
-            doorbellAccessoryId: null,
-            createdAt: new Date(0).toISOString(),
-        };
-    });
 }
 
 export function createDemoConfig() {
@@ -112,6 +92,7 @@ export function createDemoConfig() {
     return {
         ...config,
         cameras: createDemoCameraRecords(location.port),
+        floorPlans: [demoFloorPlan],
         countdowns: createCountdowns(),
         settings: { ...config.settings, ...SETTINGS },
     };

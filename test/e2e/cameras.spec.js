@@ -36,7 +36,7 @@ test('acceptance check 2: with two cameras on the free tier, adding a third open
     await openApp(page, { cameras: [getStandInCameras().drive], tiles: [HOME_CAMERA_TILES[0]] });
     await page.getByRole('button', { name: 'Edit', exact: true }).tap();
     await page.getByRole('button', { name: 'Add tile' }).tap();
-    await page.getByRole('button', { name: /^Camera/ }).tap();
+    await page.getByRole('tab', { name: 'Camera' }).tap();
     await page.getByRole('button', { name: /Add RTSP camera/ }).tap();
     await expect(page.getByRole('dialog', { name: 'Sconce Premium' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { createDemoCameraRecords } from '../../dev/demo/demoConfig';
+import { createDemoCameraRecords } from '../../dev/demo/demoCameraRecords';
 import { expect, openApp, test } from './app';
 
 /** Returns the RtspCamera records of the stand-in cameras: `porch` needs a login and `drive` does not. */
@@ -20,7 +20,7 @@ export function openAppWithCamera(page, camera, options) {
 export async function openNewCameraForm(page, options) {
     await openApp(page, options);
     await page.getByRole('button', { name: 'Add your first tile' }).tap();
-    await page.getByRole('button', { name: /^Camera/ }).tap();
+    await page.getByRole('tab', { name: 'Camera' }).tap();
     await page.getByRole('button', { name: /Add RTSP camera/ }).tap();
     return page.getByRole('dialog', { name: 'Add RTSP camera' });
 }
