@@ -12,7 +12,7 @@ import { MAX_TILE_WIDTH, TABLET_COLUMN_COUNT, TABLET_ROW_COUNT } from '../../../
 
 const BAND_HEIGHT = 2;
 const BANDS_PER_PAGE = TABLET_ROW_COUNT / BAND_HEIGHT;
-const PENALTIES = { groupAcrossBands: 6, groupAcrossPages: 20, missingBand: 14, singleBlock: 1000 };
+const PENALTIES = { sharedBand: 5, groupAcrossBands: 30, groupAcrossPages: 60, missingBand: 14, singleBlock: 1000 };
 
 function createBlocks(tiles, groupIndex) {
     const [tallTiles, shortTiles] = partition(tiles, ({ h }) => h >= BAND_HEIGHT);
@@ -40,6 +40,7 @@ function breakIntoBands(blocks) {
         const rest = solutions[end][nextSlot];
         const cost =
             (slack < 0 ? Infinity : slack ** 2) +
+            (band.at(-1).groupIndex - band[0].groupIndex) ** 2 * PENALTIES.sharedBand +
             (band.length === 1 ? PENALTIES.singleBlock : 0) +
             (blocks[end]?.groupIndex === band.at(-1).groupIndex ? splitPenalty : 0);
         return { cost: cost + rest.cost, bands: [band, ...rest.bands] };

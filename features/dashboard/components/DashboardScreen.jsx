@@ -15,7 +15,7 @@ import EmptyDashboard from './EmptyDashboard';
 import { PAGE_DOTS_HEIGHT } from './PageDots';
 import TileGrid from './TileGrid';
 
-const HEADER_HEIGHT = 52;
+const HEADER_HEIGHT = 56;
 
 export default function DashboardScreen() {
     const formFactor = useFormFactor();
@@ -37,7 +37,7 @@ export default function DashboardScreen() {
         <View style={[styles.screen, { paddingTop: insets.top }]}>
             <Background />
             <View style={[styles.header, { paddingHorizontal: GRID_MARGINS[formFactor] }]}>
-                {draft ? <EditToolbar isPhone={isPhone} /> : <DashboardHeader layout={savedLayout} />}
+                {draft ? <EditToolbar isPhone={isPhone} /> : <DashboardHeader layout={savedLayout} isPhone={isPhone} />}
             </View>
             {isEmpty ? (
                 <EmptyDashboard layout={layout} />
@@ -56,5 +56,5 @@ export default function DashboardScreen() {
 
 const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden' },
-    header: { height: HEADER_HEIGHT, paddingTop: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
+    header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -37,7 +37,7 @@ export async function handleLongPress(geometry, touch) {
     const scrollX = formFactor === 'phone' ? 0 : usePageStore.getState().pageIndex * viewport.width;
     const placement = findPlacementAt(geometry, { x: touch.x + scrollX, y: touch.y + touch.scrollY });
     isLongPressHeld = true;
-    if ((await enterEditMode(layout)) && isLongPressHeld && placement) {
+    if ((await enterEditMode(layout)) && isLongPressHeld && placement && getDraft() === layout) {
         startDrag({ mode: 'move', placement, formFactor, viewport }, touch);
     }
 }

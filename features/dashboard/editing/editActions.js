@@ -9,10 +9,16 @@ import { applyEdit, discardDraft, getDraft, startDraft, useEditStore } from './e
 
 /** Resolves to true once `layout` is being edited, or to false if the PIN was not given. */
 export async function enterEditMode(layout) {
-    if (!getDraft() && !(await requirePin('edit'))) {
+    if (getDraft()?.id === layout.id) {
+        return true;
+    }
+    if (!(await requirePin('edit'))) {
         return false;
     }
     startDraft(layout);
+    if (getDraft() !== layout) {
+        showToast(getText('editMode.resumed'));
+    }
     return true;
 }
 

@@ -6,7 +6,7 @@ import { findTile } from '../layout/layoutEdits';
 import { saveLayout, saveLayouts } from '../saveLayouts';
 
 const MAX_UNDO_COUNT = 200;
-const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null };
+const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null, baseLayout: null, suspendedDraft: null };
 
 /** `draft` is the layout being edited, or null outside Edit mode. It is independent of what is mounted. */
 export const useEditStore = create(() => NOT_EDITING);
@@ -15,11 +15,19 @@ export function getDraft() {
     return useEditStore.getState().draft;
 }
 
-/** Starts a draft of `layout`, unless one is open already. */
+/** Starts a draft of the saved `layout`, or resumes the draft that was suspended if `layout` has not changed since. */
 export function startDraft(layout) {
-    if (getDraft()?.id !== layout.id) {
-        useEditStore.setState({ ...NOT_EDITING, draft: layout });
-    }
+    const { baseLayout, suspendedDraft } = useEditStore.getState();
+    useEditStore.setState(
+        suspendedDraft && baseLayout === layout
+            ? { draft: suspendedDraft, suspendedDraft: null }
+            : { ...NOT_EDITING, draft: layout, baseLayout: layout },
+    );
+}
+
+/** Leaves Edit mode, and keeps the draft for the next startDraft. */
+export function suspendDraft() {
+    useEditStore.setState(({ draft, suspendedDraft }) => ({ draft: null, suspendedDraft: draft ?? suspendedDraft }));
 }
 
 /** Makes `nextDraft` the draft. Consecutive edits with the same `mergeKey`, such as keystrokes, are undone as one. */

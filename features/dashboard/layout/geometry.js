@@ -5,7 +5,9 @@ import { isPackedLayout, packForPhone, stretchOverGaps } from './phonePacking';
 export const TILE_GAP = 12;
 export const GRID_MARGINS = { tablet: 20, phone: 16 };
 /** The height of the bar above each page on a phone in Edit mode. */
-export const PAGE_BAR_HEIGHT = 52;
+export const PAGE_BAR_HEIGHT = 54;
+/** Leaves room for the delete buttons, which overhang the top row. */
+const TOP_MARGIN = TILE_GAP / 2;
 const PHONE_ROW_PITCH = 124;
 
 function listStoredCells(page) {
@@ -15,12 +17,12 @@ function listStoredCells(page) {
 function arrangeTabletPages(layout, viewport) {
     return {
         columnCount: TABLET_COLUMN_COUNT,
-        rowPitch: (viewport.height - TILE_GAP) / TABLET_ROW_COUNT,
+        rowPitch: (viewport.height - TOP_MARGIN) / TABLET_ROW_COUNT,
         pages: layout.pages.map((page, index) => ({
             id: page.id,
             index,
             left: index * viewport.width + GRID_MARGINS.tablet,
-            top: TILE_GAP,
+            top: TOP_MARGIN,
             rowCount: TABLET_ROW_COUNT,
             cells: listStoredCells(page),
         })),
@@ -29,7 +31,7 @@ function arrangeTabletPages(layout, viewport) {
 
 function arrangePhonePages(layout, isEditing, minRowCounts) {
     const isPacked = isPackedLayout(layout, 'phone');
-    let bottom = isEditing ? 0 : TILE_GAP;
+    let bottom = isEditing ? 0 : TOP_MARGIN;
 
     function listCells(page) {
         if (!isPacked) {

@@ -8,6 +8,7 @@ import { getText } from '../../../../utils/i18n';
 import { openTilePicker } from '../../openSheets';
 import { addPage, cancelEditing, deletePage } from '../editActions';
 import { commitDraft, undoEdit, useEditStore } from '../editStore';
+import useEditModeLock from '../useEditModeLock';
 
 /** The contents of the header in Edit mode. A phone has its page buttons in the scrolling grid. */
 export default function EditToolbar({ isPhone }) {
@@ -15,6 +16,7 @@ export default function EditToolbar({ isPhone }) {
     const pageIndex = usePageStore((state) => state.pageIndex);
     const pageCount = usePageStore((state) => state.pageCount);
     const addTileProps = { icon: 'plus', label: getText('editMode.addTile'), onPress: openTilePicker };
+    useEditModeLock();
 
     return (
         <>

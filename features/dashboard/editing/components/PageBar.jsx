@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
+import { MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import { getText } from '../../../../utils/i18n';
 import { GRID_MARGINS, PAGE_BAR_HEIGHT } from '../../layout/geometry';
 import { deletePage } from '../editActions';
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         left: GRID_MARGINS.phone + 4,
         right: 4,
-        height: PAGE_BAR_HEIGHT - 4,
+        height: MIN_TARGET_SIZE,
         flexDirection: 'row',
         alignItems: 'center',
     },
