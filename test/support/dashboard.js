@@ -41,6 +41,7 @@ export async function readStoredTiles(page, layoutIndex = 0) {
 /** Presses Done once the draft has a change, and waits until the stored tiles match `expectedTiles`. */
 export async function saveAndExpect(page, expectedTiles, layoutIndex) {
     await expect(getButton(page, 'Undo')).toBeEnabled();
-    await getButton(page, 'Done').tap();
+    // Chromium drops a tap that comes within moments of a fast drag, taking it to stop a fling.
+    await getButton(page, 'Done').click();
     await expect.poll(() => readStoredTiles(page, layoutIndex)).toMatchObject(expectedTiles);
 }

@@ -16,7 +16,12 @@ export default function PagedGrid({ geometry, motion }) {
     const pageCount = pages.length;
     const pageIndex = usePageStore((state) => Math.min(state.pageIndex, pageCount - 1));
     const settledIndex = useSettledValue(pageIndex);
-    const { swipeGesture, scrollOffset } = usePageSwipe({ pageIndex, pageCount, pageWidth: viewport.width });
+    const { swipeGesture, scrollOffset } = usePageSwipe({
+        pageIndex,
+        pageCount,
+        pageWidth: viewport.width,
+        gestureRef: motion.swipeGestureRef,
+    });
     const canvasStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollOffset.get() }] }));
     useEdgePaging(motion, viewport.width);
 

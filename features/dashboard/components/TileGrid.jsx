@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import DragLayer from '../editing/components/DragLayer';
@@ -13,7 +13,8 @@ export default function TileGrid({ layout, formFactor, viewport, isEditing }) {
     const previewLayout = useDragStore((state) => state.previewLayout);
     const pointer = useSharedValue({ x: 0, y: 0 });
     const scrollY = useSharedValue(0);
-    const motion = { pointer, scrollY, viewportTop: viewport.top };
+    const swipeGestureRef = useRef();
+    const motion = { pointer, scrollY, swipeGestureRef, viewportTop: viewport.top };
     const Grid = formFactor === 'phone' ? ScrollingGrid : PagedGrid;
 
     // A gesture whose view unmounts reports no end.

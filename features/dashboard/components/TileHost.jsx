@@ -69,7 +69,7 @@ export default function TileHost({
                     formFactor={formFactor}
                     viewport={viewport}
                     motion={motion}
-                    isHidden={Boolean(dragMode)}
+                    isDragged={Boolean(dragMode)}
                 />
             )}
         </Animated.View>

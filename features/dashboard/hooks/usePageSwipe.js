@@ -12,7 +12,7 @@ const PAGE_CHANGE_FRACTION = 0.2;
 const SNAP_ANIMATION = { duration: 300, easing: Easing.out(Easing.cubic) };
 
 /** Returns the gesture that changes page, and the canvas's horizontal `scrollOffset` as a shared value. */
-export default function usePageSwipe({ pageIndex, pageCount, pageWidth }) {
+export default function usePageSwipe({ pageIndex, pageCount, pageWidth, gestureRef }) {
     const pageOffset = pageIndex * pageWidth;
     const scrollOffset = useSharedValue(pageOffset);
     const startOffset = useSharedValue(0);
@@ -22,6 +22,7 @@ export default function usePageSwipe({ pageIndex, pageCount, pageWidth }) {
     }, [pageOffset, scrollOffset]);
 
     const swipeGesture = Gesture.Pan()
+        .withRef(gestureRef)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => {
             'worklet';

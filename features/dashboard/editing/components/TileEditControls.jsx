@@ -21,7 +21,7 @@ const BADGE_SIZE = 26;
 const HANDLE_ARC = 'M 37 17 A 20 20 0 0 1 17 37';
 
 /** Covers a tile in Edit mode: a drag moves it, a tap opens its settings, and its corners delete and resize it. */
-export default function TileEditControls({ placement, formFactor, viewport, motion, isHidden }) {
+export default function TileEditControls({ placement, formFactor, viewport, motion, isDragged }) {
     const theme = useTheme();
     const { tile } = placement;
     const defaultTitle = useDefaultTitle(tile);
@@ -31,7 +31,8 @@ export default function TileEditControls({ placement, formFactor, viewport, moti
     function createGesture(mode, immediatePan) {
         const handleStart = (touch) => startDrag({ mode, placement, formFactor, viewport }, touch);
         const holdPan = Gesture.Pan().activateAfterLongPress(HOLD_DURATION_MS);
-        return Gesture.Race(trackDrag(immediatePan, motion, handleStart), trackDrag(holdPan, motion, handleStart));
+        const dragPan = isPhone ? immediatePan : immediatePan.blocksExternalGesture(motion.swipeGestureRef);
+        return Gesture.Race(trackDrag(dragPan, motion, handleStart), trackDrag(holdPan, motion, handleStart));
     }
 
     // On a phone a vertical drag scrolls, unless the finger rested first.
@@ -42,13 +43,13 @@ export default function TileEditControls({ placement, formFactor, viewport, moti
         : Gesture.Pan().minDistance(MOVE_DISTANCE);
 
     return (
-        <View style={[styles.controls, isHidden && styles.hidden]}>
+        <View style={[styles.controls, isDragged && styles.hidden]}>
             <GestureDetector gesture={createGesture('move', movePan)} touchAction={isPhone ? 'pan-y' : 'none'}>
                 <View collapsable={false} style={styles.body}>
                     <Pressable
                         role="button"
                         aria-label={getText('editMode.editTile', { title })}
-                        onPress={() => openTileSettings(tile)}
+                        onPress={isDragged ? undefined : () => openTileSettings(tile)}
                         style={({ pressed }) => [styles.settingsButton, pressed && { backgroundColor: theme.fill }]}
                     />
                 </View>
