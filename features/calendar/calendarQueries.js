@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { MINUTE_MS } from '../../constants/time';
 import { queryClient } from '../../utils/queryClient';
 
 /** expo-calendar has no change event, so changes made elsewhere are found by reading again. */
-const REFETCH_INTERVAL_MS = 60_000;
+const REFETCH_INTERVAL_MS = MINUTE_MS;
 
 export function createCalendarsQuery(calendarService) {
     return queryOptions({

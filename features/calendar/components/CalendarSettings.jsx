@@ -19,7 +19,7 @@ export default function CalendarSettings() {
 
     return (
         <>
-            <ListSection title={getText('kinds.calendar')}>
+            <ListSection>
                 <ListRow
                     icon="calendar-month"
                     title={getText('calendar.picker.title')}

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import useFormFactor from '../../../hooks/useFormFactor';
+import useRegion from '../../../hooks/useRegion';
 import { useServices } from '../../../services/ServicesContext';
 import { useClockStore } from '../../../stores/clockStore';
 import { useConfigStore } from '../../../stores/configStore';
-import { getRegion } from '../../../utils/format';
 import { queryClient } from '../../../utils/queryClient';
 import { createEventsQuery } from '../calendarQueries';
 import { listUpcomingCountdowns } from '../utils/countdowns';
@@ -24,8 +24,7 @@ export default function useSchedule() {
     const isPhone = useFormFactor() === 'phone';
     const todayTime = useToday();
     const countdowns = useConfigStore((config) => config.countdowns);
-    // The region is applied again just before a tick, so reading it on each tick follows the system's settings.
-    const firstWeekday = useClockStore(() => getRegion().firstWeekday);
+    const { firstWeekday } = useRegion();
     const eventRange = getEventRange(todayTime, firstWeekday);
     const { data, isError } = useQuery(
         createEventsQuery(calendarService, selectedCalendar?.id, eventRange),

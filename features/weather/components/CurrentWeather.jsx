@@ -35,12 +35,13 @@ export default function CurrentWeather({ outlook, unit, caption, width, height }
                     isNight={current.isNight}
                     size={valueSize * SYMBOL_RATIO}
                 />
-                <AppText size={valueSize} weight="bold" isNumeric>
+                <AppText allowFontScaling={false} size={valueSize} weight="bold" isNumeric>
                     {degrees}
                 </AppText>
             </View>
             <View style={{ width: textWidth }}>
                 <AppText
+                    allowFontScaling={false}
                     size={fitFontSize(conditionText, textWidth, maxTextSize)}
                     weight="bold"
                     numberOfLines={1}
@@ -50,6 +51,7 @@ export default function CurrentWeather({ outlook, unit, caption, width, height }
                 </AppText>
                 {detailLines.map((line, index) => (
                     <AppText
+                        allowFontScaling={false}
                         key={index}
                         size={fitFontSize(line, textWidth, maxTextSize * (index === 0 ? 0.88 : 0.7))}
                         isSecondary

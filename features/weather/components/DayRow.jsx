@@ -24,6 +24,7 @@ export default function DayRow({ day, days, unit, maxFontSize = 26, width, heigh
     return (
         <View style={[styles.row, { height, gap: fontSize * (hasBar ? 0.42 : 0.25) }]}>
             <AppText
+                allowFontScaling={false}
                 size={fontSize}
                 weight={day.isToday ? 'bold' : 'medium'}
                 numberOfLines={1}
@@ -32,11 +33,11 @@ export default function DayRow({ day, days, unit, maxFontSize = 26, width, heigh
                 {fitsName ? name : formatDate(day.startTime, { weekday: 'short' })}
             </AppText>
             <WeatherSymbol condition={day.condition} size={Math.min(height * 0.82, fontSize * (hasBar ? 1.8 : 1.6))} />
-            <AppText size={fontSize} isSecondary isNumeric style={degreesStyle}>
+            <AppText allowFontScaling={false} size={fontSize} isSecondary isNumeric style={degreesStyle}>
                 {formatDegrees(day.low, unit)}
             </AppText>
             {hasBar && <TemperatureRangeBar day={day} days={days} height={Math.round(fontSize / 3)} />}
-            <AppText size={fontSize} weight="bold" isNumeric style={degreesStyle}>
+            <AppText allowFontScaling={false} size={fontSize} weight="bold" isNumeric style={degreesStyle}>
                 {formatDegrees(day.high, unit)}
             </AppText>
         </View>

@@ -17,7 +17,7 @@ export default function WeatherSettings() {
     const coordinates = useCoordinates();
 
     return (
-        <ListSection title={getText('kinds.weather')} footer={getText('weather.credit')}>
+        <ListSection footer={getText('weather.credit')}>
             <ListRow
                 icon="map-marker-outline"
                 title={getText('weather.place.title')}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { MINUTE_MS } from '../../../constants/time';
 import { useServices } from '../../../services/ServicesContext';
 import { useClockStore } from '../../../stores/clockStore';
 import { queryClient } from '../../../utils/queryClient';
@@ -9,9 +10,9 @@ import { createOutlook } from '../utils/outlook';
 import useCoordinates from './useCoordinates';
 
 /** How often refreshForecast checks whether a request is due. */
-const CHECK_INTERVAL_MS = 60_000;
+const CHECK_INTERVAL_MS = MINUTE_MS;
 /** Every time zone's midnight falls on a quarter of an hour. */
-const OUTLOOK_INTERVAL_MS = 15 * 60_000;
+const OUTLOOK_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Repeats a failed request at once. */
 export function retryForecast() {
