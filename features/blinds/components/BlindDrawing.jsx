@@ -1,8 +1,10 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import Icon from '../../../components/Icon';
 import useTheme from '../../../hooks/useTheme';
 import { convertFromPercent } from '../blindState';
 
@@ -21,7 +23,7 @@ function getHillPath(width, height, leftFraction, rightFraction) {
     return `M0 ${left}C${width * 0.3} ${left - rise} ${width * 0.6} ${right + rise / 3} ${width} ${right}V${height}H0Z`;
 }
 
-/** A window with a view, covered by `blind` (see readBlind). An unknown position draws the frame alone. */
+/** A window with a view, covered by `blind` (see readBlind). An unknown position draws a question mark. */
 export default function BlindDrawing({ blind: { position, tilt }, color, width, height }) {
     const theme = useTheme();
     const id = useId();
@@ -37,6 +39,13 @@ export default function BlindDrawing({ blind: { position, tilt }, color, width, 
     const material = color ?? (theme.isDark ? theme.textSecondary : theme.sheet);
     const isAwayFromTarget = position?.currentPercent !== undefined && position.currentPercent !== position.percent;
 
+    if (!isKnown) {
+        return (
+            <View style={[styles.unknown, { width, height, borderRadius: frame.rx, backgroundColor: theme.fill }]}>
+                <Icon name="help" size={Math.min(width, height) / 2} color={theme.textSecondary} />
+            </View>
+        );
+    }
     return (
         <Svg aria-hidden width={width} height={height}>
             <Defs>
@@ -48,8 +57,7 @@ export default function BlindDrawing({ blind: { position, tilt }, color, width, 
                     <Rect {...frame} />
                 </ClipPath>
             </Defs>
-            <Rect {...frame} fill={isKnown ? `url(#${id}sky)` : theme.fill} />
-            {isKnown && (
+            <Rect {...frame} fill={`url(#${id}sky)`} />
                 <G clipPath={`url(#${id}frame)`}>
                     <Circle
                         cx={width * (1 - 0.4 / paneCount)}
@@ -83,8 +91,11 @@ export default function BlindDrawing({ blind: { position, tilt }, color, width, 
                         />
                     )}
                 </G>
-            )}
             <Rect {...frame} fill="none" stroke={theme.isDark ? theme.elevated : theme.fillStrong} strokeWidth={2} />
         </Svg>
     );
 }
+
+const styles = StyleSheet.create({
+    unknown: { alignItems: 'center', justifyContent: 'center' },
+});
