@@ -58,39 +58,39 @@ export default function BlindDrawing({ blind: { position, tilt }, color, width, 
                 </ClipPath>
             </Defs>
             <Rect {...frame} fill={`url(#${id}sky)`} />
-                <G clipPath={`url(#${id}frame)`}>
-                    <Circle
-                        cx={width * (1 - 0.4 / paneCount)}
-                        cy={height * 0.52}
-                        r={Math.min(width, height) * 0.11}
-                        fill={theme.tones.amber}
-                    />
-                    <Path d={getHillPath(width, height, 0.92, 0.72)} fill={theme.tones.indigo} opacity={0.35} />
-                    <Path d={getHillPath(width, height, 0.82, 0.94)} fill={theme.tones.indigo} opacity={0.6} />
-                    <Path d={mullions.join('')} stroke={theme.elevated} strokeWidth={railHeight / 2} />
-                    {!tilt && <Rect width={width} height={railTop} fill={material} />}
-                    <Path
-                        d={slats.join('')}
-                        stroke={tilt ? material : theme.backdrop}
-                        strokeOpacity={tilt ? 1 : 0.16}
-                        strokeWidth={tilt ? pitch * getSlatCoverage(tilt) : 1}
-                    />
+            <G clipPath={`url(#${id}frame)`}>
+                <Circle
+                    cx={width * (1 - 0.4 / paneCount)}
+                    cy={height * 0.52}
+                    r={Math.min(width, height) * 0.11}
+                    fill={theme.tones.amber}
+                />
+                <Path d={getHillPath(width, height, 0.92, 0.72)} fill={theme.tones.indigo} opacity={0.35} />
+                <Path d={getHillPath(width, height, 0.82, 0.94)} fill={theme.tones.indigo} opacity={0.6} />
+                <Path d={mullions.join('')} stroke={theme.elevated} strokeWidth={railHeight / 2} />
+                {!tilt && <Rect width={width} height={railTop} fill={material} />}
+                <Path
+                    d={slats.join('')}
+                    stroke={tilt ? material : theme.backdrop}
+                    strokeOpacity={tilt ? 1 : 0.16}
+                    strokeWidth={tilt ? pitch * getSlatCoverage(tilt) : 1}
+                />
+                <Rect
+                    y={railTop}
+                    width={width}
+                    height={railHeight}
+                    fill={theme.isDark ? theme.knob : theme.textSecondary}
+                />
+                {isAwayFromTarget && (
                     <Rect
-                        y={railTop}
+                        y={getRailTop(position.currentPercent)}
                         width={width}
                         height={railHeight}
-                        fill={theme.isDark ? theme.knob : theme.textSecondary}
+                        fill={theme.backdrop}
+                        opacity={0.5}
                     />
-                    {isAwayFromTarget && (
-                        <Rect
-                            y={getRailTop(position.currentPercent)}
-                            width={width}
-                            height={railHeight}
-                            fill={theme.backdrop}
-                            opacity={0.5}
-                        />
-                    )}
-                </G>
+                )}
+            </G>
             <Rect {...frame} fill="none" stroke={theme.isDark ? theme.elevated : theme.fillStrong} strokeWidth={2} />
         </Svg>
     );

@@ -53,7 +53,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
             style={[styles.chart, { width, height }]}
         >
             <View style={[styles.captions, { height: captionHeight }]}>
-                {hasAxes && knownValues.length > 0 && <AppText {...textProps}>{formatValue(axisMax)}</AppText>}
+                {hasAxes && !isEmpty && <AppText {...textProps}>{formatValue(axisMax)}</AppText>}
                 {label && !isEmpty && (
                     <AppText {...textProps} numberOfLines={1}>
                         {getText('history.caption', { name: label })}

@@ -28,7 +28,7 @@ export default function HistoryPanel({ id, title, quantities, onClose }) {
                 const value = readSample(snapshot, characteristicName);
                 return (
                     <ListSection key={characteristicName} isPadded>
-                        <View accessible style={styles.heading}>
+                        <View accessible tabIndex={0} style={styles.heading}>
                             <AppText variant="heading" isSecondary style={styles.label}>
                                 {label}
                             </AppText>

@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
 import IconChip from '../../../components/IconChip';
 import TileFrame from '../../../components/TileFrame';
 import { DEFAULT_ACCENT } from '../../../constants/colors';
 import useTheme, { ThemeContext } from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';
-import { openOverlay } from '../../../stores/overlayStore';
 import { playLightHaptic } from '../../../utils/haptics';
-import { getText } from '../../../utils/i18n';
-import { createLazyComponent } from '../../../utils/lazyComponent';
 import { fitFontSize } from '../../../utils/textFit';
 import { createTheme } from '../../../utils/theme';
 import definition from '../definition';
@@ -27,8 +23,7 @@ import {
     summarizeLights,
 } from '../lightState';
 import useLight from '../useLight';
-
-const LightPanel = createLazyComponent(() => import('./LightPanel'));
+import LightPanelButton from './LightPanelButton';
 
 /** A card that is on is light in both schemes, because a translucent warm colour over a dark card looks brown. */
 const LIT_THEME = createTheme({ scheme: 'light', accent: DEFAULT_ACCENT, hasPhoto: true });
@@ -47,13 +42,9 @@ export default function LightCard({ tile }) {
     const valueText = formatLightValue(summary);
     const memberText = describeMembers(summary);
     const isCrowded = Boolean(memberText) && !isRow && !isTall;
-    const emptyFraction = 1 - getLightLevel(summary) / 100;
-    const fillOffset =
-        metrics.sliderAxis === 'vertical'
-            ? { translateY: emptyFraction * metrics.height }
-            : { translateX: -emptyFraction * metrics.width };
-    const fillStyle = { backgroundColor: getFillColor(color), transform: [fillOffset] };
-    const buttonInset = Math.round(metrics.padding / 3);
+    const fraction = getLightLevel(summary) / 100;
+    const fillScale = metrics.sliderAxis === 'vertical' ? { scaleY: fraction } : { scaleX: fraction };
+    const fillStyle = { backgroundColor: getFillColor(color), transform: [fillScale] };
 
     function handlePress() {
         toggleLight(id);
@@ -67,7 +58,7 @@ export default function LightCard({ tile }) {
                 stateText={describeLights(summary)}
                 snapshots={snapshots}
                 tint={isOn ? color : undefined}
-                underlay={<View style={[styles.fill, fillStyle]} />}
+                underlay={fraction > 0 && <View style={[styles.fill, fillStyle]} />}
                 indicatorInset={buttonSize - 6}
                 hasControls
                 onPress={handlePress}
@@ -109,26 +100,15 @@ export default function LightCard({ tile }) {
                         )}
                     </View>
                 </View>
-                {hasAdjustments(snapshots) && (
-                    <IconButton
-                        icon="tune-variant"
-                        label={getText('lights.openPanel', { name: title })}
-                        size={buttonSize}
-                        color={isOn ? theme.text : theme.textSecondary}
-                        backgroundColor="transparent"
-                        onPress={() => openOverlay(LightPanel, { id, title })}
-                        style={[styles.panelButton, { top: buttonInset, right: buttonInset }]}
-                    />
-                )}
+                {hasAdjustments(snapshots) && <LightPanelButton id={id} title={title} size={buttonSize} isOn={isOn} />}
             </TileFrame>
         </ThemeContext>
     );
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
+    fill: { flex: 1, transformOrigin: 'left bottom' },
     content: { flex: 1, justifyContent: 'space-between', pointerEvents: 'none' },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
     indented: { paddingLeft: '4%' },
-    panelButton: { position: 'absolute' },
 });

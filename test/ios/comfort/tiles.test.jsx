@@ -27,7 +27,9 @@ async function renderInTile(element, width = 276, height = 232) {
     render(
         <GestureHandlerRootView>
             <ThemeProvider>
-                <TileContext value={{ ...getTileMetrics(width, height), sliderAxis: 'vertical' }}>{element}</TileContext>
+                <TileContext value={{ ...getTileMetrics(width, height), sliderAxis: 'vertical' }}>
+                    {element}
+                </TileContext>
             </ThemeProvider>
         </GestureHandlerRootView>,
     );
