@@ -8,30 +8,41 @@ import { reportError } from '../../../utils/errorReporting';
 import { BackupError } from '../BackupError';
 import { MAX_SNAPSHOT_COUNT, useUndoStore } from './undoStore';
 
-/** Calls `applyChanges(addRollback)`. If it rejects, runs the added rollback steps in reverse order and rethrows. */
+async function runInSequence(steps) {
+    for (const runStep of steps) {
+        await runStep();
+    }
+}
+
+/** Calls `applyChanges(addRollback)`. If it rejects, runs the added steps in reverse until one fails, and rethrows. */
 async function runTransaction(applyChanges) {
     const rollbackSteps = [];
     try {
         await applyChanges((step) => rollbackSteps.unshift(step));
     } catch (error) {
-        for (const runStep of rollbackSteps) {
-            await runStep().catch(reportError);
-        }
+        await runInSequence(rollbackSteps).catch(reportError);
         throw error;
     }
 }
 
-function writeState(store, state) {
+async function writeState(store, state) {
     store.setState(state, true);
-    return saveStore(store);
-}
-
-async function replaceState(store, state, addRollback) {
-    const previousState = store.getState();
-    addRollback(() => writeState(store, previousState));
-    if (!(await writeState(store, state))) {
+    if (!(await saveStore(store))) {
         throw new BackupError('restoreFailed');
     }
+}
+
+function replaceSnapshots(snapshots, addRollback) {
+    const previousState = useUndoStore.getState();
+    addRollback(() => useUndoStore.setState(previousState));
+    return writeState(useUndoStore, { snapshots });
+}
+
+function replaceConfig(config, addRollback) {
+    const previousConfig = useConfigStore.getState();
+    // If this step fails, storage may still hold `config`. The rollback then stops, keeping its images and snapshot.
+    addRollback(() => writeState(useConfigStore, previousConfig));
+    return writeState(useConfigStore, config);
 }
 
 /** Resolves to the path of the stored image. Another image at `path` is never overwritten, because Undo needs it. */
@@ -66,9 +77,9 @@ export async function restoreBackup({ files }, backup) {
         const config = await storeImages(files, backup, addRollback);
         const snapshot = { replacedAt: new Date().toISOString(), config: useConfigStore.getState() };
         const snapshots = [...useUndoStore.getState().snapshots, snapshot].slice(-MAX_SNAPSHOT_COUNT);
-        await replaceState(useUndoStore, { snapshots }, addRollback);
+        await replaceSnapshots(snapshots, addRollback);
         // This write comes last, so the app can be killed at any point and still launch with one whole configuration.
-        await replaceState(useConfigStore, config, addRollback);
+        await replaceConfig(config, addRollback);
     });
     refreshFileUris();
 }
@@ -77,7 +88,7 @@ export async function restoreBackup({ files }, backup) {
 export function undoRestore() {
     const { snapshots } = useUndoStore.getState();
     return runTransaction(async (addRollback) => {
-        await replaceState(useConfigStore, snapshots.at(-1).config, addRollback);
-        await replaceState(useUndoStore, { snapshots: snapshots.slice(0, -1) }, addRollback);
+        await replaceConfig(snapshots.at(-1).config, addRollback);
+        await replaceSnapshots(snapshots.slice(0, -1), addRollback);
     });
 }
