@@ -42,7 +42,12 @@ function listDeclaredNames(moduleName) {
     const roots = listFiles(`modules/${moduleName}`, '.swift').map((file) => parseFile('swift', file));
     const declaration = '^(Name|Events|Function|AsyncFunction|Class|Property|(self\\??\\.)?emit)\\(';
     const argumentList = { kind: 'value_arguments', inside: { inside: { regex: declaration }, kind: 'call_suffix' } };
-    return findTexts(roots, { kind: 'line_str_text', inside: { ...argumentList, stopBy: 'end' } });
+    const viewArguments = { ...argumentList, inside: { inside: { regex: '^View\\(' }, kind: 'call_suffix' } };
+    return [
+        ...findTexts(roots, { kind: 'line_str_text', inside: { ...argumentList, stopBy: 'end' } }),
+        // A view is named after its class.
+        ...findTexts(roots, { kind: 'simple_identifier', inside: { ...viewArguments, stopBy: 'end' } }),
+    ];
 }
 
 function listCalledNames(moduleName) {

@@ -14,6 +14,9 @@ export function createOfflineSentry() {
     });
     return {
         ...Sentry,
+        // On any engine but Hermes, the SDK would replace the global Promise.
+        reactNativeErrorHandlersIntegration: () =>
+            Sentry.reactNativeErrorHandlersIntegration({ patchGlobalPromise: false }),
         init: (options) =>
             Sentry.init({ ...options, enableNative: false, enableNativeNagger: false, transport: createTransport }),
         controls: {

@@ -1,5 +1,3 @@
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
 import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';
 import { showToast } from '../../../stores/toastStore';
@@ -9,6 +7,7 @@ import { useCloudStatusStore } from '../cloud/cloudStores';
 import { formatBackupDate } from '../formatBackupDate';
 import useBackupAction from '../useBackupAction';
 import ActionRow from './ActionRow';
+import ActionSection from './ActionSection';
 
 function describeLastBackup(ownSlot) {
     return ownSlot
@@ -29,18 +28,19 @@ export default function BackUpSection({ ownSlot, isLoading }) {
     }
 
     return (
-        <>
-            <ListSection title={getText('backup.cloud.title')} footer={getText('backup.cloud.footer')}>
-                <ActionRow
-                    icon="cloud-upload"
-                    iconColor={theme.accent}
-                    title={getText('backup.cloud.backUpNow')}
-                    subtitle={isLoading ? getText('common.loading') : describeLastBackup(ownSlot)}
-                    isBusy={pendingAction !== null}
-                    onPress={() => runAction('backUp', backUpNow, 'cloudFailed')}
-                />
-            </ListSection>
-            {message && <Notice severity="error" message={message} />}
-        </>
+        <ActionSection
+            title={getText('backup.cloud.title')}
+            footer={getText('backup.cloud.footer')}
+            errorMessage={message}
+        >
+            <ActionRow
+                icon="cloud-upload"
+                iconColor={theme.accent}
+                title={getText('backup.cloud.backUpNow')}
+                subtitle={isLoading ? getText('common.loading') : describeLastBackup(ownSlot)}
+                isBusy={pendingAction !== null}
+                onPress={() => runAction('backUp', backUpNow, 'cloudFailed')}
+            />
+        </ActionSection>
     );
 }

@@ -1,7 +1,5 @@
 import { useEffect, useRef } from 'react';
 
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';
@@ -10,6 +8,7 @@ import { openBackupFile, saveBackupFile } from '../fileBackup';
 import { openRestoreSheet } from '../restore/openRestoreSheet';
 import useBackupAction from '../useBackupAction';
 import ActionRow from './ActionRow';
+import ActionSection from './ActionSection';
 
 export default function FileSection() {
     const services = useServices();
@@ -39,24 +38,21 @@ export default function FileSection() {
     }
 
     return (
-        <>
-            {errorMessage && <Notice severity="error" message={errorMessage} />}
-            <ListSection title={getText('backup.file.title')}>
-                <ActionRow
-                    icon="file-export"
-                    title={getText('backup.file.save')}
-                    value={premiumLabel}
-                    isBusy={pendingAction === 'save'}
-                    onPress={() => runAction('save', saveFile, 'exportFailed')}
-                />
-                <ActionRow
-                    icon="file-restore"
-                    title={getText('backup.file.open')}
-                    value={premiumLabel}
-                    isBusy={pendingAction === 'open'}
-                    onPress={() => runAction('open', openFile, 'unreadableFile')}
-                />
-            </ListSection>
-        </>
+        <ActionSection title={getText('backup.file.title')} errorMessage={errorMessage}>
+            <ActionRow
+                icon="file-export"
+                title={getText('backup.file.save')}
+                value={premiumLabel}
+                isBusy={pendingAction === 'save'}
+                onPress={() => runAction('save', saveFile, 'exportFailed')}
+            />
+            <ActionRow
+                icon="file-restore"
+                title={getText('backup.file.open')}
+                value={premiumLabel}
+                isBusy={pendingAction === 'open'}
+                onPress={() => runAction('open', openFile, 'unreadableFile')}
+            />
+        </ActionSection>
     );
 }

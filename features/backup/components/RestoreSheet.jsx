@@ -45,7 +45,7 @@ export default function RestoreSheet({ backup, summary, onDelete, onClose }) {
     return (
         <Sheet
             title={getText('backup.restore.title')}
-            subtitle={`${backup.deviceName} · ${formatBackupDate(backup.createdAt)}`}
+            subtitle={`${backup.deviceName}\n${formatBackupDate(backup.createdAt)}`}
             maxWidth={520}
             onClose={onClose}
         >

@@ -1,6 +1,4 @@
 import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { deleteSlot, readSlot } from '../cloud/cloudSlots';
@@ -8,6 +6,7 @@ import { formatBackupDate } from '../formatBackupDate';
 import { openRestoreSheet } from '../restore/openRestoreSheet';
 import useBackupAction from '../useBackupAction';
 import ActionRow from './ActionRow';
+import ActionSection from './ActionSection';
 
 export default function SlotListSection({ slots, ownSlotId, isLoading, onChange }) {
     const services = useServices();
@@ -22,29 +21,26 @@ export default function SlotListSection({ slots, ownSlotId, isLoading, onChange 
     }
 
     return (
-        <>
-            <ListSection title={getText('backup.cloud.listTitle')}>
-                {isLoading && <ActionRow isBusy icon="cloud-outline" title={getText('common.loading')} />}
-                {!isLoading && slots.length === 0 && (
-                    <ListRow
-                        icon="cloud-outline"
-                        title={getText('backup.cloud.listEmpty')}
-                        subtitle={getText('backup.cloud.listEmptyHint')}
-                    />
-                )}
-                {slots.map((slot) => (
-                    <ActionRow
-                        key={slot.id}
-                        icon={slot.deviceName.startsWith('iPhone') ? 'cellphone' : 'tablet'}
-                        title={slot.id === ownSlotId ? getText('backup.cloud.thisDevice') : slot.deviceName}
-                        subtitle={formatBackupDate(slot.createdAt)}
-                        value={getText('backup.cloud.tileCount', { count: slot.tileCount })}
-                        isBusy={pendingAction === slot.id}
-                        onPress={() => runAction(slot.id, () => openSlot(slot), 'cloudReadFailed')}
-                    />
-                ))}
-            </ListSection>
-            {errorMessage && <Notice severity="error" message={errorMessage} />}
-        </>
+        <ActionSection title={getText('backup.cloud.listTitle')} errorMessage={errorMessage}>
+            {isLoading && <ActionRow isBusy icon="cloud-outline" title={getText('common.loading')} />}
+            {!isLoading && slots.length === 0 && (
+                <ListRow
+                    icon="cloud-outline"
+                    title={getText('backup.cloud.listEmpty')}
+                    subtitle={getText('backup.cloud.listEmptyHint')}
+                />
+            )}
+            {slots.map((slot) => (
+                <ActionRow
+                    key={slot.id}
+                    icon={slot.deviceName.startsWith('iPhone') ? 'cellphone' : 'tablet'}
+                    title={slot.id === ownSlotId ? getText('backup.cloud.thisDevice') : slot.deviceName}
+                    subtitle={formatBackupDate(slot.createdAt)}
+                    value={getText('backup.cloud.tileCount', { count: slot.tileCount })}
+                    isBusy={pendingAction === slot.id}
+                    onPress={() => runAction(slot.id, () => openSlot(slot), 'cloudReadFailed')}
+                />
+            ))}
+        </ActionSection>
     );
 }

@@ -2,14 +2,13 @@ import { useEffect } from 'react';
 
 import { confirmAction } from '../../../components/confirmAction';
 import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
 import { showToast } from '../../../stores/toastStore';
 import { getText } from '../../../utils/i18n';
 import { formatBackupDate } from '../formatBackupDate';
 import { undoRestore } from '../restore/restoreBackup';
 import { deleteExpiredSnapshots, useUndoStore } from '../restore/undoStore';
 import useBackupAction from '../useBackupAction';
+import ActionSection from './ActionSection';
 
 async function confirmUndo() {
     const isConfirmed = await confirmAction({
@@ -34,16 +33,13 @@ export default function UndoSection() {
         return null;
     }
     return (
-        <>
-            <ListSection>
-                <ListRow
-                    icon="undo-variant"
-                    title={getText('backup.undo.action')}
-                    subtitle={getText('backup.undo.description', { date: formatBackupDate(replacedAt) })}
-                    onPress={() => runAction('undo', confirmUndo, 'restoreFailed')}
-                />
-            </ListSection>
-            {errorMessage && <Notice severity="error" message={errorMessage} />}
-        </>
+        <ActionSection errorMessage={errorMessage}>
+            <ListRow
+                icon="undo-variant"
+                title={getText('backup.undo.action')}
+                subtitle={getText('backup.undo.description', { date: formatBackupDate(replacedAt) })}
+                onPress={() => runAction('undo', confirmUndo, 'restoreFailed')}
+            />
+        </ActionSection>
     );
 }

@@ -43,7 +43,7 @@ export const getBackupSchema = once(() =>
     z.object({
         format: z.literal(BACKUP_FORMAT),
         version: z.literal(CONFIG_FORMAT_VERSION),
-        createdAt: z.iso.datetime({ offset: true }),
+        createdAt: z.iso.datetime(),
         deviceName: z.string(),
         config: createConfigSchema(tileDefinitions)
             .refine(hasUniqueRecordIds, 'duplicateId')

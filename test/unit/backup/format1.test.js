@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { listSlots, readSlot } from '../../../features/backup/cloud/cloudSlots';
 import { useOwnSlotStore } from '../../../features/backup/cloud/cloudStores';
 import { parseBackup } from '../../../features/backup/format/parseBackup';
 import { useUndoStore } from '../../../features/backup/restore/undoStore';
@@ -49,6 +50,16 @@ test.each(storageKeys)('the stored value of %s opens whole', async (key) => {
 test('the backup opens whole', () => {
     const text = readFixture('backup.json');
     expect(parseBackup(text)).toMatchObject(JSON.parse(text));
+});
+
+test('a cloud slot is listed and opens whole', async () => {
+    const text = readFixture('backup.json');
+    const cloud = {
+        listItems: async () => ({ 'backup-k3v9': readFixture('cloudItem.json') }),
+        readText: async (cloudPath) => (cloudPath === 'backup-k3v9/backup.json' ? text : null),
+    };
+    const [slot] = await listSlots(cloud);
+    expect(await readSlot(cloud, slot)).toMatchObject(JSON.parse(text));
 });
 
 test.each([

@@ -24,7 +24,9 @@ const writeItem = AsyncStorage.setItem.getMockImplementation();
 let services;
 
 function failWrites(shouldFail) {
-    AsyncStorage.setItem.mockImplementation((key, text) => shouldFail(key, text) ? Promise.reject(new Error('Disk full')) : writeItem(key, text));
+    AsyncStorage.setItem.mockImplementation((key, text) =>
+        shouldFail(key, text) ? Promise.reject(new Error('Disk full')) : writeItem(key, text),
+    );
 }
 
 async function readStoredConfig() {
@@ -80,12 +82,14 @@ test('a failure at the second image changes nothing', async () => {
 });
 
 test.each(['sconce.restoreUndo', 'sconce.restoreUndo.lastGood', 'sconce.config', 'sconce.config.lastGood'])(
-    'storage that has no room for a longer %s changes nothing', async (failingKey) => {
-    const maxLength = (await AsyncStorage.getItem(failingKey))?.length ?? 0;
-    failWrites((key, text) => key === failingKey && text.length > maxLength);
-    await expect(restoreBackup(services, backup)).rejects.toMatchObject({ problem: 'restoreFailed' });
-    await expectNothingChanged();
-});
+    'storage that has no room for a longer %s changes nothing',
+    async (failingKey) => {
+        const maxLength = (await AsyncStorage.getItem(failingKey))?.length ?? 0;
+        failWrites((key, text) => key === failingKey && text.length > maxLength);
+        await expect(restoreBackup(services, backup)).rejects.toMatchObject({ problem: 'restoreFailed' });
+        await expectNothingChanged();
+    },
+);
 
 test('if the rollback cannot be written either, the next launch has the whole backup and can undo it', async () => {
     failWrites((key) => key === 'sconce.config.lastGood');

@@ -16,6 +16,10 @@ test('a name that two targets share is refused', () => {
 });
 
 test('home cameras that share a name are told apart by room', () => {
-    const devices = [createCamera('a', 'Eye', 'Hall'), createCamera('b', 'Eye', 'Shed'), createCamera('c', 'Bell', 'Hall')];
+    const devices = [
+        createCamera('a', 'Eye', 'Hall'),
+        createCamera('b', 'Eye', 'Shed'),
+        createCamera('c', 'Bell', 'Hall'),
+    ];
     expect(listCameraTargets([], devices).map(({ name }) => name)).toEqual(['Eye (Hall)', 'Eye (Shed)', 'Bell']);
 });

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import ListSection from '../../../components/ListSection';
+import Notice from '../../../components/Notice';
+
+/** A ListSection that shows why its last action failed. */
+export default function ActionSection({ errorMessage, children, ...props }) {
+    return (
+        <ListSection {...props}>
+            {errorMessage && (
+                <View style={styles.notice}>
+                    <Notice severity="error" message={errorMessage} />
+                </View>
+            )}
+            {children}
+        </ListSection>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: { padding: 8 },
+});
