@@ -1,4 +1,3 @@
-import { useConfigStore } from '../../stores/configStore';
 import { findTileConfig } from '../../stores/findTileConfig';
 import { formatNumber } from '../../utils/format';
 import { getText } from '../../utils/i18n';
@@ -16,7 +15,7 @@ export function listMemberIds(device) {
 }
 
 /** Returns the wording of the tile that would show the device of `snapshot`. */
-export function describePin(snapshot, memberSnapshots = []) {
+export function describePin({ snapshot, memberSnapshots = [], settings }) {
     const { device } = snapshot;
     const definition = findPinKind(device)?.definition;
     const unavailableTextKey = getUnavailableTextKey(snapshot);
@@ -27,12 +26,11 @@ export function describePin(snapshot, memberSnapshots = []) {
         device.type === 'group'
             ? memberSnapshots.filter((member) => member.device && definition.acceptsDevice(member.device))
             : [snapshot, ...memberSnapshots];
-    const options = { config: findTileConfig(definition, device), settings: useConfigStore.getState().settings };
+    const options = { config: findTileConfig(definition, device), settings };
     return definition.describeState(snapshots.length > 0 ? snapshots : [snapshot], options);
 }
 
-/** Returns `{icon, color, isActive, glowColor, reading}` for a pin. A `reading` is drawn instead of the icon. */
-export function getPinAppearance({ snapshot, memberSnapshots, theme, unit }) {
+function getPinAppearance({ snapshot, memberSnapshots, theme, settings }) {
     const pinKind = findPinKind(snapshot.device);
     if (getUnavailableTextKey(snapshot) || !pinKind) {
         return { icon: UNAVAILABLE_ICONS[snapshot.status] ?? 'dots-horizontal', isActive: false };
@@ -44,6 +42,14 @@ export function getPinAppearance({ snapshot, memberSnapshots, theme, unit }) {
     const hasReading = TEMPERATURE_KINDS.includes(pinKind.definition.kind) && currentTemperature !== undefined;
     return {
         ...pinKind.views.getPinAppearance(snapshot, theme, memberSnapshots),
-        reading: hasReading ? `${formatNumber(convertFromCelsius(currentTemperature, unit))}°` : undefined,
+        reading: hasReading ? `${formatNumber(convertFromCelsius(currentTemperature, settings.tempUnit))}°` : undefined,
     };
+}
+
+/**
+ * Returns `{stateText, icon, color, isActive, glowColor, reading}` for `{snapshot, memberSnapshots, theme, settings}`.
+ * A `reading` is drawn instead of the icon. A kind's getPinAppearance may supply its own `stateText`.
+ */
+export function getPinState(pin) {
+    return { stateText: describePin(pin), ...getPinAppearance(pin) };
 }

@@ -4,7 +4,7 @@ import { MIN_TARGET_SIZE } from '../../constants/metrics';
 
 // In this module, `size` is the `{width, height}` in points at which the image is drawn.
 const MIN_MARKER_SIZE = 22;
-const MIN_INTERACTIVE_SIDE = 200;
+const MIN_INTERACTIVE_SIDE = 230;
 const MARKER_SCALE = 0.075;
 
 /** Returns the side of a square with the area of the image, which suits wide and tall images alike. */

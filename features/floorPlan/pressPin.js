@@ -14,7 +14,8 @@ export function pressPin({ accessoryId }) {
     if (pressDevice && !getUnavailableTextKey(snapshot)) {
         pressDevice(snapshot);
     } else {
-        const name = getDeviceName(snapshot, useConfigStore.getState().references);
-        showToast(getText('floorPlan.pinState', { name, state: describePin(snapshot) }));
+        const { references, settings } = useConfigStore.getState();
+        const name = getDeviceName(snapshot, references);
+        showToast(getText('floorPlan.pinState', { name, state: describePin({ snapshot, settings }) }));
     }
 }

@@ -2,17 +2,13 @@ import { useDevice } from '../../hooks/useDevice';
 import { useDevices } from '../../hooks/useDevices';
 import useTheme from '../../hooks/useTheme';
 import { useConfigStore } from '../../stores/configStore';
-import { describePin, getPinAppearance, listMemberIds } from './pinState';
+import { getPinState, listMemberIds } from './pinState';
 
-/** Returns the live `snapshot` and `stateText` of a pin, with the fields of getPinAppearance. */
+/** Returns the live `snapshot` of a pin, with the fields of getPinState. */
 export default function usePin(accessoryId) {
     const theme = useTheme();
-    const unit = useConfigStore((config) => config.settings.tempUnit);
+    const settings = useConfigStore((config) => config.settings);
     const snapshot = useDevice(accessoryId);
     const memberSnapshots = useDevices(listMemberIds(snapshot.device));
-    return {
-        snapshot,
-        stateText: describePin(snapshot, memberSnapshots),
-        ...getPinAppearance({ snapshot, memberSnapshots, theme, unit }),
-    };
+    return { snapshot, ...getPinState({ snapshot, memberSnapshots, theme, settings }) };
 }

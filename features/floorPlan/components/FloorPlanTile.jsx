@@ -12,9 +12,11 @@ import definition from '../definition';
 import { fitImage, hasRoomForPins } from '../planGeometry';
 import useFloorPlan from '../useFloorPlan';
 import LivePlan from './LivePlan';
+import PinList from './PinList';
 import PlanPreview from './PlanPreview';
 
 const IMAGE_MARGIN = 12;
+const LIST_MIN_HEIGHT = 80;
 
 export default function FloorPlanTile({ tile }) {
     const theme = useTheme();
@@ -26,6 +28,8 @@ export default function FloorPlanTile({ tile }) {
     const title = tile.title || floorPlan.name;
     const stateText = getText('floorPlan.deviceCount', { count: floorPlan.pins.length });
     const size = fitImage(floorPlan.aspectRatio, { width, height }, IMAGE_MARGIN);
+    const listBox = { width: width - 2 * IMAGE_MARGIN, height: height - size.height - 4 * IMAGE_MARGIN };
+    const hasList = listBox.height >= LIST_MIN_HEIGHT && floorPlan.pins.length > 0;
     const showFullScreen = () => router.navigate({ pathname: '/floor-plan/[id]', params: { id: floorPlan.id } });
 
     if (!hasRoomForPins(size)) {
@@ -46,13 +50,18 @@ export default function FloorPlanTile({ tile }) {
         >
             <View style={styles.plan}>
                 <LivePlan floorPlan={floorPlan} size={size} />
+                <View aria-hidden style={[styles.caption, { backgroundColor: theme.elevated }]}>
+                    <Icon name={tile.icon || 'arrow-expand'} size={14} color={theme.textSecondary} />
+                    <AppText size={13} weight="bold" numberOfLines={1} style={styles.title}>
+                        {title}
+                    </AppText>
+                </View>
             </View>
-            <View aria-hidden style={[styles.caption, { backgroundColor: theme.elevated }]}>
-                <Icon name={tile.icon || 'arrow-expand'} size={14} color={theme.textSecondary} />
-                <AppText size={13} weight="bold" numberOfLines={1} style={styles.title}>
-                    {title}
-                </AppText>
-            </View>
+            {hasList && (
+                <View aria-hidden style={styles.list}>
+                    <PinList pins={floorPlan.pins} box={listBox} />
+                </View>
+            )}
         </TileFrame>
     );
 }
@@ -72,5 +81,6 @@ const styles = StyleSheet.create({
         gap: 6,
         pointerEvents: 'none',
     },
+    list: { alignItems: 'center', paddingBottom: IMAGE_MARGIN, pointerEvents: 'none' },
     title: { flexShrink: 1 },
 });

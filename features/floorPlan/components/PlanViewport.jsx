@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import IconButton from '../../../components/IconButton';
@@ -17,8 +17,13 @@ const MAX_ZOOM = 3;
  */
 export default function PlanViewport({ aspectRatio, renderPlan }) {
     const theme = useTheme();
+    const scrollViewRef = useRef(null);
     const [box, setBox] = useState(null);
     const [isZoomed, setIsZoomed] = useState(false);
+
+    function centerPlan(width, height) {
+        scrollViewRef.current?.scrollTo({ x: (width - box.width) / 2, y: (height - box.height) / 2, animated: false });
+    }
 
     function renderContent() {
         const { width, height } = fitImage(aspectRatio, box, MARGIN);
@@ -28,7 +33,13 @@ export default function PlanViewport({ aspectRatio, renderPlan }) {
         const isWide = aspectRatio > box.width / box.height;
         return (
             <>
-                <ScrollView horizontal={isWide} scrollEnabled={zoom > 1} contentContainerStyle={styles.content}>
+                <ScrollView
+                    ref={scrollViewRef}
+                    onContentSizeChange={centerPlan}
+                    horizontal={isWide}
+                    scrollEnabled={zoom > 1}
+                    contentContainerStyle={styles.content}
+                >
                     {renderPlan({ width: width * zoom, height: height * zoom })}
                 </ScrollView>
                 {canZoom && (

@@ -11,6 +11,8 @@ import OpenDoorButton from './OpenDoorButton';
 /** The separate actions of a lock or gate. Each keeps its position, so a second tap never lands on the opposite one. */
 export default function LockActions({ snapshot, latchId, isCompact = false }) {
     const { isSending, pendingValue } = usePendingCommand(snapshot);
+    // A sheet has a Close button of its own, from which a screen reader must tell this one apart.
+    const closeLabelProps = { 'aria-label': getText('locks.closeGate', { name: snapshot.device?.name ?? '' }) };
 
     return (
         <View style={styles.container}>
@@ -19,6 +21,7 @@ export default function LockActions({ snapshot, latchId, isCompact = false }) {
                     <Button
                         key={action.name}
                         label={getText(`locks.actions.${action.name}`)}
+                        {...(action.name === 'close' && closeLabelProps)}
                         icon={isCompact ? undefined : action.icon}
                         isCompact={isCompact}
                         isBusy={pendingValue === action.value}
