@@ -1,21 +1,21 @@
 import groundFloorImage from './floorPlan/groundFloor.png';
 
 const PIN_POSITIONS = {
-    'living-floor-lamp': [23.5, 13],
-    'living-tv-strip': [34, 15],
-    'living-ceiling': [31, 29],
-    'living-blind': [17, 23],
-    'patio-door-contact': [46, 15],
-    'living-thermostat': [41, 38],
-    'kitchen-counter': [60, 19],
-    'kitchen-pendant': [64.5, 33],
-    'bathroom-radiator': [80, 33],
-    'bedroom-lamp': [15, 43],
+    'living-floor-lamp': [23.5, 14.5],
+    'living-tv-strip': [34, 16.5],
+    'living-ceiling': [31, 30],
+    'living-blind': [17, 24],
+    'patio-door-contact': [46, 16.5],
+    'living-thermostat': [41, 38.5],
+    'kitchen-counter': [60, 20],
+    'kitchen-pendant': [64.5, 33.5],
+    'bathroom-radiator': [80, 33.5],
+    'bedroom-lamp': [15, 43.5],
     'office-desk-lamp': [52, 48],
-    'hall-light': [63, 59],
-    'front-door-lock': [59.5, 75.5],
-    'porch-light': [56, 87],
-    'garage-door': [79.5, 84.5],
+    'hall-light': [63, 58.5],
+    'front-door-lock': [59.5, 74.5],
+    'porch-light': [56, 85.5],
+    'garage-door': [79.5, 83],
 };
 
 export const demoFloorPlan = {

@@ -52,12 +52,13 @@ export async function sendAccessCommand(storedId, { characteristic, value }, can
     return isAccepted;
 }
 
-/** Returns whether a command `isSending` to the device, and the `pendingValue` that the device has yet to confirm. */
+/** Returns whether a command `isSending`, its `characteristic`, and the `pendingValue` that is not confirmed yet. */
 export function usePendingCommand(snapshot) {
     const request = useAccessRequestStore((requests) => requests[snapshot.device?.id]);
     const action = request?.actions[0];
     return {
         isSending: request?.isSending ?? false,
+        characteristic: action?.characteristic,
         pendingValue: action && !snapshot.error && !isConfirmed(snapshot, action) ? action.value : undefined,
     };
 }

@@ -36,11 +36,11 @@ export function isGate(device) {
     return device?.type === 'garageDoor';
 }
 
-function getBoltStateName({ currentLockState, targetLockState }) {
-    if (currentLockState === LOCK_STATES.locked && targetLockState === LOCK_STATES.unlocked) {
+function getBoltStateName({ currentLockState }, pendingValue) {
+    if (currentLockState === LOCK_STATES.locked && pendingValue === LOCK_STATES.unlocked) {
         return 'unlocking';
     }
-    if (currentLockState === LOCK_STATES.unlocked && targetLockState === LOCK_STATES.locked) {
+    if (currentLockState === LOCK_STATES.unlocked && pendingValue === LOCK_STATES.locked) {
         return 'locking';
     }
     return findKey(LOCK_STATES, (state) => state === currentLockState);
@@ -50,11 +50,15 @@ function getGateStateName({ currentDoorState, obstructionDetected }) {
     return obstructionDetected ? 'obstructed' : findKey(DOOR_STATES, (state) => state === currentDoorState);
 }
 
-/** Returns `{name, text, icon, toneName}` for a lock or gate. `toneName` is null while the state is unknown. */
-export function getLockState(snapshot) {
+/**
+ * Returns `{name, text, icon, toneName}` for a lock or gate. `toneName` is null while the state is unknown.
+ * A lock that is turned by hand can keep a stale target, so it reads as moving only while this panel's own command,
+ * `pendingValue`, awaits confirmation.
+ */
+export function getLockState(snapshot, pendingValue) {
     const { device, values } = snapshot;
     const unavailableTextKey = getUnavailableTextKey(snapshot);
-    const reportedName = isGate(device) ? getGateStateName(values) : getBoltStateName(values);
+    const reportedName = isGate(device) ? getGateStateName(values) : getBoltStateName(values, pendingValue);
     if (unavailableTextKey || !reportedName) {
         return { name: 'unknown', text: getText(unavailableTextKey ?? 'status.unknown'), ...APPEARANCES.unknown };
     }

@@ -9,7 +9,7 @@ import { renderView } from '../../clips/renderer/renderView';
 import { createRooms } from './rooms';
 import { createStructure } from './structure';
 
-const QUALITY = { width: 1680, height: 1200, sampleCount: 6 };
+const QUALITY = { width: 1680, height: 1248, sampleCount: 6 };
 const VIEW = {
     position: [10.6, 24, 23.6],
     target: [6.6, 0, 5],

@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import { getText } from '../../../utils/i18n';
-import { requirePin } from '../../pin/requirePin';
+import { openProtectedSheet } from '../../pin/protectedSheets';
 import { useIsPremium } from '../../premium/entitlementStore';
 import { requirePremium } from '../../premium/requirePremium';
 import definition from '../definition';
@@ -19,12 +19,7 @@ export default function FloorPlanScreen({ id }) {
     const insets = useSafeAreaInsets();
     const isPremium = useIsPremium();
     const floorPlan = useFloorPlan(id);
-
-    async function startEditing() {
-        if (await requirePin('edit')) {
-            await editFloorPlan(floorPlan);
-        }
-    }
+    const startEditing = () => openProtectedSheet('edit', () => editFloorPlan(floorPlan));
 
     if (!isPremium) {
         return (

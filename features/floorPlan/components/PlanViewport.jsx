@@ -18,7 +18,7 @@ const MAX_ZOOM = 3;
 export default function PlanViewport({ aspectRatio, renderPlan }) {
     const theme = useTheme();
     const scrollViewRef = useRef(null);
-    const [box, setBox] = useState(null);
+    const [box, setBox] = useState({ width: 0, height: 0 });
     const [isZoomed, setIsZoomed] = useState(false);
 
     function centerPlan(width, height) {
@@ -58,7 +58,7 @@ export default function PlanViewport({ aspectRatio, renderPlan }) {
 
     return (
         <View onLayout={(event) => setBox(event.nativeEvent.layout)} style={styles.viewport}>
-            {box && renderContent()}
+            {box.width > 0 && renderContent()}
         </View>
     );
 }

@@ -10,7 +10,7 @@ import OpenDoorButton from './OpenDoorButton';
 
 /** The separate actions of a lock or gate. Each keeps its position, so a second tap never lands on the opposite one. */
 export default function LockActions({ snapshot, latchId, isCompact = false }) {
-    const { isSending, pendingValue } = usePendingCommand(snapshot);
+    const { isSending, characteristic, pendingValue } = usePendingCommand(snapshot);
     // A sheet has a Close button of its own, from which a screen reader must tell this one apart.
     const closeLabelProps = { 'aria-label': getText('locks.closeGate', { name: snapshot.device?.name ?? '' }) };
 
@@ -24,7 +24,7 @@ export default function LockActions({ snapshot, latchId, isCompact = false }) {
                         {...(action.name === 'close' && closeLabelProps)}
                         icon={isCompact ? undefined : action.icon}
                         isCompact={isCompact}
-                        isBusy={pendingValue === action.value}
+                        isBusy={characteristic === action.characteristic && pendingValue === action.value}
                         isDisabled={isSending || !canPerformAction(snapshot, action)}
                         onPress={() => performLockAction(snapshot.id, action)}
                         style={[styles.button, isCompact ? styles.compactButton : styles.largeButton]}

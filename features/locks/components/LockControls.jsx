@@ -9,7 +9,7 @@ import useTheme from '../../../hooks/useTheme';
 import { getStateAppearance } from '../../access/stateAppearance';
 import { useDeviceName } from '../../access/useDeviceName';
 import definition from '../definition';
-import { getLockState } from '../lockState';
+import useLockState from '../useLockState';
 import LockActions from './LockActions';
 
 /** A card with the name, state and actions of one lock or gate. It takes its parent's width, from 240 points up. */
@@ -18,7 +18,7 @@ export default function LockControls({ deviceId, style }) {
     const snapshot = useDevice(deviceId);
     const { latchAccessoryId } = findTileConfig(definition, snapshot.device);
     const name = useDeviceName(snapshot);
-    const state = getLockState(snapshot);
+    const state = useLockState(snapshot);
     const { icon, color, isActive, valueColor } = getStateAppearance(state, theme);
 
     return (

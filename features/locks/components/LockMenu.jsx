@@ -7,7 +7,7 @@ import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
 import { useDeviceName } from '../../access/useDeviceName';
 import definition from '../definition';
-import { getLockState } from '../lockState';
+import useLockState from '../useLockState';
 import LockActions from './LockActions';
 
 const FAULT_STATE_NAMES = ['jammed', 'obstructed'];
@@ -16,7 +16,7 @@ export default function LockMenu({ deviceId, tile, onClose }) {
     const snapshot = useDevice(deviceId);
     const { latchAccessoryId } = tile?.config ?? findTileConfig(definition, snapshot.device);
     const name = useDeviceName(snapshot);
-    const state = getLockState(snapshot);
+    const state = useLockState(snapshot);
 
     return (
         <DoubleTapGuard>

@@ -5,14 +5,14 @@ import { useDevice } from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { getStateAppearance } from '../../access/stateAppearance';
-import { getLockState } from '../lockState';
+import useLockState from '../useLockState';
 import { openLockMenu } from '../openLockMenu';
 import LockDetails from './LockDetails';
 
 export default function LockTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);
     const title = useTileTitle(tile, snapshot.device);
-    const state = getLockState(snapshot);
+    const state = useLockState(snapshot);
     const { tint, ...appearance } = getStateAppearance(state, useTheme(), tile);
 
     return (

@@ -1,6 +1,12 @@
 import { describeHomeDump } from '../../../dev/commands/describeHomeDump';
 import definition from '../../../features/locks/definition';
-import { canBeLatch, canPerformAction, listLockActions, UNLOCK_ACTION } from '../../../features/locks/lockState';
+import {
+    canBeLatch,
+    canPerformAction,
+    getLockState,
+    listLockActions,
+    UNLOCK_ACTION,
+} from '../../../features/locks/lockState';
 import { defineAccessory, defineReadOnly, defineService, defineWritable } from '../../support/hapDumps';
 import { buildDevice, buildSnapshot } from '../../support/homeFixtures';
 
@@ -10,8 +16,8 @@ const listActionNames = (...args) => listLockActions(buildDevice(...args)).map((
 test.each([
     [1, 1, 'Locked'],
     [0, 0, 'Unlocked'],
-    [1, 0, 'Unlocking'],
-    [0, 1, 'Locking'],
+    [1, 0, 'Locked'],
+    [0, 1, 'Unlocked'],
     [2, 1, 'Jammed'],
     [3, 1, 'Unknown'],
     [undefined, 1, 'Unknown'],
@@ -29,6 +35,14 @@ test.each([
     [undefined, 'Unknown'],
 ])('a gate with current %s reads %s', (currentDoorState, expected) => {
     expect(describeDevice('garageDoor', { currentDoorState, targetDoorState: 1 })).toBe(expected);
+});
+
+test.each([
+    [1, 0, 'Unlocking'],
+    [0, 1, 'Locking'],
+    [2, 1, 'Jammed'],
+])('a lock with current %s and the pending command %s reads %s', (currentLockState, pendingValue, expected) => {
+    expect(getLockState(buildSnapshot('lock', { currentLockState }), pendingValue).text).toBe(expected);
 });
 
 test('an obstruction outranks the position of a gate', () => {
