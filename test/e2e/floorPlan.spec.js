@@ -25,7 +25,8 @@ async function openEditor(page) {
 }
 
 async function savePlan(page) {
-    await getButton(page, 'Save').tap();
+    // Chromium drops a tap that directly follows a fast drag, taking it as the end of a fling.
+    await getButton(page, 'Save').press('Enter');
     await expect.poll(() => readStoredPlan(page)).not.toEqual(FLOOR_PLAN);
     return readStoredPlan(page);
 }
