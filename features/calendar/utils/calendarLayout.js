@@ -4,7 +4,7 @@ import { splitIntoColumns, splitIntoRows } from '../../../utils/frames';
 
 const ONE_ROW_MAX_HEIGHT = 150;
 const ONE_COLUMN_MAX_WIDTH = 185;
-const MIN_DAY_COLUMN_WIDTH = 70;
+const MIN_DAY_COLUMN_WIDTH = 67;
 const MIN_STRIP_DAY_WIDTH = 32;
 const MIN_AGENDA_WIDTH = 140;
 const GAP = 8;

@@ -6,13 +6,15 @@ import { formatDegrees, formatHighAndLow, getConditionText } from '../utils/weat
 import WeatherSymbol from './WeatherSymbol';
 
 export const ROW_MIN_WIDTH = 185;
+const MIN_TEXT_SIZE = 11;
 const SYMBOL_RATIO = 0.92;
 
 /**
  * The current symbol and temperature, with the condition and today's range beside them or, in a narrow box, below.
- * `caption` is a further line; in a narrow box it replaces the range.
+ * `caption` is a further line; in a narrow box it replaces the range. With `isCaptionRequired`, a long caption
+ * wraps in place of another line instead of being truncated.
  */
-export default function CurrentWeather({ outlook, unit, caption, width, height }) {
+export default function CurrentWeather({ outlook, unit, caption, isCaptionRequired, width, height }) {
     const { current, days } = outlook;
     const isRow = width >= ROW_MIN_WIDTH;
     const degrees = formatDegrees(current.temperature, unit);
@@ -24,7 +26,8 @@ export default function CurrentWeather({ outlook, unit, caption, width, height }
     const valueSize = Math.floor(Math.min(maxValueWidth / valueEmWidth, height * (isRow ? 0.84 : 0.5)));
     const textWidth = isRow ? width - valueSize * valueEmWidth - 8 : width;
     const maxTextSize = isRow ? Math.min(height * (caption ? 0.25 : 0.28), width * 0.065) : height * 0.165;
-    const detailLines = isRow ? [rangeText, caption].filter(Boolean) : [caption || rangeText];
+    const isCaptionWrapped = isCaptionRequired && estimateTextWidth(caption, MIN_TEXT_SIZE) > textWidth;
+    const detailLines = isRow && !isCaptionWrapped ? [rangeText, caption].filter(Boolean) : [caption || rangeText];
     const textStyle = isRow && styles.trailingText;
 
     return (
@@ -40,22 +43,24 @@ export default function CurrentWeather({ outlook, unit, caption, width, height }
                 </AppText>
             </View>
             <View style={{ width: textWidth }}>
-                <AppText
-                    allowFontScaling={false}
-                    size={fitFontSize(conditionText, textWidth, maxTextSize)}
-                    weight="bold"
-                    numberOfLines={1}
-                    style={textStyle}
-                >
-                    {conditionText}
-                </AppText>
+                {(isRow || !isCaptionWrapped) && (
+                    <AppText
+                        allowFontScaling={false}
+                        size={fitFontSize(conditionText, textWidth, maxTextSize)}
+                        weight="bold"
+                        numberOfLines={1}
+                        style={textStyle}
+                    >
+                        {conditionText}
+                    </AppText>
+                )}
                 {detailLines.map((line, index) => (
                     <AppText
                         allowFontScaling={false}
                         key={index}
                         size={fitFontSize(line, textWidth, maxTextSize * (index === 0 ? 0.88 : 0.7))}
                         isSecondary
-                        numberOfLines={1}
+                        numberOfLines={isCaptionWrapped ? 2 : 1}
                         style={textStyle}
                     >
                         {line}

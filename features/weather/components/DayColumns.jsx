@@ -6,7 +6,7 @@ import { formatDate } from '../../../utils/format';
 import { formatDegrees } from '../utils/weatherText';
 import WeatherSymbol from './WeatherSymbol';
 
-const MIN_COLUMN_WIDTH = 34;
+const MIN_COLUMN_WIDTH = 32;
 const INLINE_RANGE_MIN_WIDTH = 76;
 
 /** The days side by side, as many as fit `width`. */

@@ -17,11 +17,18 @@ export default function WeatherOverview({ outlook, unit, title, isOutdated }) {
     const frames = getWeatherLayout(contentWidth, contentHeight);
     const updateText = formatUpdateTime(outlook);
     const isWide = frames.current.width >= ROW_MIN_WIDTH;
-    const isUpdateInCaption = !frames.footer && (isOutdated || (isWide && !title));
+    const isUpdateInCaption = isWide ? !frames.footer && (isOutdated || !title) : isOutdated;
+    const narrowFooterText = isUpdateInCaption ? PROVIDER_NAME : updateText;
 
     const renderers = {
         current: (size) => (
-            <CurrentWeather outlook={outlook} unit={unit} caption={isUpdateInCaption ? updateText : title} {...size} />
+            <CurrentWeather
+                outlook={outlook}
+                unit={unit}
+                caption={isUpdateInCaption ? updateText : title}
+                isCaptionRequired={isUpdateInCaption}
+                {...size}
+            />
         ),
         details: (size) => <WeatherDetails outlook={outlook} width={size.width} />,
         hours: (size) => <HourlyChart hours={outlook.upcomingHours} unit={unit} maxHoursPerColumn={2} {...size} />,
@@ -29,7 +36,7 @@ export default function WeatherOverview({ outlook, unit, title, isOutdated }) {
         dayRows: (size) => <DayRows days={outlook.days} unit={unit} {...size} />,
         footer: () => (
             <AppText size={11} isSecondary numberOfLines={1}>
-                {isWide ? `${updateText} · ${PROVIDER_NAME}` : updateText}
+                {isWide ? `${updateText} · ${PROVIDER_NAME}` : narrowFooterText}
             </AppText>
         ),
     };
