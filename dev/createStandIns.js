@@ -1,5 +1,6 @@
 import { createCrashReporter } from '../services/crashReports/createCrashReporter';
 import { createShortcuts } from '../services/platform/createShortcuts';
+import { bundledFiles } from './demo/demoFloorPlan';
 import { createCloudStandIn } from './standIns/cloud/createCloudStandIn';
 import { createBillingStandIn } from './standIns/createBillingStandIn';
 import { createCalendarStandIn } from './standIns/createCalendarStandIn';
@@ -24,7 +25,7 @@ import { createHomeStandIn } from './standIns/home/createHomeStandIn';
 import { createNetworkCameraStandIn } from './standIns/networkCamera/createNetworkCameraStandIn';
 
 export function createStandIns({ query, scenario }) {
-    const files = createFilesStandIn();
+    const files = createFilesStandIn({ bundledFiles });
     const options = { query, scenario, files };
     const networkCamera = createNetworkCameraStandIn(options);
     const sentry = createSentryStandIn();
