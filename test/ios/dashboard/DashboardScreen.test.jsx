@@ -80,7 +80,7 @@ test('a change of one value renders that tile alone', async () => {
     await renderDashboard({ tiles: LIGHTS.slice(0, 4) });
     recordRender.mockClear();
 
-    act(() => testHome.controls.setValue('hall-light', 'on', true));
+    await act(async () => testHome.controls.setValue('hall-light', 'on', true));
 
     expect(Object.keys(getRenderedTiles())).toEqual(['hall-light']);
 });
