@@ -1,5 +1,4 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import deburr from 'lodash/deburr';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
@@ -8,20 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHomeStore } from '../stores/homeStore';
 import { getText } from '../utils/i18n';
+import { matchesQuery } from '../utils/textSearch';
 import EmptyState from './EmptyState';
 import ListRow from './ListRow';
 import ListSection from './ListSection';
 import Sheet from './Sheet';
 import TextField from './TextField';
-
-const normalizeText = (text) => deburr(text).toLowerCase();
-
-function matchesQuery({ name, roomName }, query) {
-    const text = normalizeText(`${name} ${roomName}`);
-    return normalizeText(query)
-        .split(/\s+/)
-        .every((word) => text.includes(word));
-}
 
 /** Lists, by room, the home's devices that pass `acceptsDevice`, and closes with the id of the chosen one. */
 export default function DevicePickerSheet({ title, acceptsDevice, getDeviceIcon, onClose }) {
@@ -29,7 +20,7 @@ export default function DevicePickerSheet({ title, acceptsDevice, getDeviceIcon,
     const [query, setQuery] = useState('');
     const devices = useHomeStore((home) => home.devices).filter(acceptsDevice);
     const matches = sortBy(
-        devices.filter((device) => matchesQuery(device, query)),
+        devices.filter(({ name, roomName }) => matchesQuery(`${name} ${roomName}`, query)),
         [({ roomName }) => !roomName, 'roomName', 'name'],
     );
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
 import { getText } from '../../../utils/i18n';
 import { usePendingCommand } from '../../access/sendAccessCommand';
 import { performLockAction } from '../lockCommands';
@@ -32,7 +31,6 @@ export default function LockActions({ snapshot, latchId, isCompact = false }) {
                 ))}
             </View>
             {latchId ? <OpenDoorButton latchId={latchId} isCompact={isCompact} /> : null}
-            {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
         </View>
     );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
+import Notice from '../../../components/Notice';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import { useDevice } from '../../../hooks/useDevice';
 import { findTileConfig } from '../../../stores/findTileConfig';
@@ -39,6 +40,7 @@ export default function LockControls({ deviceId, style }) {
                 </View>
             </View>
             <LockActions snapshot={snapshot} latchId={latchAccessoryId} isCompact />
+            {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
         </View>
     );
 }

@@ -26,6 +26,7 @@ export default function LockMenu({ deviceId, tile, onClose }) {
                     <Notice severity="warning" message={getText(`locks.advice.${state.name}`)} />
                 )}
                 {snapshot.values.lowBattery && <Notice severity="warning" message={getText('status.lowBattery')} />}
+                {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
                 <LockActions snapshot={snapshot} latchId={latchAccessoryId} />
             </Sheet>
         </DoubleTapGuard>
