@@ -6,6 +6,7 @@ const TilePickerSheet = createLazyComponent(() => import('./picker/components/Ti
 const RelinkSheet = createLazyComponent(() => import('./picker/components/RelinkSheet'));
 const TileSettingsSheet = createLazyComponent(() => import('./tileSettings/components/TileSettingsSheet'));
 
+/** Resolves to the number of tiles added, or to undefined if the owner did not close the picker. */
 export function openTilePicker() {
     return openOverlay(TilePickerSheet);
 }

@@ -13,7 +13,7 @@ import { TABLET_COLUMN_COUNT, TABLET_ROW_COUNT } from '../../../constants/grid';
 
 const BAND_HEIGHT = 2;
 const BANDS_PER_PAGE = TABLET_ROW_COUNT / BAND_HEIGHT;
-const PENALTIES = { sharedBand: 5, groupAcrossBands: 30, groupAcrossPages: 60, missingBand: 14, narrowedBlock: 80 };
+const PENALTIES = { sharedBand: 5, groupAcrossBands: 30, groupAcrossPages: 60, missingBand: 70, narrowedBlock: 80 };
 /** A block at least this wide can lose one column, which lets any three blocks share a band. */
 const MIN_SHRINKABLE_WIDTH = 3;
 

@@ -17,7 +17,7 @@ function interleaveRooms(devices) {
         .filter(Boolean);
 }
 
-/** Drops devices that would make a poor tile, and gives a group the room of its first member. */
+/** Drops devices that would make a poor tile, and lists groups first, each in the room of its first member. */
 function listCandidates(devices) {
     const { acceptsDevice: isLight } = getTileDefinition('light');
     const devicesById = new Map(devices.map((device) => [device.id, device]));
@@ -29,7 +29,7 @@ function listCandidates(devices) {
     const isAmbiguous = (device) =>
         device.type === 'lightSensor' || (device.type === 'lock' && locksByAccessory[device.accessoryId][0] !== device);
 
-    return devices
+    return sortBy(devices, (device) => !device.memberIds)
         .filter((device) => !isGroupedLight(device) && !isAmbiguous(device))
         .map((device) =>
             device.memberIds ? { ...device, roomName: devicesById.get(device.memberIds[0])?.roomName } : device,

@@ -13,8 +13,7 @@ async function addFirstTile(layout) {
     if (!(await enterEditMode(layout))) {
         return;
     }
-    await openTilePicker();
-    if (getDraft() === layout) {
+    if ((await openTilePicker()) === 0 && getDraft() === layout) {
         discardDraft();
     }
 }

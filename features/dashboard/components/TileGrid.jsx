@@ -17,8 +17,7 @@ export default function TileGrid({ layout, formFactor, viewport, isEditing }) {
     const motion = { pointer, scrollY, swipeGestureRef, viewportTop: viewport.top };
     const Grid = formFactor === 'phone' ? ScrollingGrid : PagedGrid;
 
-    // A gesture whose view unmounts reports no end.
-    useEffect(() => (isEditing ? clearDrag : undefined), [isEditing]);
+    useEffect(() => clearDrag, []);
 
     const minRowCounts = previewLayout ? drag.geometry.pages.map((page) => page.rowCount) : undefined;
     const geometry = computeGeometry({

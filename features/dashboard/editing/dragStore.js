@@ -8,7 +8,7 @@ import { getText } from '../../../utils/i18n';
 import { dropCorner, dropTile } from '../layout/dropTargets';
 import { computeGeometry, findPlacementAt } from '../layout/geometry';
 import { enterEditMode } from './editActions';
-import { applyEdit, getDraft } from './editStore';
+import { applyEdit, getDraft, useEditStore } from './editStore';
 
 const NOT_DRAGGING = { drag: null, previewLayout: null, isBlocked: false, isReleased: false };
 
@@ -22,8 +22,18 @@ export const useDragStore = create(() => NOT_DRAGGING);
 
 let isLongPressHeld = false;
 
+// A second finger can press Undo, Cancel or Done during a drag, and a gesture whose view unmounts reports no end.
+useEditStore.subscribe(({ draft }) => {
+    if (!draft || !useDragStore.getState().isReleased) {
+        clearDrag();
+    }
+});
+
 /** Starts a drag of `placement`. `mode` is 'move' or 'resize'. */
 export function startDrag({ mode, placement, formFactor, viewport }, startTouch) {
+    if (!getDraft()) {
+        return;
+    }
     const geometry = computeGeometry({ layout: getDraft(), formFactor, viewport, isEditing: true });
     const { tile, pageIndex, width, height } = placement;
     const frame = { left: placement.left % viewport.width, top: placement.top - startTouch.scrollY, width, height };
@@ -81,11 +91,7 @@ export function endDrag(touch, isCompleted) {
     if (!drag || isReleased) {
         return;
     }
-    // A second finger can press Undo, Cancel or Done during a drag.
-    if (getDraft() !== drag.geometry.layout) {
-        clearDrag();
-        return;
-    }
+    useDragStore.setState(drag.mode === 'move' ? { ...NOT_DRAGGING, drag, isReleased: true } : NOT_DRAGGING);
     const nextLayout = isCompleted ? computeDrop(drag, touch) : null;
     if (nextLayout) {
         applyEdit(nextLayout);
@@ -96,5 +102,4 @@ export function endDrag(touch, isCompleted) {
     if (!nextLayout && drag.geometry.formFactor === 'tablet') {
         showPage(drag.pageIndex);
     }
-    useDragStore.setState(drag.mode === 'move' ? { ...NOT_DRAGGING, drag, isReleased: true } : NOT_DRAGGING);
 }

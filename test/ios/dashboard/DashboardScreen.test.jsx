@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -122,7 +122,7 @@ test('Undo does not get past the free limit', async () => {
     await removeFromDraft('hall-light');
     expect(screen.queryByText('Premium required', { includeHiddenElements: true })).toBeNull();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Undo' }));
 
     expect(screen.getAllByText('Premium required', { includeHiddenElements: true })).toHaveLength(1);
 });

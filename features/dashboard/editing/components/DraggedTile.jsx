@@ -14,6 +14,13 @@ import { clearDrag, useDragStore } from '../dragStore';
 const LIFT_SCALE = 0.04;
 const DROP_ANIMATION = { duration: 220, easing: Easing.out(Easing.back(1.1)) };
 
+const finishDrop = (isFinished) => {
+    'worklet';
+    if (isFinished) {
+        scheduleOnRN(clearDrag);
+    }
+};
+
 /** A copy of the dragged tile that follows the finger and, once released, travels to the tile's cell. */
 export default function DraggedTile({ drag: { tile, frame, startTouch }, geometry, motion: { pointer, scrollY } }) {
     const theme = useTheme();
@@ -26,12 +33,6 @@ export default function DraggedTile({ drag: { tile, frame, startTouch }, geometr
     const cellY = isReleased ? cellFrame.top - frame.top : 0;
 
     useEffect(() => {
-        const finishDrop = (isFinished) => {
-            'worklet';
-            if (isFinished) {
-                scheduleOnRN(clearDrag);
-            }
-        };
         dropProgress.set(isReleased ? withTiming(1, DROP_ANIMATION, finishDrop) : 0);
     }, [isReleased, dropProgress]);
 

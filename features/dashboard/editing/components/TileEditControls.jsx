@@ -66,6 +66,7 @@ export default function TileEditControls({ placement, formFactor, viewport, moti
             <GestureDetector gesture={createGesture('resize', Gesture.Pan().minDistance(RESIZE_DISTANCE))}>
                 <View collapsable={false} testID={`resize-${tile.id}`} style={styles.resizeTarget}>
                     <Svg aria-hidden width={MIN_TARGET_SIZE} height={MIN_TARGET_SIZE}>
+                        <Path d={HANDLE_ARC} fill="none" stroke={theme.sheet} strokeWidth={9} strokeLinecap="round" />
                         <Path d={HANDLE_ARC} fill="none" stroke={theme.text} strokeWidth={6} strokeLinecap="round" />
                     </Svg>
                 </View>

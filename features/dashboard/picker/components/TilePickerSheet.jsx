@@ -55,12 +55,13 @@ export default function TilePickerSheet({ onClose }) {
         ({ kind }) => !canUse(usage, kind) && options.some((option) => option.kind === kind),
     );
     const addedCount = tiles.length - initialTileCount;
+    const closePicker = () => onClose(addedCount);
     const showTilesButton = addedCount > 0 && (
         <Button
             isCompact
             variant="primary"
             label={getText('picker.showAdded', { count: addedCount })}
-            onPress={() => onClose()}
+            onPress={closePicker}
         />
     );
     const premiumButton = restrictedDefinition && (
@@ -72,7 +73,7 @@ export default function TilePickerSheet({ onClose }) {
     );
 
     return (
-        <Sheet title={getText('picker.title')} action={showTilesButton} maxWidth={820} hasOwnList onClose={onClose}>
+        <Sheet title={getText('picker.title')} action={showTilesButton} maxWidth={820} hasOwnList onClose={closePicker}>
             <View style={[styles.body, !isPhone && styles.columns]}>
                 <CategoryTabs
                     definitions={definitions}
