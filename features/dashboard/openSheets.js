@@ -1,6 +1,6 @@
 import { openOverlay } from '../../stores/overlayStore';
 import { createLazyComponent } from '../../utils/lazyComponent';
-import { requirePin } from '../pin/requirePin';
+import { openProtectedSheet } from '../pin/protectedSheets';
 
 const TilePickerSheet = createLazyComponent(() => import('./picker/components/TilePickerSheet'));
 const RelinkSheet = createLazyComponent(() => import('./picker/components/RelinkSheet'));
@@ -15,8 +15,6 @@ export function openTileSettings(tile) {
     return openOverlay(TileSettingsSheet, { initialTile: tile });
 }
 
-export async function openRelink(tile) {
-    if (await requirePin('edit')) {
-        await openOverlay(RelinkSheet, { tile });
-    }
+export function openRelink(tile) {
+    return openProtectedSheet('edit', () => openOverlay(RelinkSheet, { tile }));
 }

@@ -45,6 +45,7 @@ export default function TileHost({
         >
             <Animated.View
                 aria-hidden={isEditing}
+                inert={isEditing || isOffPage}
                 style={[
                     styles.content,
                     isEditing && styles.inert,
