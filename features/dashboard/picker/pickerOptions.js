@@ -1,7 +1,7 @@
-import deburr from 'lodash/deburr';
 import groupBy from 'lodash/groupBy';
 
 import { getLanguage, getText } from '../../../utils/i18n';
+import { matchesQuery } from '../../../utils/textSearch';
 
 // An option is one row of the picker: `{ key, kind, icon, title, roomName, fields }`. `fields` go to createTile, and
 // are null for a kind's own row, which stands for no device or camera and can be chosen any number of times.
@@ -58,19 +58,13 @@ export function sortByRoom(options) {
         .flatMap((roomName) => optionsByRoom[roomName]);
 }
 
-function splitSearchTerms(text) {
-    return deburr(text.normalize('NFKD')).toLowerCase().replace(/['’]/g, '').split(/\s+/);
-}
-
 /** Keeps the options whose room, title and kind contain each word of `query`, ignoring case, accents and spaces. */
 export function searchOptions(options, query) {
-    const terms = splitSearchTerms(query);
     return Object.entries(groupBy(options, 'kind')).flatMap(([kind, kindOptions]) => {
         const kindName = getText(`kinds.${kind}`);
-        return kindOptions.filter(({ roomName, title }) => {
-            const searchText = splitSearchTerms(`${roomName} ${title} ${kindName}`).join('');
-            return terms.every((term) => searchText.includes(term));
-        });
+        return kindOptions.filter(({ roomName, title }) =>
+            matchesQuery(`${roomName}${title}${kindName}`.replace(/\s/g, ''), query),
+        );
     });
 }
 
