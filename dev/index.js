@@ -11,6 +11,7 @@ import { createCameraStream } from '../services/camera/createCameraStream';
 import { createHomeSystem } from '../services/home/createHomeSystem';
 import { createImages } from '../services/platform/createImages';
 import { createNetwork } from '../services/platform/createNetwork';
+import { emulateLongPress } from './browser/emulateLongPress';
 import { emulateTouchScreen } from './browser/emulateTouchScreen';
 import { createStandIns } from './createStandIns';
 import { storeDemoPasswords } from './demo/demoCameraRecords';
@@ -28,6 +29,7 @@ const services = {
 
 window.standIns = mapValues(standIns, (standIn) => standIn.controls);
 emulateTouchScreen();
+emulateLongPress();
 storeDemoPasswords(standIns.secrets, launchOptions.initialConfig?.cameras ?? []);
 
 registerRootComponent(function DevApp() {

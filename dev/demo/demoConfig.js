@@ -49,6 +49,8 @@ const PAGES = [
         ['lock', 3, 4, 2, 1, ['driveway-gate']],
         ['lock', 3, 5, 2, 1, ['back-door-lock']],
         ['sensor', 5, 4, 2, 1, ['porch-motion']],
+        ['sensor', 5, 5, 2, 1, ['garden-light-level']],
+        ['scene', 7, 5, 1, 1, ['scene-movie'], { icon: 'movie-open' }],
         ['scene', 7, 4, 1, 1, ['scene-arrive'], { icon: 'home-import-outline' }],
     ],
 ];

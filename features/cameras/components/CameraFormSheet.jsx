@@ -32,7 +32,7 @@ export default function CameraFormSheet({ camera, canDelete, onClose }) {
 
     async function confirmDelete() {
         const isConfirmed = await confirmAction({
-            title: getText('cameraForm.deleteTitle', { name: camera.name }),
+            title: getText('cameraForm.deleteTitle', { name: fields.name }),
             message: getText('cameraForm.deleteMessage'),
             confirmLabel: getText('common.delete'),
             isDestructive: true,

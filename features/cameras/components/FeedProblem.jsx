@@ -4,32 +4,34 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
-import { requirePin } from '../../pin/requirePin';
+import { openProtectedSheet } from '../../pin/protectedSheets';
 import { updateCamera } from '../cameraRecords';
 import { openCameraForm } from '../navigation';
 import { confirmCertificate } from '../utils/feedProblems';
+
+function editCamera(camera) {
+    openProtectedSheet('settings', () => openCameraForm({ camera }));
+}
+
+function reviewCertificate(camera, certificateFingerprint) {
+    openProtectedSheet('settings', async () => {
+        if (await confirmCertificate(certificateFingerprint)) {
+            updateCamera(camera.id, { certificateFingerprint });
+        }
+    });
+}
 
 /** Fills the picture's area with what went wrong and the buttons that resolve it. */
 export default function FeedProblem({ problem, camera, feed }) {
     const { systemSettings } = useServices();
 
-    async function editCamera() {
-        if (await requirePin('settings')) {
-            openCameraForm({ camera });
-        }
-    }
-
-    async function trustCertificate() {
-        const { certificateFingerprint } = feed;
-        if ((await requirePin('settings')) && (await confirmCertificate(certificateFingerprint))) {
-            updateCamera(camera.id, { certificateFingerprint });
-        }
-    }
-
     const buttonsByAction = {
         retry: { label: getText('common.retry'), onPress: feed.retry },
-        edit: camera && { label: getText('cameraForm.editTitle'), onPress: editCamera },
-        trust: { label: getText('camera.reviewCertificate'), onPress: trustCertificate },
+        edit: camera && { label: getText('cameraForm.editTitle'), onPress: () => editCamera(camera) },
+        trust: {
+            label: getText('camera.reviewCertificate'),
+            onPress: () => reviewCertificate(camera, feed.certificateFingerprint),
+        },
         settings: { label: getText('common.openSettings'), onPress: systemSettings.openAppSettings },
     };
     const buttons = problem.actions.map((action) => buttonsByAction[action]).filter(Boolean);

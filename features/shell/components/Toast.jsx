@@ -14,7 +14,7 @@ export default function Toast() {
         return null;
     }
     return (
-        <View style={[styles.container, { bottom: insets.bottom + 32 }]}>
+        <View style={[styles.container, { top: insets.top + 10 }]}>
             <View role="status" style={[styles.toast, { backgroundColor: theme.text }]}>
                 <AppText size={15} weight="bold" color={theme.sheet} style={styles.text}>
                     {text}
