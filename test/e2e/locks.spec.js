@@ -90,3 +90,13 @@ test('a gate opens from its menu', async ({ page }) => {
     await getButton(menu, 'Open').tap();
     await expect(menu.getByRole('status')).toHaveText('Open');
 });
+
+test('a refused unlock is shown on the card beside the doorbell', async ({ page }) => {
+    await openApp(page, { tiles: [{ kind: 'lock', accessoryIds: [LOCK_ID] }] });
+    await expect(getButton(page, 'Front Door, Locked')).toBeVisible();
+    await callStandIn(page, 'home', 'setRefusing', LOCK_ID);
+    await callStandIn(page, 'home', 'ring', 'front-doorbell');
+    const card = page.getByRole('dialog', { name: 'Doorbell' }).getByRole('group', { name: 'Front Door', exact: true });
+    await getButton(card, 'Unlock').tap();
+    await expect(card.getByRole('alert')).toHaveText('The device refused that');
+});

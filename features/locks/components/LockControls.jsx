@@ -7,6 +7,7 @@ import { CARD_RADIUS } from '../../../constants/metrics';
 import { useDevice } from '../../../hooks/useDevice';
 import { findTileConfig } from '../../../stores/findTileConfig';
 import useTheme from '../../../hooks/useTheme';
+import { getText } from '../../../utils/i18n';
 import { getStateAppearance } from '../../access/stateAppearance';
 import { useDeviceName } from '../../access/useDeviceName';
 import definition from '../definition';
