@@ -24,6 +24,8 @@ export function createDeviceTracker({ home, id, onChange }) {
     let error = null;
     let errorTimer = null;
     let unsubscribe = null;
+    // A write that timed out can still be applied, and HomeKit sends no event for the app's own write.
+    let hasUnconfirmedWrite = false;
 
     /** Marks the device as slow while `promise` is overdue. A later request with the same `key` supersedes it. */
     async function monitorRequest(key, promise) {
@@ -51,6 +53,7 @@ export function createDeviceTracker({ home, id, onChange }) {
     function reportFailure({ code }) {
         const failure = code === HOME_ERROR_CODES.refused ? 'refused' : 'failed';
         if (code === HOME_ERROR_CODES.unreachable) reader.markUnreachable();
+        hasUnconfirmedWrite ||= failure === 'failed';
         setError(failure);
         return failure;
     }
@@ -75,6 +78,10 @@ export function createDeviceTracker({ home, id, onChange }) {
             const needsVerification = value !== reader.getValues()[name] && echoFilter.isPossibleEcho(name, value);
             if (needsVerification) reader.scheduleRead(READ_BACK_DELAY_MS);
             else reader.confirmValues({ [name]: value });
+        }
+        if (hasUnconfirmedWrite && Object.keys(values).length > 0) {
+            hasUnconfirmedWrite = false;
+            reader.scheduleRead(READ_BACK_DELAY_MS);
         }
         if (!isReachable) reader.markUnreachable();
         else if (reader.getStatus() === 'unreachable') reader.readNow();

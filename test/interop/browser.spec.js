@@ -37,6 +37,7 @@ test('a tile shows moving video from mediamtx behind a Digest login', async ({ p
         await form.getByLabel('User name').fill(LOGIN.username);
         await form.getByLabel('Password').fill(LOGIN.password);
         await form.getByRole('button', { name: 'Save' }).tap();
+        await page.getByRole('dialog', { name: 'Add Tile' }).getByRole('button', { name: 'Close' }).tap();
         await page.getByRole('button', { name: 'Done' }).tap();
 
         await expectMovingVideo(page.getByRole('button', { name: 'Yard, Live' }));

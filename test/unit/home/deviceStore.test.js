@@ -190,6 +190,15 @@ describe('sendCommand', () => {
         expect(getSnapshot(LOCK).values).toEqual({ currentLockState: 0, targetLockState: 0 });
     });
 
+    test('a command that is applied after its timeout is read back', async () => {
+        const { writeValue } = native;
+        native.writeValue = (...args) =>
+            new Promise((resolve) => setTimeout(() => resolve(writeValue(...args)), 15_000));
+        sendUnlock();
+        await advanceTime(19_000);
+        expect(getSnapshot(LOCK).values).toEqual({ currentLockState: 0, targetLockState: 0 });
+    });
+
     test('a double tap sends one unlock', async () => {
         expect(await Promise.all([sendUnlock(), sendUnlock()])).toEqual([true, false]);
         expect(listWrittenValues()).toEqual([0]);
