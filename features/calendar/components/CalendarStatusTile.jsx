@@ -1,7 +1,7 @@
 import TileStatus from '../../../components/TileStatus';
 import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
-import { requirePin } from '../../pin/requirePin';
+import { openProtectedSheet } from '../../pin/protectedSheets';
 import { refetchCalendarQueries } from '../calendarQueries';
 import { openCalendarPicker } from '../openCalendarPicker';
 import { COUNTDOWN_ROW_HEIGHT } from '../utils/calendarLayout';
@@ -10,11 +10,7 @@ import CountdownRows from './CountdownRows';
 /** The height that the message needs in a tile whose scale is 1. */
 const MESSAGE_HEIGHT = 100;
 
-async function chooseCalendar() {
-    if (await requirePin('settings')) {
-        openCalendarPicker();
-    }
-}
+const chooseCalendar = () => openProtectedSheet('settings', openCalendarPicker);
 
 const STATUS_OPTIONS = {
     loading: { icon: 'calendar-month' },

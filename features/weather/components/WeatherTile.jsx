@@ -4,7 +4,7 @@ import { useConfigStore } from '../../../stores/configStore';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
-import { requirePin } from '../../pin/requirePin';
+import { openProtectedSheet } from '../../pin/protectedSheets';
 import definition from '../definition';
 import useForecast, { retryForecast } from '../hooks/useForecast';
 import { openPlaceSheet } from '../openPlaceSheet';
@@ -13,11 +13,7 @@ import WeatherOverview from './WeatherOverview';
 
 const WeatherPanel = createLazyComponent(() => import('./WeatherPanel'));
 
-async function choosePlace() {
-    if (await requirePin('settings')) {
-        openPlaceSheet();
-    }
-}
+const choosePlace = () => openProtectedSheet('settings', openPlaceSheet);
 
 function getStatusProps(status) {
     switch (status) {
