@@ -8,6 +8,8 @@ import {
     getTile,
     saveAndExpect,
 } from '../support/dashboard';
+import { enterPin, getPinPrompt, openDashboardWithPin } from '../support/pin';
+import { getCenter, startTouch } from '../support/touch';
 
 async function openEditMode(page, options) {
     await openApp(page, { tiles: [createClock('clock'), createLight('hall-light', { x: 6 })], ...options });
@@ -116,4 +118,17 @@ test('a failed save is shown', async ({ page }) => {
     await getButton(page, 'Done').tap();
 
     await expect(page.getByRole('alert')).toContainText("Your changes couldn't be saved");
+});
+
+test('a long press asks for the PIN before Edit mode', async ({ page }) => {
+    await openDashboardWithPin(page, { tiles: [createClock('clock')] });
+
+    const touch = await startTouch(page, await getCenter(getTile(page, 'clock')));
+    await expect(getPinPrompt(page)).toBeVisible();
+    await touch.release();
+    await expect(getButton(page, 'Add tile')).toBeHidden();
+    await enterPin(page);
+
+    await expect(getButton(page, 'Add tile')).toBeVisible();
+    await expect(page.getByTestId('drop-preview')).toBeHidden();
 });

@@ -97,3 +97,16 @@ test('a separate phone layout places freely and leaves the tablet layout alone',
     await saveAndExpect(page, { clock: { x: 1, y: 2 } }, 1);
     expect(await readStoredTiles(page, 0)).toMatchObject({ clock: { x: 0, y: 0 } });
 });
+
+test('the screen scrolls to a tile that was moved to a later page', async ({ page }) => {
+    await openApp(page, { pages: LONG_LAYOUT });
+    await enterEditMode(page);
+
+    await getButton(page, 'Edit top').tap();
+    for (const label of ['Move to next page', 'Move to next page', 'Close']) {
+        await getButton(page.getByRole('dialog'), label).tap();
+    }
+
+    await expect(getTile(page, 'top')).toBeInViewport();
+    await expect(getTile(page, 'bottom')).toBeInViewport();
+});

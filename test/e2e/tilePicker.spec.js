@@ -129,3 +129,16 @@ test('denied access is explained with a link to Settings', async ({ page }) => {
     await expect(picker.getByText(/^Sconce has no access to Apple Home/)).toBeVisible();
     await expect(getButton(picker, 'Open Settings')).toBeVisible();
 });
+
+test('access that was skipped in the first run can be granted from the picker', async ({ page }) => {
+    await openApp(page, { scenario: 'fresh' });
+    await page.evaluate(() =>
+        localStorage.setItem('sconce.install', JSON.stringify({ version: 1, state: { isFirstRunDone: true } })),
+    );
+    await page.reload();
+    const picker = await openPicker(page, 'Camera');
+
+    await getButton(picker, 'Allow access').tap();
+
+    await expect(picker.getByRole('tab', { name: 'Light' })).toBeVisible();
+});
