@@ -1,5 +1,6 @@
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
-import { createClock, createLight, getButton, getCurrentPageDot, getTile, readStoredTiles } from '../support/dashboard';
+import { createClock, createLight, getCurrentPageDot, getTile, readStoredTiles } from '../support/dashboard';
+import { getButton } from '../support/panel';
 import { dragTouch } from '../support/touch';
 
 const TWO_PAGES = [[createClock('first')], [createClock('second')]];

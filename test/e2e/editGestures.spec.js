@@ -4,12 +4,12 @@ import {
     createClock,
     createLight,
     enterEditMode,
-    getButton,
     getCurrentPageDot,
     getTile,
     offsetByCells,
     saveAndExpect,
 } from '../support/dashboard';
+import { getButton } from '../support/panel';
 import { dragTouch, getCenter, startTouch } from '../support/touch';
 
 async function dragByCells(page, locator, columnCount, rowCount) {

@@ -3,11 +3,11 @@ import {
     createClock,
     createLight,
     enterEditMode,
-    getButton,
     getCurrentPageDot,
     getTile,
     saveAndExpect,
 } from '../support/dashboard';
+import { getButton } from '../support/panel';
 import { enterPin, getPinPrompt, openDashboardWithPin } from '../support/pin';
 import { getCenter, startTouch } from '../support/touch';
 

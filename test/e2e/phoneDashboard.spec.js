@@ -5,13 +5,13 @@ import { buildConfig } from '../support/configFixtures';
 import {
     createClock,
     enterEditMode,
-    getButton,
     getTile,
     offsetByCells,
     PHONE_PITCH,
     readStoredTiles,
     saveAndExpect,
 } from '../support/dashboard';
+import { getButton } from '../support/panel';
 import { dragTouch, getCenter, startTouch } from '../support/touch';
 
 test.use({ viewport: PHONE });

@@ -1,12 +1,6 @@
 import { expect, openApp, test } from '../support/app';
-import {
-    createClock,
-    createLight,
-    getButton,
-    getCurrentPageDot,
-    openPicker,
-    readStoredTiles,
-} from '../support/dashboard';
+import { createClock, createLight, getCurrentPageDot, openPicker, readStoredTiles } from '../support/dashboard';
+import { getButton } from '../support/panel';
 
 const FOUR_LIGHTS = ['hall-light', 'porch-light', 'coffee-outlet', 'bedroom-lamp'].map((id, x) =>
     createLight(id, { x }),

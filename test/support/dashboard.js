@@ -1,11 +1,11 @@
 import { expect, readStoredConfig } from './app';
+import { getButton } from './panel';
 
 /** Cell pitches in points at the TABLET and PHONE viewports. */
 export const TABLET_PITCH = { x: 144, y: 121 };
 export const PHONE_PITCH = { x: 185, y: 124 };
 
 export const getTile = (page, id) => page.getByTestId(`tile-${id}`);
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const getCurrentPageDot = (page) =>
     page.getByRole('tablist', { name: 'Pages' }).getByRole('tab', { selected: true });
 
