@@ -26,7 +26,7 @@ export class NullVideoDecoder {
         return this.frameCount > 0;
     }
 
-    release() {
+    close() {
         this.#listeners.clear();
     }
 }

@@ -13,9 +13,16 @@ export function createSecretsStandIn() {
         return key;
     }
 
+    function checkValue(value) {
+        if (typeof value !== 'string') {
+            throw new Error(`Invalid keychain value of type ${typeof value}`);
+        }
+        return value;
+    }
+
     return {
         getSecret: async (key) => (await get(checkKey(key), store)) ?? null,
-        setSecret: async (key, value) => set(checkKey(key), value, store),
+        setSecret: async (key, value) => set(checkKey(key), checkValue(value), store),
         deleteSecret: async (key) => del(checkKey(key), store),
     };
 }

@@ -14,12 +14,12 @@ export function createAudioPlayback(native, onUnsupported) {
         hasFailed = false;
     }
 
-    function pushFrame(frame, { codec, sampleRate, channelCount, audioSpecificConfig }) {
+    function pushFrame(frame, { codec, sampleRate, channelCount }) {
         if (!isAudible || hasFailed) return;
         try {
             if (!player) {
                 player = new native.AudioPlayer();
-                player.configure({ codec, sampleRate, channelCount, audioSpecificConfig });
+                player.configure({ codec, sampleRate, channelCount });
             }
             player.play(frame);
         } catch {

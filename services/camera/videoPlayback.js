@@ -111,7 +111,7 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
         release() {
             reset();
             subscription.remove();
-            decoder.release();
+            decoder.close();
         },
     };
 }

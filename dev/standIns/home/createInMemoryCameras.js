@@ -35,7 +35,7 @@ export function createInMemoryCameras({ faults, emitEvent }) {
             startTokens.set(cameraId, token);
             await faults.awaitAcceptance(cameraId);
             if (startTokens.get(cameraId) !== token) throw createFailure(`The start of "${cameraId}" was cancelled`);
-            updateCamera(cameraId, { isStreaming: true });
+            updateCamera(cameraId, { isStreaming: true, audioMode: 'muted' });
         },
 
         stopStream: async (cameraId) => endStream(cameraId),

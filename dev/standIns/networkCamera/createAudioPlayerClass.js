@@ -1,6 +1,10 @@
+import { buildLowComplexityConfig } from '../../../services/rtsp/codecs/aacFormat';
 import { assertBytes } from './nativeErrors';
 
 const CODEC_STRINGS = { pcmu: 'ulaw', pcma: 'alaw', aac: 'mp4a.40.2' };
+// The same limits as the Swift player.
+const MIN_SAMPLE_RATE = 7350;
+const MAX_SAMPLE_RATE = 96_000;
 const JITTER_BUFFER_SECONDS = 0.08;
 const MAX_QUEUED_SECONDS = 0.5;
 
@@ -25,12 +29,14 @@ export function createAudioPlayerClass(state) {
             state.openAudioPlayers.add(this);
         }
 
-        configure({ codec, sampleRate, channelCount, audioSpecificConfig }) {
+        configure({ codec, sampleRate, channelCount }) {
             this.assertNotReleased();
+            if (sampleRate < MIN_SAMPLE_RATE || sampleRate > MAX_SAMPLE_RATE || ![1, 2].includes(channelCount)) {
+                throw new Error(`Unsupported audio format: ${codec}, ${sampleRate} Hz, ${channelCount} channels`);
+            }
             this.config = { codec: CODEC_STRINGS[codec], sampleRate, numberOfChannels: channelCount };
-            if (audioSpecificConfig) {
-                assertBytes(audioSpecificConfig, 'audioSpecificConfig');
-                this.config.description = audioSpecificConfig;
+            if (codec === 'aac') {
+                this.config.description = buildLowComplexityConfig(sampleRate, channelCount);
             }
             this.closeWebDecoder();
         }

@@ -3,9 +3,9 @@ import { openRelayChannel } from './openRelayChannel';
 
 /** TcpSocket and UdpSocket over the relay. `state` holds `isLocalNetworkDenied` and the set `openSockets`. */
 export function createSocketClasses(state) {
-    function assertLocalNetworkAllowed() {
+    function assertLocalNetworkAllowed(errorCode) {
         if (!state.isLocalNetworkDenied) return;
-        throw createNativeError('ERR_LOCAL_NETWORK_DENIED', 'Local network access is denied');
+        throw createNativeError(errorCode, 'Local network access is denied');
     }
 
     class RelayedSocket {
@@ -40,7 +40,7 @@ export function createSocketClasses(state) {
         protocol = 'tcp';
 
         async connect(options) {
-            assertLocalNetworkAllowed();
+            assertLocalNetworkAllowed('ERR_LOCAL_NETWORK_DENIED');
             try {
                 return await this.callRelay('connect', options);
             } catch (error) {
@@ -68,7 +68,8 @@ export function createSocketClasses(state) {
 
         async send(bytes, host, port) {
             assertBytes(bytes, 'bytes');
-            assertLocalNetworkAllowed();
+            // A BSD socket reports the denial only as "No route to host".
+            assertLocalNetworkAllowed('ERR_CONNECTION_FAILED');
             await this.callRelay('send', bytes, host, port);
         }
 

@@ -38,7 +38,7 @@ export function createVideoDecoderClass(state, files) {
         }
 
         configure({ codec, parameterSets }) {
-            this.assertNotReleased();
+            this.assertOpen();
             parameterSets.forEach((unit, index) => assertBytes(unit, `parameterSets[${index}]`));
             this.format = { codecString: getCodecString(codec, parameterSets), parameterSets };
             this.reportedSize = null;
@@ -46,7 +46,7 @@ export function createVideoDecoderClass(state, files) {
         }
 
         decode(frame, isKeyframe, shouldDisplay) {
-            this.assertNotReleased();
+            this.assertOpen();
             assertBytes(frame, 'frame');
             if (this.webDecoder?.state !== 'configured') {
                 if (!this.format || !isKeyframe) return false;
@@ -70,13 +70,13 @@ export function createVideoDecoderClass(state, files) {
         }
 
         async saveFrame(path, maxDimension) {
-            this.assertNotReleased();
+            this.assertOpen();
             if (!this.picture) return false;
             await files.writeBytes(path, await encodeJpeg(this.picture, maxDimension));
             return true;
         }
 
-        release() {
+        close() {
             this.closeWebDecoder();
             this.picture?.close();
             this.picture = null;
@@ -90,8 +90,8 @@ export function createVideoDecoderClass(state, files) {
             return () => this.renderers.delete(render);
         }
 
-        assertNotReleased() {
-            if (!state.openDecoders.has(this)) throw new Error('The VideoDecoder was used after release()');
+        assertOpen() {
+            if (!state.openDecoders.has(this)) throw new Error('The VideoDecoder was used after close()');
         }
 
         openWebDecoder() {

@@ -8,6 +8,8 @@ const EXPLICIT_RATE_INDEX = 15;
 const LOW_COMPLEXITY_OBJECT_TYPE = 2;
 // AAC-LC, and the two HE-AAC types, whose core is AAC-LC.
 const LOW_COMPLEXITY_CORE_TYPES = [LOW_COMPLEXITY_OBJECT_TYPE, 5, 29];
+// AAC-LD, and the escape value that AAC-ELD and xHE-AAC use. The player decodes only AAC-LC.
+const UNSUPPORTED_OBJECT_TYPES = [23, 31];
 // The fields of a StreamMuxConfig that precede its AudioSpecificConfig.
 const STREAM_MUX_PREFIX_BITS = 15;
 const MAX_FIELD_BITS = 16;
@@ -25,7 +27,7 @@ function parseAudioSpecificConfig(bytes, bitOffset) {
     return { objectType, sampleRate, channelCount: readBits(4) };
 }
 
-function buildLowComplexityConfig(sampleRate, channelCount) {
+export function buildLowComplexityConfig(sampleRate, channelCount) {
     const rateIndex = SAMPLE_RATES.indexOf(sampleRate);
     if (rateIndex === -1) return null;
     const bits = (LOW_COMPLEXITY_OBJECT_TYPE << 11) | (rateIndex << 7) | ((channelCount & 0x0f) << 3);
@@ -37,7 +39,7 @@ export function readAacFormat({ parameters, clockRate, channelCount }) {
     if (parameters.mode && !/^aac/i.test(parameters.mode)) return null;
     const audioSpecificConfig = decodeConfig(parameters.config) ?? buildLowComplexityConfig(clockRate, channelCount);
     const config = audioSpecificConfig && parseAudioSpecificConfig(audioSpecificConfig, 0);
-    if (!config?.sampleRate) return null;
+    if (!config?.sampleRate || UNSUPPORTED_OBJECT_TYPES.includes(config.objectType)) return null;
     const sizeBits = parseFieldLength(parameters.sizelength, 0);
     return {
         codec: 'aac',

@@ -86,6 +86,10 @@ describe('audio', () => {
         expect(codecs).toMatchObject({ videoCodec: 'h264', audioCodec: 'none', unsupportedAudioCodec: 'G726-16' });
     });
 
+    test('in AAC-ELD is not offered to the player', () => {
+        expect(parseLines(VIDEO, AAC, 'a=fmtp:97 config=F8F0212C00BC00').audio).toBeNull();
+    });
+
     test('excludes a talk-back track', () => {
         expect(parseLines(VIDEO, 'm=audio 0 RTP/AVP 0', 'a=sendonly').audio).toBeNull();
     });

@@ -61,7 +61,7 @@ describe('sharing', () => {
 
         expect(listRequests('TEARDOWN')).toHaveLength(1);
         expect(camera.getConnectionCount()).toBe(0);
-        expect(decoder.release).toHaveBeenCalledTimes(1);
+        expect(decoder.close).toHaveBeenCalledTimes(1);
         expect(jest.getTimerCount()).toBe(0);
     });
 });

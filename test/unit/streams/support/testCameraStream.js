@@ -28,7 +28,7 @@ export function createSecrets() {
 export class SpiedVideoDecoder extends NullVideoDecoder {
     constructor() {
         super();
-        ['configure', 'decode', 'release'].forEach((method) => jest.spyOn(this, method));
+        ['configure', 'decode', 'close'].forEach((method) => jest.spyOn(this, method));
     }
 }
 
