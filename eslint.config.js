@@ -24,6 +24,70 @@ const IMPORT_ZONES = [
     },
 ];
 
+/** The web globals that Hermes, React Native and Expo provide on iOS. Release code may use no other. */
+const IOS_GLOBALS = [
+    'AbortController',
+    'cancelAnimationFrame',
+    'clearInterval',
+    'clearTimeout',
+    'console',
+    'fetch',
+    'performance',
+    'queueMicrotask',
+    'requestAnimationFrame',
+    'setInterval',
+    'setTimeout',
+    'structuredClone',
+    'TextDecoder',
+    'TextEncoder',
+    'URL',
+    'URLSearchParams',
+];
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter((name) => !IOS_GLOBALS.includes(name));
+
+const MISSING_PROPERTIES = [
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Promise', allowProperties: ['all', 'allSettled', 'any', 'race', 'reject', 'resolve'] },
+    { object: 'signal', property: 'reason' },
+    ...['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'].map((property) => ({ property })),
+].map((entry) => ({ ...entry, message: 'Hermes and React Native do not reliably provide it on iOS.' }));
+
+const BROWSER_ONLY_SYNTAX = [
+    {
+        selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
+        message: "Expo's TextDecoder decodes only UTF-8.",
+    },
+    {
+        selector: 'Property[key.name=/^(compactDisplay|notation|roundingMode|signDisplay)$/]',
+        message: 'Intl.NumberFormat ignores this option on iOS.',
+    },
+    {
+        selector: 'Property[key.name=/^(backdropFilter|overflow[XY]|overflowWrap|textOverflow|whiteSpace|wordBreak)$/]',
+        message: 'iOS ignores this style property.',
+    },
+    {
+        selector:
+            'Property[key.name="position"][value.value=/^(fixed|sticky)$/], Property[value.value=/^[\\d.]+(px|r?em|v[hw])$/]',
+        message: 'iOS does not accept this style value.',
+    },
+    {
+        selector: 'JSXOpeningElement:has([name.name="onAccessibilityEscape"]):not(:has([name.name="collapsable"]))',
+        message: 'Set collapsable={false}: iOS removes a view that only does layout, and this handler with it.',
+    },
+    {
+        selector: 'JSXOpeningElement > JSXIdentifier[name=/^[a-z]/]',
+        message: 'iOS has no HTML elements.',
+    },
+    {
+        selector:
+            'JSXAttribute[name.name=/^(aria-(current|describedby|invalid|live|pressed)|className|onClick|onKeyDown)$/]',
+        message: 'iOS ignores this prop. AppText announces its text when its role is "alert" or "status".',
+    },
+];
+
 module.exports = defineConfig([
     { ignores: ['**/dist/', '**/.expo/', '.scratch/', 'ios/', 'test-results/', 'playwright-report/'] },
     expoConfig,
@@ -41,8 +105,9 @@ module.exports = defineConfig([
     {
         ignores: TOOLING_FILES,
         rules: {
-            // Hermes does not provide these.
-            'no-restricted-globals': ['error', 'Buffer', 'document', 'window', 'localStorage', 'crypto'],
+            'no-restricted-globals': ['error', 'Buffer', 'FinalizationRegistry', 'Iterator', ...BROWSER_ONLY_GLOBALS],
+            'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+            'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
             'import/no-nodejs-modules': 'error',
         },
     },

@@ -3,8 +3,10 @@ import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, getLineHeight, TEXT_VARIANTS } from '../constants/typography';
 import useTheme from '../hooks/useTheme';
 import useTile from '../hooks/useTile';
+import AnnouncedText from './AnnouncedText';
 
 const MAX_FONT_SCALE = 1.6;
+const ANNOUNCED_ROLES = ['alert', 'status'];
 
 /**
  * Text in the app's font. `size` and `weight` ('medium' or 'bold') override `variant`. `isNumeric` selects tabular
@@ -21,8 +23,9 @@ export default function AppText({ variant = 'body', size, weight, color, isSecon
         color: color ?? (isSecondary ? theme.textSecondary : theme.text),
     };
 
+    const TextComponent = ANNOUNCED_ROLES.includes(props.role) ? AnnouncedText : Text;
     return (
-        <Text
+        <TextComponent
             allowFontScaling={!isInTile}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles[weight ?? TEXT_VARIANTS[variant].weight], isNumeric && styles.numeric, sizeAndColor, style]}

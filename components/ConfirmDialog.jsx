@@ -17,6 +17,7 @@ export default function ConfirmDialog({ title, message, confirmLabel, cancelLabe
             <View
                 role="alertdialog"
                 aria-label={title}
+                collapsable={false}
                 onAccessibilityEscape={cancelDialog}
                 style={[styles.dialog, { backgroundColor: theme.sheet, borderColor: theme.border }]}
             >

@@ -4,11 +4,11 @@ import AppText from './AppText';
 import IconChip from './IconChip';
 
 /** Explains why there is nothing to show. `children` are the buttons for what to do next. */
-export default function EmptyState({ icon, title, message, children }) {
+export default function EmptyState({ icon, title, titleRole = 'heading', message, children }) {
     return (
         <View style={styles.container}>
             <IconChip icon={icon} size={72} style={styles.chip} />
-            <AppText role="heading" variant="title" style={styles.text}>
+            <AppText role={titleRole} variant="title" style={styles.text}>
                 {title}
             </AppText>
             {message ? (

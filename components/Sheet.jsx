@@ -40,7 +40,13 @@ export default function Sheet({
     }
 
     return (
-        <View role="dialog" aria-label={title} onAccessibilityEscape={dismissSheet} style={styles.container}>
+        <View
+            role="dialog"
+            aria-label={title}
+            collapsable={false}
+            onAccessibilityEscape={dismissSheet}
+            style={styles.container}
+        >
             <Backdrop onPress={dismissSheet} />
             <View style={[styles.column, { maxWidth }]}>
                 <SheetHeaderContext value={{ title, subtitle, action, onDismiss: dismissSheet }}>

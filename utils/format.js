@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import round from 'lodash/round';
 
 let region = { languageTag: 'en-US', uses24HourClock: false, firstWeekday: 0, temperatureUnit: 'C' };
 
@@ -18,16 +19,21 @@ export function setRegion(changes) {
     getDateFormat.cache.clear();
 }
 
+/** Rounds a tie away from zero, and never to -0. On iOS, Intl.NumberFormat would round it to the even digit. */
+function roundForDisplay(value, fractionDigits) {
+    const magnitude = round(Math.abs(value), fractionDigits);
+    return value < 0 && magnitude > 0 ? -magnitude : magnitude;
+}
+
 /** Formats `value` with `fractionDigits` decimals, or with up to `maxFractionDigits` where that is given. */
 export function formatNumber(value, fractionDigits = 0, maxFractionDigits = fractionDigits) {
     const options = { minimumFractionDigits: fractionDigits, maximumFractionDigits: maxFractionDigits };
-    const roundsToZero = Math.abs(value) < 0.5 / 10 ** maxFractionDigits;
-    return getNumberFormat(region.languageTag, options).format(roundsToZero ? 0 : value);
+    return getNumberFormat(region.languageTag, options).format(roundForDisplay(value, maxFractionDigits));
 }
 
 /** Formats `percent`, a number from 0 to 100, without decimals. */
 export function formatPercent(percent) {
-    return getNumberFormat(region.languageTag, { style: 'percent' }).format(percent / 100);
+    return getNumberFormat(region.languageTag, { style: 'percent' }).format(roundForDisplay(percent, 0) / 100);
 }
 
 /** Formats `date` (a Date or epoch milliseconds) with Intl.DateTimeFormat `options`. */

@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import { wakePanel } from '../../stores/displayStore';
 import { openOverlay, useOverlayStore } from '../../stores/overlayStore';
 import { createLazyComponent } from '../../utils/lazyComponent';
@@ -15,7 +13,6 @@ function showRing({ deviceId = null }) {
         ringCount: isOpen && ring.deviceId === deviceId ? ring.ringCount + 1 : 1,
     }));
     wakePanel();
-    Keyboard.dismiss();
     openOverlay(DoorbellOverlay, {}, { layer: 'doorbell' });
 }
 

@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -20,10 +19,6 @@ const ALERT_THEME = createTheme({ scheme: 'dark', accent: WHITE, hasPhoto: false
 export default function AlertScreen() {
     const insets = useSafeAreaInsets();
     const alerts = useAlertStore(useShallow(selectShownAlerts));
-
-    useEffect(() => {
-        Keyboard.dismiss();
-    }, []);
 
     if (alerts.length === 0) {
         return null;

@@ -80,7 +80,7 @@ export default function DatePicker({ date, minDate, onChange }) {
             <View style={styles.header}>
                 {renderStepButton('previousYear', 'chevron-double-left', -12)}
                 {renderStepButton('previousMonth', 'chevron-left', -1)}
-                <AppText variant="heading" aria-live="polite" style={styles.centeredText}>
+                <AppText variant="heading" role="status" style={styles.centeredText}>
                     {formatDate(month.valueOf(), { month: 'long', year: 'numeric' })}
                 </AppText>
                 {renderStepButton('nextMonth', 'chevron-right', 1)}

@@ -26,16 +26,14 @@ export default function CameraTestResult({ feed, onReviewCertificate }) {
     if (problem) {
         return (
             <ListSection>
-                <View role="alert">
-                    <EmptyState icon={problem.icon} title={problem.title} message={problem.advice}>
-                        {problem.actions.includes('trust') && (
-                            <Button label={getText('camera.reviewCertificate')} onPress={onReviewCertificate} />
-                        )}
-                        {problem.actions.includes('settings') && (
-                            <Button label={getText('common.openSettings')} onPress={systemSettings.openAppSettings} />
-                        )}
-                    </EmptyState>
-                </View>
+                <EmptyState icon={problem.icon} title={problem.title} titleRole="alert" message={problem.advice}>
+                    {problem.actions.includes('trust') && (
+                        <Button label={getText('camera.reviewCertificate')} onPress={onReviewCertificate} />
+                    )}
+                    {problem.actions.includes('settings') && (
+                        <Button label={getText('common.openSettings')} onPress={systemSettings.openAppSettings} />
+                    )}
+                </EmptyState>
             </ListSection>
         );
     }

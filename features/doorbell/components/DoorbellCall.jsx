@@ -45,6 +45,7 @@ export default function DoorbellCall({ ring, onDismiss }) {
         <View
             role="dialog"
             aria-label={getText('doorbell.title')}
+            collapsable={false}
             onAccessibilityEscape={onDismiss}
             style={[styles.screen, isTablet && styles.tabletScreen, screenStyle]}
         >

@@ -62,6 +62,7 @@ export default function FloorPlanEditor({ floorPlan, onClose }) {
         <View
             role="dialog"
             aria-label={getText('floorPlan.edit')}
+            collapsable={false}
             onAccessibilityEscape={dismissEditor}
             style={styles.fill}
         >

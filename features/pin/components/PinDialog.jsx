@@ -19,6 +19,7 @@ export default function PinDialog({ title, action, onCancel, children }) {
             <View
                 role="dialog"
                 aria-label={title}
+                collapsable={false}
                 onAccessibilityEscape={onCancel}
                 style={[styles.dialog, { backgroundColor: theme.sheet, borderColor: theme.border }]}
             >

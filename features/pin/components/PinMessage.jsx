@@ -1,18 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import useTheme from '../../../hooks/useTheme';
 
 export default function PinMessage({ text, isError = false }) {
     const theme = useTheme();
-
-    useEffect(() => {
-        if (isError) {
-            AccessibilityInfo.announceForAccessibility(text);
-        }
-    }, [text, isError]);
-
     return (
         <AppText
             isNumeric

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
@@ -9,6 +10,12 @@ export default function Toast() {
     const theme = useTheme();
     const insets = useSafeAreaInsets();
     const text = useToastStore((state) => state.text);
+
+    useEffect(() => {
+        if (text) {
+            AccessibilityInfo.announceForAccessibility(text);
+        }
+    }, [text]);
 
     if (!text) {
         return null;

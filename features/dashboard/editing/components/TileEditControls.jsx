@@ -43,7 +43,8 @@ export default function TileEditControls({ placement, formFactor, viewport, moti
         : Gesture.Pan().minDistance(MOVE_DISTANCE);
 
     return (
-        <View style={[styles.controls, isDragged && styles.hidden]}>
+        // A collapsable view would move its native children, and cancel their gesture, when its opacity changes.
+        <View collapsable={false} style={[styles.controls, isDragged && styles.hidden]}>
             <GestureDetector gesture={createGesture('move', movePan)} touchAction={isPhone ? 'pan-y' : 'none'}>
                 <View collapsable={false} style={styles.body}>
                     <Pressable
