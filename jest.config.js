@@ -6,9 +6,16 @@ const REACT_NATIVE_PACKAGES = [
     '@expo',
     '@gorhom',
     '@sentry',
+    'react-freeze',
     'reanimated-color-picker',
     'standard-navigation',
 ];
+
+// As Metro compiles for iOS, with React Compiler.
+const IOS_BABEL_OPTIONS = {
+    caller: { name: 'metro', bundler: 'jest', platform: 'ios', supportsReactCompiler: true },
+    plugins: ['./test/support/transformMetroSyntax.js'],
+};
 
 const ignoreAllExcept = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 
@@ -29,7 +36,8 @@ module.exports = {
         {
             displayName: 'ios',
             preset: 'jest-expo/ios',
-            resolver: 'react-native-worklets/jest/resolver',
+            resolver: '<rootDir>/test/support/resolveLikeMetro.js',
+            transform: { '\\.[jt]sx?$': ['babel-jest', IOS_BABEL_OPTIONS] },
             testMatch: ['<rootDir>/test/ios/**/*.test.{js,jsx}'],
             transformIgnorePatterns: ignoreAllExcept([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
             setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setupCommon.js'],

@@ -2,13 +2,18 @@ import { DEMO_STREAMS } from '../../../dev/demo/demoCameras';
 import { createCameraDiscoveryStandIn } from '../../../dev/standIns/createCameraDiscoveryStandIn';
 import { createCameraDiscovery } from '../../../services/discovery/createCameraDiscovery';
 import { buildProbeMatch } from '../../fixtures/onvif/responses';
+import { loadBinding } from '../../support/swiftBridge';
 import { createVirtualNetwork } from '../../support/virtualNetwork';
 
 const HOST = '192.0.2.10';
 const [{ username, password }] = DEMO_STREAMS;
 
+function createOverBinding(platform) {
+    return createCameraDiscovery({ ...platform, native: loadBinding('network-camera', platform.native) });
+}
+
 describe.each([
-    ['createCameraDiscovery', createCameraDiscovery],
+    ['the native binding', createOverBinding],
     ['the stand-in', ({ native }) => createCameraDiscoveryStandIn({ networkCamera: native, pagePort: 8081 })],
 ])('%s', (_name, createDiscovery) => {
     let network;

@@ -1,31 +1,10 @@
-import { readFileSync } from 'node:fs';
-
-import pick from 'lodash/pick';
-
 import { createDemoHome } from '../../../dev/demo/demoHome';
 import { createInMemoryHome } from '../../../dev/standIns/home/createInMemoryHome';
 import { createHomeSystem } from '../../../services/home/createHomeSystem';
-
-const swiftSource = readFileSync(require.resolve('../../../modules/home/ios/HomeModule.swift'), 'utf8');
-const declaredFunctions = [...swiftSource.matchAll(/Function\("(\w+)"\)/g)].map((match) => match[1]);
-const declaredEvents = JSON.parse(`[${swiftSource.match(/Events\((.+)\)/)[1]}]`);
-
-/** Loads modules/home over a native module that has only the functions and events that the Swift source declares. */
-function loadBinding(inMemoryHome) {
-    const mockNativeModule = {
-        ...pick(inMemoryHome, declaredFunctions),
-        addListener(eventName, listener) {
-            expect(declaredEvents).toContain(eventName);
-            return inMemoryHome.addListener(eventName, listener);
-        },
-    };
-    jest.resetModules();
-    jest.doMock('expo', () => ({ requireNativeModule: () => mockNativeModule, requireNativeView: () => 'CameraView' }));
-    return require('../../../modules/home').default;
-}
+import { loadBinding } from '../../support/swiftBridge';
 
 describe.each([
-    ['the native binding', loadBinding],
+    ['the native binding', (standIn) => loadBinding('home', standIn)],
     ['the stand-in', (inMemoryHome) => inMemoryHome],
 ])('HomeSystem over %s', (_, createNative) => {
     let controls;

@@ -1,40 +1,14 @@
-import { readFileSync } from 'node:fs';
-
-import pick from 'lodash/pick';
-
 import { createInMemoryMusic } from '../../../dev/standIns/music/createInMemoryMusic';
 import { createMusic, MUSIC_SECTIONS } from '../../../services/music/createMusic';
-
-const readSwiftSource = (name) => readFileSync(require.resolve(`../../../modules/music/ios/${name}.swift`), 'utf8');
-const listMatches = (source, pattern) => [...source.matchAll(pattern)].map((match) => match[1]);
-const moduleSource = readSwiftSource('MusicModule');
-
-/** Loads modules/music over a native module that has only the functions, events and views of the Swift source. */
-function loadBinding(inMemoryMusic) {
-    const mockExpo = {
-        requireNativeModule: () => ({
-            ...pick(inMemoryMusic, listMatches(moduleSource, /Function\("(\w+)"\)/g)),
-            addListener(eventName, listener) {
-                expect(moduleSource.match(/Events\(.+\)/)[0]).toContain(`"${eventName}"`);
-                return inMemoryMusic.addListener(eventName, listener);
-            },
-        }),
-        requireNativeView(_, viewName) {
-            expect(listMatches(moduleSource, /View\((\w+)\.self\)/g)).toContain(viewName);
-            return viewName;
-        },
-    };
-    jest.resetModules();
-    jest.doMock('expo', () => mockExpo);
-    return require('../../../modules/music').default;
-}
+import { loadBinding } from '../../support/swiftBridge';
+import { readSwiftDefinition } from '../../support/swiftDefinition';
 
 test('Swift and JavaScript name the same sections', () => {
-    expect(listMatches(readSwiftSource('MusicRecords'), /case (\w+)/g)).toEqual(MUSIC_SECTIONS);
+    expect(readSwiftDefinition('music').enums.MusicSection).toEqual(MUSIC_SECTIONS);
 });
 
 describe.each([
-    ['the native binding', loadBinding],
+    ['the native binding', (standIn) => loadBinding('music', standIn)],
     ['the stand-in', (inMemoryMusic) => inMemoryMusic],
 ])('Music over %s', (_, createNative) => {
     function createService(options) {

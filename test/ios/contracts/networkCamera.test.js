@@ -1,26 +1,8 @@
 import { createNetworkCameraStandIn } from '../../../dev/standIns/networkCamera/createNetworkCameraStandIn';
-import networkCameraModule from '../../../modules/network-camera';
+import { loadBinding } from '../../support/swiftBridge';
+import { readSwiftDefinition } from '../../support/swiftDefinition';
 
-// The native module is built from the names that the Swift definition declares.
-jest.mock('expo', () => {
-    const source = require('node:fs').readFileSync('modules/network-camera/ios/NetworkCameraModule.swift', 'utf8');
-    const [moduleSource, ...classSources] = source.split('Class("');
-    const createFunctions = (text) =>
-        Object.fromEntries(Array.from(text.matchAll(/Function\("(\w+)"/g), (match) => [match[1], jest.fn()]));
-    const nativeModule = createFunctions(moduleSource);
-    for (const text of classSources) {
-        const sharedObject = { addListener: jest.fn(), release: jest.fn(), ...createFunctions(text) };
-        nativeModule[text.split('"')[0]] = jest.fn(() => sharedObject);
-    }
-    return { requireNativeModule: () => nativeModule, requireNativeView: () => () => null };
-});
-
-const CLASS_METHODS = {
-    TcpSocket: ['connect', 'read', 'write', 'close'],
-    UdpSocket: ['bind', 'send', 'receive', 'close'],
-    VideoDecoder: ['configure', 'decode', 'saveFrame', 'addListener', 'release'],
-    AudioPlayer: ['configure', 'play', 'release'],
-};
+const { classes } = readSwiftDefinition('network-camera');
 
 const createStandIn = (query = '') => createNetworkCameraStandIn({ query: new URLSearchParams(query) });
 
@@ -28,25 +10,27 @@ beforeAll(() => {
     global.AudioContext = jest.fn();
 });
 
-describe.each([
-    ['the native module', () => networkCameraModule],
-    ['the stand-in', createStandIn],
-])('%s', (_name, createNative) => {
-    test.each(Object.entries(CLASS_METHODS))('has every method of %s', (className, methodNames) => {
-        const NativeClass = createNative()[className];
-        const instance = new NativeClass();
-
-        expect(methodNames.filter((name) => typeof instance[name] !== 'function')).toEqual([]);
-    });
-});
-
 describe('the stand-in', () => {
     const buffer = new ArrayBuffer(4);
+
+    test.each(Object.keys(classes))('has every method that Swift declares for %s', (className) => {
+        const StandInClass = createStandIn()[className];
+        const instance = new StandInClass();
+
+        expect(Object.keys(classes[className].functions).filter((name) => !instance[name])).toEqual([]);
+    });
+
+    test('refuses audio with more than two channels', () => {
+        const { AudioPlayer } = createStandIn();
+        const format = { codec: 'aac', sampleRate: 48_000, channelCount: 6 };
+
+        expect(() => new AudioPlayer().configure(format)).toThrow('Unsupported audio format');
+    });
 
     test("has exactly the native module's members, besides its controls", () => {
         const { controls, debugActions, ...members } = createStandIn();
 
-        expect(Object.keys(members).sort()).toEqual(Object.keys(networkCameraModule).sort());
+        expect(Object.keys(members).sort()).toEqual(Object.keys(loadBinding('network-camera', members)).sort());
     });
 
     test.each([
@@ -59,13 +43,13 @@ describe('the stand-in', () => {
         await expect(async () => callMethod(createStandIn())).rejects.toThrow('must be a Uint8Array');
     });
 
-    test('refuses a decoder that was released', () => {
+    test('refuses a decoder that was closed', () => {
         const { VideoDecoder } = createStandIn();
         const decoder = new VideoDecoder();
 
-        decoder.release();
+        decoder.close();
 
-        expect(() => decoder.decode(new Uint8Array(4), true, true)).toThrow('after release()');
+        expect(() => decoder.decode(new Uint8Array(4), true, true)).toThrow('after close()');
     });
 
     test('refuses to connect when local network access is denied', async () => {

@@ -1,34 +1,14 @@
-import { readFileSync } from 'node:fs';
-
-import pick from 'lodash/pick';
-
 import { createInMemoryFrontCamera } from '../../../dev/standIns/createInMemoryFrontCamera';
 import { createPresence, SETTLING_FRAME_COUNT } from '../../../services/platform/createPresence';
+import { loadBinding } from '../../support/swiftBridge';
 
-const swiftSource = readFileSync(require.resolve('../../../modules/presence/ios/PresenceModule.swift'), 'utf8');
-const listDeclaredNames = (pattern) => [...swiftSource.matchAll(pattern)].map((match) => match[1]);
 const captureFrames = (frameCount) => jest.advanceTimersByTimeAsync(frameCount * 500);
-
-/** Loads modules/presence over a native module that has only the names that the Swift source declares. */
-function loadBinding(camera) {
-    const startCapture = (options) => camera.startCapture(pick(options, listDeclaredNames(/@Field var (\w+)/g)));
-    const mockNativeModule = {
-        ...pick({ ...camera, startCapture }, listDeclaredNames(/Function\("(\w+)"\)/g)),
-        addListener(eventName, listener) {
-            expect(listDeclaredNames(/Events\("(\w+)"\)/g)).toContain(eventName);
-            return camera.addListener(eventName, listener);
-        },
-    };
-    jest.resetModules();
-    jest.doMock('expo', () => ({ requireNativeModule: () => mockNativeModule }));
-    return require('../../../modules/presence').default;
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe.each([
-    ['the native binding', loadBinding],
+    ['the native binding', (standIn) => loadBinding('presence', standIn)],
     ['the stand-in', (camera) => camera],
 ])('presence over %s', (_, createNative) => {
     function startWatching(cameraOptions) {

@@ -1,22 +1,9 @@
-import { readFileSync } from 'node:fs';
-
-import pick from 'lodash/pick';
-
 import { createShortcutsStandIn } from '../../../dev/standIns/createShortcutsStandIn';
 import { createShortcuts } from '../../../services/platform/createShortcuts';
-
-const swiftSource = readFileSync(require.resolve('../../../modules/shortcuts/ios/ShortcutsModule.swift'), 'utf8');
-const declaredFunctions = Array.from(swiftSource.matchAll(/Function\("(\w+)"\)/g), (match) => match[1]);
-
-/** Loads modules/shortcuts over a native module that has only the functions that the Swift source declares. */
-function loadBinding(standIn) {
-    jest.resetModules();
-    jest.doMock('expo', () => ({ requireNativeModule: () => pick(standIn, ['addListener', ...declaredFunctions]) }));
-    return require('../../../modules/shortcuts').default;
-}
+import { loadBinding } from '../../support/swiftBridge';
 
 describe.each([
-    ['the native binding', loadBinding],
+    ['the native binding', (standIn) => loadBinding('shortcuts', standIn)],
     ['the stand-in', (standIn) => standIn],
 ])('Shortcuts over %s', (_, createNative) => {
     let controls;
