@@ -1,5 +1,4 @@
-const { intents } = require('./locales/en/backup.json');
-const { infoPlist } = require('./locales/en/lead.json');
+const { infoPlist } = require('./locales/en.json');
 const { version } = require('./package.json');
 
 const entitlements = { 'com.apple.developer.homekit': true };
@@ -60,7 +59,7 @@ module.exports = {
         ],
         ['react-native-cloud-storage', { enableKeyValueStorage: true }],
         './plugins/withAppIntents',
-        ['./plugins/withNativeStrings', { english: { infoPlist, intents } }],
+        './plugins/withNativeStrings',
     ],
     experiments: { reactCompiler: true },
 };

@@ -22,16 +22,13 @@ function escapeValues(strings) {
     return mapValues(strings, (text) => JSON.stringify(text).slice(1, -1));
 }
 
-/**
- * Writes the texts that iOS shows for the app, in each language of locales/: the usage strings and the App Intents.
- * iOS would show the key of a missing text, so `english` fills any gap.
- */
-module.exports = function withNativeStrings(config, { english }) {
-    const locales = mapValues({ en: english, ...readTranslations() }, ({ infoPlist, intents }) => {
-        const intentStrings = mapKeys({ ...english.intents, ...intents }, (_, key) => `intents.${key}`);
+/** Writes the texts that iOS shows for the app, in each language of locales/: the usage strings and the App Intents. */
+module.exports = function withNativeStrings(config) {
+    const locales = mapValues(readTranslations(), ({ infoPlist, intents }) => {
+        const intentStrings = mapKeys(intents, (_, key) => `intents.${key}`);
         return {
             ios: {
-                ...escapeValues({ ...english.infoPlist, ...infoPlist }),
+                ...escapeValues(infoPlist),
                 'Localizable.strings': escapeValues(intentStrings),
             },
         };

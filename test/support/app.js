@@ -4,13 +4,14 @@ import { buildConfig } from './configFixtures';
 
 export { expect };
 
-/** Playwright's `test`, which also fails on any uncaught error in the page. */
+/** Playwright's `test`, which also fails on any uncaught error or missing translation in the page. */
 export const test = baseTest.extend({
     page: async ({ page }, runTest) => {
         const errors = [];
         page.on('pageerror', (error) => errors.push(error.stack));
         await runTest(page);
         expect(errors).toEqual([]);
+        expect((await page.content()).match(/\[missing [^\]]+\]/g)).toBeNull();
     },
 });
 
