@@ -93,6 +93,7 @@ module.exports = defineConfig([
     expoConfig,
     {
         rules: {
+            curly: 'error',
             eqeqeq: ['error', 'always', { null: 'ignore' }],
             'no-empty': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -100,6 +101,7 @@ module.exports = defineConfig([
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-named-as-default-member': 'off',
             'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+            'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
         },
     },
     {

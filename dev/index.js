@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+// eslint-disable-next-line import/order -- It fills the storage that the stores read when they are imported.
 import { launchOptions } from './browser/scenario';
 
 import { registerRootComponent } from 'expo';

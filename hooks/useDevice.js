@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { getSnapshot, watchDevice } from '../stores/deviceStore';
 
 /** Returns the live snapshot of the device that the stored `id` refers to. */
-export function useDevice(id) {
+export default function useDevice(id) {
     const subscribe = useCallback((onChange) => watchDevice(id, onChange), [id]);
     return useSyncExternalStore(subscribe, () => getSnapshot(id));
 }

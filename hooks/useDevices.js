@@ -11,14 +11,16 @@ function createSnapshotListStore(ids) {
         },
         getSnapshots() {
             const nextSnapshots = ids.map((id) => getSnapshot(id));
-            if (nextSnapshots.some((snapshot, index) => snapshot !== snapshots[index])) snapshots = nextSnapshots;
+            if (nextSnapshots.some((snapshot, index) => snapshot !== snapshots[index])) {
+                snapshots = nextSnapshots;
+            }
             return snapshots;
         },
     };
 }
 
 /** Returns the live snapshots of the stored `ids`, in order. `ids` is compared by value. */
-export function useDevices(ids) {
+export default function useDevices(ids) {
     const serializedIds = JSON.stringify(ids);
     const store = useMemo(() => createSnapshotListStore(JSON.parse(serializedIds)), [serializedIds]);
     return useSyncExternalStore(store.subscribe, store.getSnapshots);

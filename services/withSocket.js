@@ -3,7 +3,9 @@ export async function withSocket(socket, signal, operation) {
     const closeSocket = () => socket.close();
     signal?.addEventListener('abort', closeSocket);
     try {
-        if (signal?.aborted) closeSocket();
+        if (signal?.aborted) {
+            closeSocket();
+        }
         return await operation(socket);
     } finally {
         signal?.removeEventListener('abort', closeSocket);

@@ -12,14 +12,18 @@ const snapshots = new Map();
 let home = null;
 
 function getTracker(id) {
-    if (!trackers.has(id)) trackers.set(id, createDeviceTracker({ home, id, onChange: () => notifyWatchers(id) }));
+    if (!trackers.has(id)) {
+        trackers.set(id, createDeviceTracker({ home, id, onChange: () => notifyWatchers(id) }));
+    }
     return trackers.get(id);
 }
 
 function notifyWatchers(deviceId) {
     for (const watcher of watchersByDeviceId.get(deviceId) ?? []) {
         const snapshot = getSnapshot(watcher.id);
-        if (snapshot === watcher.snapshot) continue;
+        if (snapshot === watcher.snapshot) {
+            continue;
+        }
         watcher.snapshot = snapshot;
         watcher.listener(snapshot);
     }
@@ -29,11 +33,15 @@ function attachWatcher(watcher) {
     const deviceId = resolveDeviceId(watcher.id);
     watcher.deviceId = deviceId;
     watchersByDeviceId.set(deviceId, (watchersByDeviceId.get(deviceId) ?? new Set()).add(watcher));
-    if (home && deviceId !== null) getTracker(deviceId).startTracking();
+    if (home && deviceId !== null) {
+        getTracker(deviceId).startTracking();
+    }
 }
 
 function stopUnwatchedTracker(deviceId) {
-    if (!watchersByDeviceId.get(deviceId)?.size) trackers.get(deviceId)?.stopTracking();
+    if (!watchersByDeviceId.get(deviceId)?.size) {
+        trackers.get(deviceId)?.stopTracking();
+    }
 }
 
 function reattachWatchers() {
@@ -45,7 +53,9 @@ function reattachWatchers() {
 }
 
 function getDeviceState(device) {
-    if (device && home) return getTracker(device.id).getState();
+    if (device && home) {
+        return getTracker(device.id).getState();
+    }
     const isLoading = device !== null || useHomeStore.getState().status === 'loading';
     return { status: isLoading ? 'loading' : 'notFound', values: {}, error: null };
 }
@@ -55,7 +65,9 @@ export function connectDeviceStore(homeSystem) {
     home = homeSystem;
     const unsubscribeFromHome = useHomeStore.subscribe(reattachWatchers);
     const unsubscribeFromConfig = useConfigStore.subscribe((config, previousConfig) => {
-        if (config.references !== previousConfig.references) reattachWatchers();
+        if (config.references !== previousConfig.references) {
+            reattachWatchers();
+        }
     });
     reattachWatchers();
     return () => {
@@ -106,8 +118,12 @@ export function discardQueuedWrites() {
 /** Shows `values` at once and writes them, to each member for a group. Resolves to whether all were accepted. */
 export async function writeValues(id, values) {
     const device = findDevice(id);
-    if (!device || !home) return false;
-    if (device.type !== 'group') return getTracker(device.id).writeValues(device, values);
+    if (!device || !home) {
+        return false;
+    }
+    if (device.type !== 'group') {
+        return getTracker(device.id).writeValues(device, values);
+    }
     const results = await Promise.all(device.memberIds.map((memberId) => writeValues(memberId, values)));
     return results.every(Boolean);
 }
@@ -115,14 +131,18 @@ export async function writeValues(id, values) {
 /** Writes `value` once, with no optimistic state, queue or retry. A call while one is in flight resolves to false. */
 export async function sendCommand(id, characteristic, value) {
     const device = findDevice(id);
-    if (!device || !home) return false;
+    if (!device || !home) {
+        return false;
+    }
     return getTracker(device.id).runCommand(characteristic, () => home.write(device.id, characteristic, value));
 }
 
 /** Runs the scene once, and reads back the watched devices that it sets. Resolves to whether it succeeded. */
 export async function runScene(id) {
     const scene = findDevice(id);
-    if (scene?.type !== 'scene' || !home) return false;
+    if (scene?.type !== 'scene' || !home) {
+        return false;
+    }
     const hasSucceeded = await getTracker(scene.id).runCommand('scene', () => home.runScene(scene.id));
     const deviceIds = new Set(scene.actions.map((action) => action.deviceId));
     deviceIds.forEach((deviceId) => trackers.get(deviceId)?.refreshValues());

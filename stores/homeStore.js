@@ -49,7 +49,9 @@ export function updateHomeState(patch) {
         return isEqual(previousDevice, device) ? previousDevice : device;
     });
     const nextState = { ...state, ...patch, devices: isEqual(devices, state.devices) ? state.devices : devices };
-    if (!isEqual(state, nextState)) useHomeStore.setState(nextState);
+    if (!isEqual(state, nextState)) {
+        useHomeStore.setState(nextState);
+    }
 }
 
 export function setAccessRequestHandler(handler) {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Suspense } from 'react';
 
-import Background from '../../components/Background';
+import Background from '../../components/screen/Background';
 import { createLazyComponent } from '../../utils/lazyComponent';
 
 const SettingsScreen = createLazyComponent(() => import('../../features/settings/components/SettingsScreen'));

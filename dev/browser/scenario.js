@@ -1,4 +1,4 @@
-import { HISTORY_STORAGE_KEY } from '../../features/history/series';
+import { HISTORY_STORAGE_KEY } from '../../features/history/utils/series';
 import { CONFIG_FORMAT_VERSION } from '../../stores/configSchema';
 import { CONFIG_STORAGE_KEY } from '../../stores/configStore';
 import { createDemoConfig } from '../demo/demoConfig';

@@ -31,7 +31,9 @@ const fileNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(
 const hierarchy = buildHierarchy(createScene());
 
 for (const fileName of fileNames) {
-    if (!VIEWS[fileName]) throw new Error(`FILE_NAME must be one of ${Object.keys(VIEWS).join(', ')}, got ${fileName}`);
+    if (!VIEWS[fileName]) {
+        throw new Error(`FILE_NAME must be one of ${Object.keys(VIEWS).join(', ')}, got ${fileName}`);
+    }
     const image = renderView(hierarchy, VIEWS[fileName], QUALITY);
     const outputPath = path.join(__dirname, fileName);
     if (fileName.endsWith('.jpg')) {

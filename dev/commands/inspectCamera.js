@@ -33,15 +33,24 @@ function readArguments() {
     // Strict mode would reject a password that starts with a hyphen.
     const { values, positionals } = parseArgs({ options, strict: false });
     for (const [name, value] of Object.entries(values)) {
-        if (!OPTION_NAMES.includes(name)) throw new Error(`Unknown option --${name}\n${USAGE}`);
-        if (typeof value !== 'string') throw new Error(`--${name} needs a value\n${USAGE}`);
+        if (!OPTION_NAMES.includes(name)) {
+            throw new Error(`Unknown option --${name}\n${USAGE}`);
+        }
+        if (typeof value !== 'string') {
+            throw new Error(`--${name} needs a value\n${USAGE}`);
+        }
     }
-    if (positionals.length !== 1) throw new Error(USAGE);
+    if (positionals.length !== 1) {
+        throw new Error(USAGE);
+    }
     const address = parseCameraAddress(positionals[0]);
-    if (address.error) throw new Error(ADDRESS_ERRORS[address.error]);
+    if (address.error) {
+        throw new Error(ADDRESS_ERRORS[address.error]);
+    }
     const seconds = Number(values.seconds?.replace(',', '.') ?? DEFAULT_SECONDS);
-    if (!(seconds > 0 && seconds <= MAX_SECONDS))
+    if (!(seconds > 0 && seconds <= MAX_SECONDS)) {
         throw new Error(`--seconds must be above 0 and at most ${MAX_SECONDS}`);
+    }
     return {
         target: {
             url: address.url,
@@ -60,11 +69,15 @@ async function inspectCamera() {
             : await describeStream(nodePlatform, target);
 
     // Explanations go to stderr, so that stdout is one JSON object.
-    if (result.errorMessage) console.error(result.errorMessage);
-    if (result.unsupportedCodec)
+    if (result.errorMessage) {
+        console.error(result.errorMessage);
+    }
+    if (result.unsupportedCodec) {
         console.error(`The video is ${result.unsupportedCodec}: set the camera to H.264 or H.265.`);
-    if (result.unsupportedAudioCodec)
+    }
+    if (result.unsupportedAudioCodec) {
         console.error(`The audio is ${result.unsupportedAudioCodec}: set the camera to AAC or G.711.`);
+    }
     if (recording.audioPath && result.audioTrack) {
         const { codec, sampleRate, channelCount } = result.audioTrack;
         console.error(`The saved audio is ${codec} at ${sampleRate} Hz with ${channelCount} channel(s).`);

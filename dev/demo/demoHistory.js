@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import times from 'lodash/times';
 
-import { getIntervalIndex, getSeriesKey, INTERVALS_PER_DAY } from '../../features/history/series';
+import { getIntervalIndex, getSeriesKey, INTERVALS_PER_DAY } from '../../features/history/utils/series';
 
 /** The demo home's live values are those of a sunny early afternoon, so its past day always ends at this hour. */
 const END_HOUR = 14.5;

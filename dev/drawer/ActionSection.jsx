@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 
 export default function ActionSection({ title, actions, onRun }) {
     return (

@@ -1,7 +1,7 @@
 import { lazy } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/controls/Touchable';
 import { openOverlay } from '../../stores/overlayStore';
 import { launchOptions } from '../browser/scenario';
 
@@ -12,7 +12,9 @@ const GRIP_COLOR = 'rgba(128, 128, 140, 0.55)';
 
 /** A handle in the screen's left margin that opens the debug sheet. `?drawer=off` hides it. */
 export default function DebugDrawer({ standIns }) {
-    if (launchOptions.query.get('drawer') === 'off') return null;
+    if (launchOptions.query.get('drawer') === 'off') {
+        return null;
+    }
 
     return (
         <Touchable label="Debug drawer" onPress={() => openOverlay(DebugSheet, { standIns })} style={styles.handle}>

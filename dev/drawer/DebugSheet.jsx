@@ -1,8 +1,8 @@
 import startCase from 'lodash/startCase';
 
-import Sheet from '../../components/Sheet';
-import { openOverlay } from '../../stores/overlayStore';
+import Sheet from '../../components/overlay/Sheet';
 import { useHomeStore } from '../../stores/homeStore';
+import { openOverlay } from '../../stores/overlayStore';
 import ActionSection from './ActionSection';
 import DeviceListSheet from './DeviceListSheet';
 import { loadDumpFile } from './loadDumpFile';

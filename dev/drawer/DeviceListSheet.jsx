@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import ListRow from '../../components/ListRow';
-import ListSection from '../../components/ListSection';
-import Sheet from '../../components/Sheet';
-import TextField from '../../components/TextField';
+import TextField from '../../components/controls/TextField';
+import ListRow from '../../components/list/ListRow';
+import ListSection from '../../components/list/ListSection';
+import Sheet from '../../components/overlay/Sheet';
 import { useHomeStore } from '../../stores/homeStore';
 import { openOverlay } from '../../stores/overlayStore';
 import DeviceSheet from './DeviceSheet';

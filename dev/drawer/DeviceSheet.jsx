@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import ListSection from '../../components/ListSection';
-import Sheet from '../../components/Sheet';
-import SwitchRow from '../../components/SwitchRow';
-import { useDevice } from '../../hooks/useDevice';
+import ListSection from '../../components/list/ListSection';
+import SwitchRow from '../../components/list/SwitchRow';
+import Sheet from '../../components/overlay/Sheet';
+import useDevice from '../../hooks/useDevice';
 import ValueRow from './ValueRow';
 
 const FAULTS = [

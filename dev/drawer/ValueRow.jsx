@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import ListRow from '../../components/ListRow';
-import SwitchRow from '../../components/SwitchRow';
-import TextField from '../../components/TextField';
+import TextField from '../../components/controls/TextField';
+import ListRow from '../../components/list/ListRow';
+import SwitchRow from '../../components/list/SwitchRow';
 import { CHARACTERISTIC_TYPES } from '../../services/home/characteristicTypes';
 
 export default function ValueRow({ name, characteristic: { min, max, validValues }, value, onChange }) {

@@ -11,7 +11,9 @@ const createClosedError = () => createSocketError('ERR_CLOSED', 'The socket is c
 const convertToBytes = (buffer) => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 
 function assertBytes(bytes) {
-    if (!(bytes instanceof Uint8Array)) throw new TypeError('bytes must be a Uint8Array');
+    if (!(bytes instanceof Uint8Array)) {
+        throw new TypeError('bytes must be a Uint8Array');
+    }
 }
 
 /** The network camera module's TcpSocket on Node's `net` and `tls`. */
@@ -23,7 +25,9 @@ export class TcpSocket {
     #resumeRead = null;
 
     connect({ host, port, useTls, timeoutMs }) {
-        if (this.#isClosed) return Promise.reject(createClosedError());
+        if (this.#isClosed) {
+            return Promise.reject(createClosedError());
+        }
         return new Promise((resolve, reject) => {
             // The caller decides on trust from the fingerprint before it writes.
             const socket = useTls
@@ -36,7 +40,9 @@ export class TcpSocket {
             }, timeoutMs);
 
             this.#socket = socket.setNoDelay(true);
-            if (useTls) socket.once('connect', () => (errorCode = 'ERR_TLS'));
+            if (useTls) {
+                socket.once('connect', () => (errorCode = 'ERR_TLS'));
+            }
             socket.once(useTls ? 'secureConnect' : 'connect', () => {
                 clearTimeout(timer);
                 errorCode = 'ERR_CONNECTION_FAILED';
@@ -46,7 +52,9 @@ export class TcpSocket {
                 });
             });
             socket.on('data', (chunk) => {
-                if (this.#chunks.push(chunk) > 1) socket.pause();
+                if (this.#chunks.push(chunk) > 1) {
+                    socket.pause();
+                }
                 this.#resumeRead?.();
             });
             socket.on('error', (error) => (this.#error = createSocketError(errorCode, error.message || error.code)));
@@ -64,8 +72,12 @@ export class TcpSocket {
             this.#socket.resume();
             await new Promise((resolve) => (this.#resumeRead = resolve));
         }
-        if (this.#chunks.length > 0) return convertToBytes(this.#chunks.shift());
-        if (this.#error) throw this.#error;
+        if (this.#chunks.length > 0) {
+            return convertToBytes(this.#chunks.shift());
+        }
+        if (this.#error) {
+            throw this.#error;
+        }
         return null;
     }
 
@@ -92,7 +104,9 @@ export class UdpSocket {
     /** `address` is an addition to the native contract, with which tests stay on loopback. */
     bind(port, address = '0.0.0.0') {
         this.#socket.on('message', (data, sender) => {
-            if (this.#datagrams.length === MAX_QUEUED_DATAGRAMS) return;
+            if (this.#datagrams.length === MAX_QUEUED_DATAGRAMS) {
+                return;
+            }
             this.#datagrams.push({ data: convertToBytes(data), host: sender.address, port: sender.port });
             this.#resumeReceive?.();
         });
@@ -104,7 +118,9 @@ export class UdpSocket {
     }
 
     send(bytes, host, port) {
-        if (this.#isClosed) return Promise.reject(createClosedError());
+        if (this.#isClosed) {
+            return Promise.reject(createClosedError());
+        }
         return new Promise((resolve, reject) => {
             assertBytes(bytes);
             this.#socket.send(bytes, port, host, (error) =>
@@ -121,7 +137,9 @@ export class UdpSocket {
     }
 
     close() {
-        if (this.#isClosed) return;
+        if (this.#isClosed) {
+            return;
+        }
         this.#isClosed = true;
         this.#socket.close();
         this.#resumeReceive?.();

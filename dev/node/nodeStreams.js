@@ -20,7 +20,9 @@ export function waitForStatus(stream, status) {
         const unsubscribe = stream.subscribe(checkStatus);
 
         function checkStatus() {
-            if (stream.getState().status !== status) return;
+            if (stream.getState().status !== status) {
+                return;
+            }
             unsubscribe();
             resolve(stream.getState());
         }

@@ -30,9 +30,13 @@ export async function recordStream(platform, target, { videoPath, audioPath, sec
                 result.firstFrameMs = Math.round(performance.now() - startTime);
                 timer = setTimeout(resolve, seconds * 1000, result);
             }
-            if (frame.isKeyframe) keyframeCount += 1;
+            if (frame.isKeyframe) {
+                keyframeCount += 1;
+            }
             const isDecodable = !frame.isLeading || keyframeCount > 1;
-            if (videoFile && isDecodable) appendBytes(videoFile, formatAnnexBFrame(frame));
+            if (videoFile && isDecodable) {
+                appendBytes(videoFile, formatAnnexBFrame(frame));
+            }
         }
 
         function handleAudioFrame(frame, track) {

@@ -13,7 +13,9 @@ export function encodeMessage(message) {
     const json = JSON.stringify(message, function replaceBytes(key, value) {
         // `value` has already been through Buffer's toJSON; `this[key]` has not.
         const bytes = this[key];
-        if (!ArrayBuffer.isView(bytes)) return value;
+        if (!ArrayBuffer.isView(bytes)) {
+            return value;
+        }
         const offset = attachedByteCount;
         attachments.push({ bytes, offset });
         attachedByteCount += bytes.length;
@@ -24,7 +26,9 @@ export function encodeMessage(message) {
     const encoded = new Uint8Array(attachmentsOffset + attachedByteCount);
     new DataView(encoded.buffer).setUint32(0, header.length);
     encoded.set(header, LENGTH_PREFIX_BYTES);
-    for (const { bytes, offset } of attachments) encoded.set(bytes, attachmentsOffset + offset);
+    for (const { bytes, offset } of attachments) {
+        encoded.set(bytes, attachmentsOffset + offset);
+    }
     return encoded;
 }
 

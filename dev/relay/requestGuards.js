@@ -3,7 +3,9 @@ import ipaddr from 'ipaddr.js';
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 export function isLoopbackHost(host) {
-    if (host === 'localhost') return true;
+    if (host === 'localhost') {
+        return true;
+    }
     const isAddress = ipaddr.IPv4.isValidFourPartDecimal(host) || ipaddr.IPv6.isValid(host);
     return isAddress && ipaddr.process(host).range() === 'loopback';
 }

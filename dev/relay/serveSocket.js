@@ -4,14 +4,18 @@ import { isLoopbackHost } from './requestGuards';
 const INVALID_MESSAGE_CLOSE_CODE = 1007;
 
 function assertHostAllowed(host, isLoopbackOnly) {
-    if (!isLoopbackOnly || isLoopbackHost(host)) return;
+    if (!isLoopbackOnly || isLoopbackHost(host)) {
+        return;
+    }
     const error = new Error(`host ${host} is not a loopback address, and RELAY_LOOPBACK_ONLY is set`);
     throw Object.assign(error, { code: 'ERR_CONNECTION_FAILED' });
 }
 
 async function callMethod(methods, { id, method, args }) {
     try {
-        if (!Object.hasOwn(methods, method)) throw new Error(`Unknown socket method: ${method}`);
+        if (!Object.hasOwn(methods, method)) {
+            throw new Error(`Unknown socket method: ${method}`);
+        }
         return { id, result: await methods[method](...args) };
     } catch ({ code, message }) {
         return { id, error: { code, message } };

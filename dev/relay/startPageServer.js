@@ -31,20 +31,28 @@ export async function startPageServer({ port, sockets, isLoopbackOnly, onRequest
     const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
 
     const server = http.createServer((request, response) => {
-        if (!hasLoopbackHostHeader(request)) response.writeHead(403).end('The Host header must name loopback.');
-        else if (request.url !== TOKEN_PATH) onRequest(request, response);
-        else if (!hasSameOrigin(request)) response.writeHead(403).end('The Origin header must match Host.');
-        else response.writeHead(200, { 'Content-Type': 'text/plain', 'Cache-Control': 'no-store' }).end(token);
+        if (!hasLoopbackHostHeader(request)) {
+            response.writeHead(403).end('The Host header must name loopback.');
+        } else if (request.url !== TOKEN_PATH) {
+            onRequest(request, response);
+        } else if (!hasSameOrigin(request)) {
+            response.writeHead(403).end('The Origin header must match Host.');
+        } else {
+            response.writeHead(200, { 'Content-Type': 'text/plain', 'Cache-Control': 'no-store' }).end(token);
+        }
     });
 
     server.on('upgrade', (request, socket, head) => {
         socket.on('error', () => socket.destroy());
         const [pathname, query] = request.url.split('?');
         const serveSocket = SOCKET_HANDLERS.get(pathname);
-        if (!hasLoopbackHostHeader(request)) refuseUpgrade(request, socket);
-        else if (!serveSocket) onUpgrade(request, socket, head);
-        else if (!hasSameOrigin(request) || !isTokenValid(query, token)) refuseUpgrade(request, socket);
-        else {
+        if (!hasLoopbackHostHeader(request)) {
+            refuseUpgrade(request, socket);
+        } else if (!serveSocket) {
+            onUpgrade(request, socket, head);
+        } else if (!hasSameOrigin(request) || !isTokenValid(query, token)) {
+            refuseUpgrade(request, socket);
+        } else {
             webSocketServer.handleUpgrade(request, socket, head, (webSocket) =>
                 serveSocket(webSocket, { sockets, isLoopbackOnly }),
             );

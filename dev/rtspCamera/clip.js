@@ -15,13 +15,17 @@ export const isParameterSet = (nalUnit) => [NAL_TYPES.sps, NAL_TYPES.pps].includ
 export function parseClip(bytes) {
     const accessUnits = [[]];
     for (const nalUnit of splitAnnexB(bytes)) {
-        if (accessUnits.at(-1).some(isSlice) && !continuesPicture(nalUnit)) accessUnits.push([]);
+        if (accessUnits.at(-1).some(isSlice) && !continuesPicture(nalUnit)) {
+            accessUnits.push([]);
+        }
         accessUnits.at(-1).push(nalUnit);
     }
     const frames = accessUnits.map((nalUnits) => ({
         nalUnits,
         isKeyframe: nalUnits.some((nalUnit) => getNalType(nalUnit) === NAL_TYPES.idrSlice),
     }));
-    if (!frames[0].isKeyframe) throw new Error('The clip must be Annex B H.264 that starts with an IDR frame');
+    if (!frames[0].isKeyframe) {
+        throw new Error('The clip must be Annex B H.264 that starts with an IDR frame');
+    }
     return { frames, parameterSets: frames[0].nalUnits.filter(isParameterSet) };
 }

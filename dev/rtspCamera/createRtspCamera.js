@@ -42,7 +42,9 @@ export function createRtspCamera({ streams, ...initialSettings }) {
             password,
         })),
         logRequest(request) {
-            if (requests.push(request) > MAX_LOGGED_REQUESTS) requests.shift();
+            if (requests.push(request) > MAX_LOGGED_REQUESTS) {
+                requests.shift();
+            }
         },
     };
     const updateSettings = (patch) => void Object.assign(camera.settings, patch);

@@ -20,7 +20,9 @@ export function isAuthorized({ method, url, headers }, { username, password }, {
     }
     const getField = (name) => new RegExp(`[ ,]${name}="?([^",]*)`).exec(authorization)?.[1];
     const algorithm = getField('algorithm') ?? 'MD5';
-    if (!authSchemes.includes(algorithm) || !HASH_NAMES[algorithm]) return false;
+    if (!authSchemes.includes(algorithm) || !HASH_NAMES[algorithm]) {
+        return false;
+    }
     const hashFields = (...fields) => createHash(HASH_NAMES[algorithm]).update(fields.join(':')).digest('hex');
     const qopFields = offersQop ? [getField('nc'), getField('cnonce'), 'auth'] : [];
     const loginHash = hashFields(username, REALM, password);

@@ -10,7 +10,9 @@ const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const FU_A_TYPE = 28;
 
 function packetizeNalUnit(nalUnit) {
-    if (nalUnit.length <= MAX_PAYLOAD_BYTES) return [nalUnit];
+    if (nalUnit.length <= MAX_PAYLOAD_BYTES) {
+        return [nalUnit];
+    }
     const payloads = [];
     for (let offset = 1; offset < nalUnit.length; offset += MAX_PAYLOAD_BYTES) {
         const end = offset + MAX_PAYLOAD_BYTES;
@@ -77,7 +79,9 @@ export function sendMedia({ socket, stream, channels, settings }) {
         }
         const delayMs = Math.max(0, startTime + getTimestamp(1000, 1) - performance.now());
         timer = setTimeout(sendFrame, delayMs, frameCount + 1);
-        if (packets.length > 0 && socket.writableLength < MAX_UNSENT_BYTES) socket.write(Buffer.concat(packets));
+        if (packets.length > 0 && socket.writableLength < MAX_UNSENT_BYTES) {
+            socket.write(Buffer.concat(packets));
+        }
     }
 
     timer = setTimeout(sendFrame, 0, 0);

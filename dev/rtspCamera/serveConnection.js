@@ -52,38 +52,58 @@ export function serveConnection(camera, socket) {
 
     function setUpTrack(trackName, transport = '') {
         const channel = /^RTP\/AVP\/TCP;.*interleaved=(\d+)/.exec(transport)?.[1];
-        if (!trackName) return { statusCode: 404 };
-        if (!channel) return { statusCode: 461 };
+        if (!trackName) {
+            return { statusCode: 404 };
+        }
+        if (!channel) {
+            return { statusCode: 461 };
+        }
         channels[trackName] = Number(channel);
         return { headers: { Transport: transport, Session: `${sessionId};timeout=${settings.sessionTimeoutSec}` } };
     }
 
     function createResponse(request) {
         const { method, url, headers } = request;
-        if (method === 'OPTIONS') return { headers: { Public: PUBLIC_METHODS } };
+        if (method === 'OPTIONS') {
+            return { headers: { Public: PUBLIC_METHODS } };
+        }
         const [, path, trackName] = URL_PATTERN.exec(url) ?? [];
         const stream = camera.streams.find((candidate) => candidate.path === (path || '/'));
-        if (!stream) return { statusCode: 404 };
+        if (!stream) {
+            return { statusCode: 404 };
+        }
         if (stream.username && !isAuthorized(request, stream, settings, nonce)) {
             return { statusCode: 401, headers: { 'WWW-Authenticate': listChallenges(settings, nonce) } };
         }
         if (method === 'DESCRIBE') {
-            if (camera.sockets.size > settings.maxConnections) return { statusCode: 453 };
+            if (camera.sockets.size > settings.maxConnections) {
+                return { statusCode: 453 };
+            }
             const sdpHeaders = { 'Content-Type': 'application/sdp', 'Content-Base': `${url}/` };
             return { headers: sdpHeaders, body: formatSdp(stream, settings) };
         }
-        if (method === 'SETUP') return setUpTrack(trackName, headers.transport);
-        if (headers.session !== sessionId) return { statusCode: 454 };
-        if (method === 'PLAY') stopMedia ??= sendMedia({ socket, stream, channels, settings });
-        else if (method === 'TEARDOWN') stopMedia?.();
-        else if (method !== 'GET_PARAMETER') return { statusCode: 501 };
+        if (method === 'SETUP') {
+            return setUpTrack(trackName, headers.transport);
+        }
+        if (headers.session !== sessionId) {
+            return { statusCode: 454 };
+        }
+        if (method === 'PLAY') {
+            stopMedia ??= sendMedia({ socket, stream, channels, settings });
+        } else if (method === 'TEARDOWN') {
+            stopMedia?.();
+        } else if (method !== 'GET_PARAMETER') {
+            return { statusCode: 501 };
+        }
         return { headers: { Session: sessionId } };
     }
 
     function handleRequest(request) {
         camera.logRequest(request);
         const interceptedReply = settings.interceptRequest(request, socket);
-        if (interceptedReply === null) return;
+        if (interceptedReply === null) {
+            return;
+        }
         const reply = interceptedReply ?? createResponse(request);
         const isVerbatim = typeof reply === 'string' || reply instanceof Uint8Array;
         socket.write(isVerbatim ? reply : formatResponse(request, reply));
@@ -94,11 +114,17 @@ export function serveConnection(camera, socket) {
         while (pendingBytes.length >= 4) {
             const isInterleavedPacket = pendingBytes[0] === 0x24;
             const length = isInterleavedPacket ? 4 + pendingBytes.readUInt16BE(2) : findHeadEnd(pendingBytes);
-            if (length === -1 || length > pendingBytes.length) break;
-            if (!isInterleavedPacket) handleRequest(parseRequest(pendingBytes.toString('utf8', 0, length)));
+            if (length === -1 || length > pendingBytes.length) {
+                break;
+            }
+            if (!isInterleavedPacket) {
+                handleRequest(parseRequest(pendingBytes.toString('utf8', 0, length)));
+            }
             pendingBytes = pendingBytes.subarray(length);
         }
-        if (pendingBytes.length > MAX_REQUEST_BYTES) socket.destroy();
+        if (pendingBytes.length > MAX_REQUEST_BYTES) {
+            socket.destroy();
+        }
     }
 
     camera.sockets.add(socket);

@@ -10,9 +10,15 @@ export function createCloudHandler() {
 
     async function createResponseBody(request) {
         const { method, url } = request;
-        if (method === 'GET') return url.endsWith('/') ? JSON.stringify(listKeys(url)) : entries.get(url);
-        if (method === 'PUT') entries.set(url, await buffer(request));
-        if (method === 'DELETE') entries.delete(url);
+        if (method === 'GET') {
+            return url.endsWith('/') ? JSON.stringify(listKeys(url)) : entries.get(url);
+        }
+        if (method === 'PUT') {
+            entries.set(url, await buffer(request));
+        }
+        if (method === 'DELETE') {
+            entries.delete(url);
+        }
         return undefined;
     }
 

@@ -11,7 +11,9 @@ const DEFAULT_PORT = 8081;
 
 function readPagePort() {
     const port = Number(process.env.PORT || DEFAULT_PORT);
-    if (Number.isInteger(port) && port >= 1 && port <= 65535) return port;
+    if (Number.isInteger(port) && port >= 1 && port <= 65535) {
+        return port;
+    }
     throw new Error(`PORT must be an integer from 1 to 65535, got "${process.env.PORT}"`);
 }
 

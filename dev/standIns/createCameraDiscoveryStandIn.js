@@ -27,8 +27,12 @@ export function createCameraDiscoveryStandIn({ networkCamera, pagePort = window.
         }));
         for (let step = 1; step <= STEP_COUNT; step += 1) {
             await waitForStep();
-            if (signal?.aborted) return;
-            if (step % STEPS_PER_CAMERA === 0 && pendingCameras.length > 0) onCamera(pendingCameras.shift());
+            if (signal?.aborted) {
+                return;
+            }
+            if (step % STEPS_PER_CAMERA === 0 && pendingCameras.length > 0) {
+                onCamera(pendingCameras.shift());
+            }
             onProgress?.(step / STEP_COUNT);
         }
     }
@@ -36,7 +40,9 @@ export function createCameraDiscoveryStandIn({ networkCamera, pagePort = window.
     async function resolveStream({ id }, { username = '', password = '' } = {}, { signal } = {}) {
         await waitForStep();
         const camera = demoCameras.find(({ name }) => name === id);
-        if (!camera || signal?.aborted) return { status: 'unreachable' };
+        if (!camera || signal?.aborted) {
+            return { status: 'unreachable' };
+        }
         const isAuthorized = camera.username === '' || (username === camera.username && password === camera.password);
         return isAuthorized ? { status: 'ok', url: camera.url } : { status: 'loginRefused' };
     }

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../constants/time';
 import { version } from '../../package.json';
 import { createWeather } from '../../services/weather/createWeather';
-import { HOUR_MS } from '../../constants/time';
 import { generateForecast } from './weather/generateForecast';
 
 const EXPIRY_MS = 30 * 60_000;

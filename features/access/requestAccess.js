@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { getSnapshot } from '../../stores/deviceStore';
 import { requirePin } from '../pin/requirePin';
-import { getAccessPurpose } from './accessPurpose';
+import { getAccessPurpose } from './utils/accessPurpose';
 
 const REPEAT_INTERVAL_MS = 1000;
 

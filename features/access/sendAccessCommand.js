@@ -1,8 +1,8 @@
 import { getSnapshot, sendCommand, watchDevice } from '../../stores/deviceStore';
 import { resolveDeviceId } from '../../stores/homeStore';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { getConfirmingCharacteristic } from './accessStates';
 import { requestAccess, useAccessRequestStore } from './requestAccess';
+import { getConfirmingCharacteristic } from './utils/accessStates';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
 

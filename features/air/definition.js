@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeAir, POLLUTANT_NAMES } from './airReadings';
+import { describeAir, POLLUTANT_NAMES } from './utils/airReadings';
 
 export default {
     kind: 'air',

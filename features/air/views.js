@@ -1,7 +1,7 @@
 import { openHistoryPanel } from '../history/openHistoryPanel';
-import { getAirHeadline, listAirQuantities } from './airReadings';
 import AirTile from './components/AirTile';
 import definition from './definition';
+import { getAirHeadline, listAirQuantities } from './utils/airReadings';
 
 export default {
     Tile: AirTile,

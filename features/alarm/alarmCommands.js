@@ -1,5 +1,5 @@
-import { ALARM_STATES } from '../access/accessStates';
 import { sendAccessCommand } from '../access/sendAccessCommand';
+import { ALARM_STATES } from '../access/utils/accessStates';
 
 /** Sets the alarm to `value` of ALARM_STATES, after the PIN if that reduces protection. Resolves to a boolean. */
 export function setAlarmMode(deviceId, value) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getAlarmState } from './alarmState';
+import { getAlarmState } from './utils/alarmState';
 
 export default {
     kind: 'alarm',

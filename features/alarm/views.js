@@ -1,7 +1,7 @@
-import { getStateAppearance } from '../access/stateAppearance';
-import { getAlarmState } from './alarmState';
+import { getStateAppearance } from '../access/utils/stateAppearance';
 import AlarmTile from './components/AlarmTile';
 import { openAlarmPanel } from './openAlarmPanel';
+import { getAlarmState } from './utils/alarmState';
 
 export default {
     Tile: AlarmTile,

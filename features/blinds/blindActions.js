@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { getSnapshot, sendCommand, writeValues } from '../../stores/deviceStore';
-import { AXES, convertFromPercent, readBlind } from './blindState';
+import { AXES, convertFromPercent, readBlind } from './utils/blindState';
 
 /** How long a requested target is shown although the blind has not reported that it moves. */
 const REQUEST_DURATION_MS = 10_000;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeBlind, readBlind } from './blindState';
+import { describeBlind, readBlind } from './utils/blindState';
 
 export default {
     kind: 'blind',

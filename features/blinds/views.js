@@ -1,9 +1,9 @@
 import { findTileConfig } from '../../stores/findTileConfig';
-import { readBlind } from './blindState';
 import BlindSettingsRows from './components/BlindSettingsRows';
 import BlindTile from './components/BlindTile';
 import definition from './definition';
 import { openBlindPanel } from './openBlindPanel';
+import { readBlind } from './utils/blindState';
 
 export default {
     Tile: BlindTile,

@@ -1,5 +1,5 @@
-import { temperatureConfigSchema } from '../thermometers/temperatureConfig';
-import { describeClimate } from './climateText';
+import { temperatureConfigSchema } from '../thermometers/utils/temperatureConfig';
+import { describeClimate } from './utils/climateText';
 
 export default {
     kind: 'thermostat',

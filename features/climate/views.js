@@ -1,7 +1,7 @@
 import TemperatureUnitRows from '../thermometers/components/TemperatureUnitRows';
-import { getClimateAppearance } from './climateAppearance';
 import ThermostatTile from './components/ThermostatTile';
 import { openThermostatPanel } from './openThermostatPanel';
+import { getClimateAppearance } from './utils/climateAppearance';
 
 export default {
     Tile: ThermostatTile,

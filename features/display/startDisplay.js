@@ -7,7 +7,7 @@ import { dimPanel, startIdleTimer, useDisplayStore, wakePanel } from '../../stor
 import { startStoreEffect } from '../../stores/startStoreEffect';
 import { reportError } from '../../utils/errorReporting';
 import { createBrightnessController } from './createBrightnessController';
-import { getDimTimeoutSec, shouldKeepAwake } from './dimTimeout';
+import { getDimTimeoutSec, shouldKeepAwake } from './utils/dimTimeout';
 import { startCameraWake, startSensorWake } from './wakeSources';
 
 function watchEnvironment(environmentStore) {

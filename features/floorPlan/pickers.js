@@ -1,4 +1,4 @@
-import { pickDevice } from '../../components/pickDevice';
+import { pickDevice } from '../../components/overlay/pickDevice';
 import { resolveDeviceId } from '../../stores/homeStore';
 import { showToast } from '../../stores/toastStore';
 import { reportError } from '../../utils/errorReporting';

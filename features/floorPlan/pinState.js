@@ -2,8 +2,8 @@ import { findTileConfig } from '../../stores/findTileConfig';
 import { formatNumber } from '../../utils/format';
 import { getText } from '../../utils/i18n';
 import { convertFromCelsius } from '../../utils/temperature';
-import { getUnavailableTextKey } from '../access/accessStates';
-import { getSceneTargets } from '../scenes/sceneState';
+import { getUnavailableTextKey } from '../access/utils/accessStates';
+import { getSceneTargets } from '../scenes/utils/sceneState';
 import { findPinKind } from './pinViews';
 
 const TEMPERATURE_KINDS = ['thermostat', 'thermometer'];

@@ -2,8 +2,8 @@ import { useConfigStore } from '../../stores/configStore';
 import { getSnapshot } from '../../stores/deviceStore';
 import { showToast } from '../../stores/toastStore';
 import { getText } from '../../utils/i18n';
-import { getUnavailableTextKey } from '../access/accessStates';
-import { getDeviceName } from '../access/useDeviceName';
+import { getDeviceName } from '../access/hooks/useDeviceName';
+import { getUnavailableTextKey } from '../access/utils/accessStates';
 import { describePin } from './pinState';
 import { findPinKind } from './pinViews';
 

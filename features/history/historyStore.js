@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createPersistedStore } from '../../stores/createPersistedStore';
-import { HISTORY_STORAGE_KEY, INTERVALS_PER_DAY } from './series';
+import { HISTORY_STORAGE_KEY, INTERVALS_PER_DAY } from './utils/series';
 
 const seriesSchema = z.object({ lastIndex: z.int(), values: z.array(z.number().nullable()).max(INTERVALS_PER_DAY) });
 

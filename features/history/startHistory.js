@@ -9,7 +9,7 @@ import { useConfigStore } from '../../stores/configStore';
 import { getSnapshot, watchDevice } from '../../stores/deviceStore';
 import { getTileDefinition } from '../tileDefinitions';
 import { useHistoryStore } from './historyStore';
-import { appendValue, getIntervalIndex, getSeriesKey, readSample } from './series';
+import { appendValue, getIntervalIndex, getSeriesKey, readSample } from './utils/series';
 
 const STORED_DECIMAL_PLACES = 3;
 

@@ -10,21 +10,31 @@ export function connectHome({ home, network, appState }) {
 
     function reloadHome() {
         // The first load raises the permission prompt, so it waits for requestHomeAccess.
-        if (useHomeStore.getState().status !== 'notRequested') loader.loadHome();
+        if (useHomeStore.getState().status !== 'notRequested') {
+            loader.loadHome();
+        }
     }
 
     function handleAccessRequest() {
-        if (useHomeStore.getState().status === 'notRequested') updateHomeState({ status: 'loading' });
+        if (useHomeStore.getState().status === 'notRequested') {
+            updateHomeState({ status: 'loading' });
+        }
         return loader.loadHome();
     }
 
     function handleAppStateChange(state) {
-        if (state === 'active') reloadHome();
-        if (state === 'background') discardQueuedWrites();
+        if (state === 'active') {
+            reloadHome();
+        }
+        if (state === 'background') {
+            discardQueuedWrites();
+        }
     }
 
     function handleConfigChange() {
-        if (loader.hasHomeChoiceChanged()) reloadHome();
+        if (loader.hasHomeChoiceChanged()) {
+            reloadHome();
+        }
     }
 
     updateHomeState({ ...INITIAL_HOME_STATE, status: home.hasRequestedAccess() ? 'loading' : 'notRequested' });

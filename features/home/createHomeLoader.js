@@ -40,12 +40,18 @@ export function createHomeLoader(home) {
     /** Resolves to the next state of the home store, or to null if the current state must be kept for now. */
     async function fetchHomeState({ isRetry }) {
         const { isAuthorized, homes } = await home.listHomes();
-        if (!isAuthorized) return { ...INITIAL_HOME_STATE, status: 'denied' };
+        if (!isAuthorized) {
+            return { ...INITIAL_HOME_STATE, status: 'denied' };
+        }
 
         // HomeKit's list can lack a home briefly after the app wakes.
         const { homeId } = useHomeStore.getState();
-        if (homeId && !isRetry && !homes.some(({ id }) => id === homeId)) return null;
-        if (homes.length === 0) return { ...INITIAL_HOME_STATE, status: 'noHome' };
+        if (homeId && !isRetry && !homes.some(({ id }) => id === homeId)) {
+            return null;
+        }
+        if (homes.length === 0) {
+            return { ...INITIAL_HOME_STATE, status: 'noHome' };
+        }
 
         const { id, name } = chooseHome(homes);
         return { status: 'ready', homes, homeId: id, homeName: name, devices: await home.listAccessories(id) };
@@ -56,14 +62,19 @@ export function createHomeLoader(home) {
             reportError(error);
             return null;
         });
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         if (!state) {
             scheduleReload();
             return;
         }
         cancelReload();
-        if (state.status === 'ready') refreshWatchedDevices();
-        else home.unloadHome();
+        if (state.status === 'ready') {
+            refreshWatchedDevices();
+        } else {
+            home.unloadHome();
+        }
         updateHomeState(state);
     }
 

@@ -12,24 +12,34 @@ export function startReferenceSync() {
 
     function findCertainDevice(storedId) {
         const exactMatch = isLooseMatch(storedId) ? null : findDevice(storedId);
-        if (exactMatch) return exactMatch;
+        if (exactMatch) {
+            return exactMatch;
+        }
         const previousMatch = findDevice(matchedIds.get(storedId));
         return previousMatch?.id === matchedIds.get(storedId) ? previousMatch : null;
     }
 
     function updateReferences() {
-        if (useHomeStore.getState().status !== 'ready') return;
+        if (useHomeStore.getState().status !== 'ready') {
+            return;
+        }
         const config = useConfigStore.getState();
         const references = {};
         const nextMatchedIds = new Map();
         for (const storedId of listAccessoryIds(config)) {
             const device = findCertainDevice(storedId);
-            if (device) nextMatchedIds.set(storedId, device.id);
+            if (device) {
+                nextMatchedIds.set(storedId, device.id);
+            }
             const reference = device ? createReference(device) : config.references[storedId];
-            if (reference) references[storedId] = reference;
+            if (reference) {
+                references[storedId] = reference;
+            }
         }
         matchedIds = nextMatchedIds;
-        if (!isEqual(references, config.references)) updateConfig(() => ({ references }));
+        if (!isEqual(references, config.references)) {
+            updateConfig(() => ({ references }));
+        }
     }
 
     const unsubscribeFromHome = useHomeStore.subscribe(updateReferences);

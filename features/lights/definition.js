@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getText } from '../../utils/i18n';
-import { describeLights, LIGHT_TYPES, listMemberIds, summarizeLights } from './lightState';
+import { describeLights, LIGHT_TYPES, listMemberIds, summarizeLights } from './utils/lightState';
 
 const DEVICE_ICONS = { switch: 'light-switch', outlet: 'power-plug', group: 'lightbulb-group' };
 

@@ -1,7 +1,7 @@
 import { snapValue } from '../../services/home/characteristicValues';
 import { getSnapshot, writeValues } from '../../stores/deviceStore';
-import { recordColorSelection, recordWhiteSelection } from './lampColor';
-import { canWrite, isResponding, listMemberIds, summarizeLights } from './lightState';
+import { recordColorSelection, recordWhiteSelection } from './utils/lampColor';
+import { canWrite, isResponding, listMemberIds, summarizeLights } from './utils/lightState';
 
 /** Returns the current snapshots of the light `id`, or of its members if it is a group, that can be written to. */
 export function listRespondingLights(id) {

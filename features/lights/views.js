@@ -1,9 +1,9 @@
 import { playLightHaptic } from '../../utils/haptics';
 import LightTile from './components/LightTile';
 import definition from './definition';
-import { getLightsColor } from './lampColor';
 import { toggleLight } from './lightActions';
-import { summarizeLights } from './lightState';
+import { getLightsColor } from './utils/lampColor';
+import { summarizeLights } from './utils/lightState';
 
 export default {
     Tile: LightTile,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getLockState, isGate } from './lockState';
+import { getLockState, isGate } from './utils/lockState';
 
 export default {
     kind: 'lock',

@@ -1,5 +1,5 @@
 import { sendAccessCommand } from '../access/sendAccessCommand';
-import { canPerformAction, UNLOCK_ACTION } from './lockState';
+import { canPerformAction, UNLOCK_ACTION } from './utils/lockState';
 
 /** Performs one of listLockActions. Resolves to whether the device accepted it. */
 export function performLockAction(deviceId, action) {

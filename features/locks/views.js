@@ -1,8 +1,8 @@
 import { createLazyComponent } from '../../utils/lazyComponent';
-import { getStateAppearance } from '../access/stateAppearance';
+import { getStateAppearance } from '../access/utils/stateAppearance';
 import LockTile from './components/LockTile';
-import { getLockState } from './lockState';
 import { openLockMenu } from './openLockMenu';
+import { getLockState } from './utils/lockState';
 
 export default {
     Tile: LockTile,

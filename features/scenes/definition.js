@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getText } from '../../utils/i18n';
-import { getSceneTargets, isSceneActive } from './sceneState';
+import { getSceneTargets, isSceneActive } from './utils/sceneState';
 
 /** The snapshot of the scene may be followed by those of the devices that it sets. */
 function describeState([{ device: scene }, ...snapshots]) {

@@ -1,7 +1,7 @@
 import SceneTile from './components/SceneTile';
 import definition from './definition';
 import { pressScene } from './pressScene';
-import { isSceneActive } from './sceneState';
+import { isSceneActive } from './utils/sceneState';
 
 function getPinAppearance({ device }, theme, targetSnapshots) {
     return { icon: definition.icon, color: theme.accent, isActive: isSceneActive(device, targetSnapshots) };

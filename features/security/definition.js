@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { canBeMember, getMemberIcon, getSecurityState } from './securityState';
+import { canBeMember, getMemberIcon, getSecurityState } from './utils/securityState';
 
 export default {
     kind: 'security',

@@ -1,9 +1,9 @@
 import { getText } from '../../utils/i18n';
 import { createLazyComponent } from '../../utils/lazyComponent';
-import { getStateAppearance } from '../access/stateAppearance';
+import { getStateAppearance } from '../access/utils/stateAppearance';
 import SecurityTile from './components/SecurityTile';
 import { openSecuritySheet } from './openSecuritySheet';
-import { getMemberState } from './securityState';
+import { getMemberState } from './utils/securityState';
 
 function getPinAppearance(snapshot, theme) {
     const state = getMemberState(snapshot);

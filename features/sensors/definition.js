@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readSensor, SENSOR_TYPES } from './sensorReading';
+import { readSensor, SENSOR_TYPES } from './utils/sensorReading';
 
 export default {
     kind: 'sensor',

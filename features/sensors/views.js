@@ -1,6 +1,6 @@
 import SensorTile from './components/SensorTile';
 import definition from './definition';
-import { readSensor } from './sensorReading';
+import { readSensor } from './utils/sensorReading';
 
 export default {
     Tile: SensorTile,

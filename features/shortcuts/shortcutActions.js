@@ -9,7 +9,7 @@ import { showCamera } from '../cameras/navigation';
 import { activateScene } from '../scenes/activateScene';
 import { waitForHome } from './launchConditions';
 import { ShortcutRefusal } from './ShortcutRefusal';
-import { findTarget, listCameraTargets, listSceneTargets } from './shortcutTargets';
+import { findTarget, listCameraTargets, listSceneTargets } from './utils/shortcutTargets';
 
 /** An overlay would hide the new screen, and closing it could lose a draft, a ring or an alert. */
 function requireNoOverlay() {

@@ -9,7 +9,7 @@ import { refreshEntitlement } from '../premium/startEntitlementSync';
 import { waitForDashboard } from './launchConditions';
 import { SHORTCUT_ACTIONS } from './shortcutActions';
 import { ShortcutRefusal } from './ShortcutRefusal';
-import { listCameraTargets, listSceneTargets } from './shortcutTargets';
+import { listCameraTargets, listSceneTargets } from './utils/shortcutTargets';
 
 async function runShortcut({ action, argument }, billing) {
     await waitForDashboard();

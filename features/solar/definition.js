@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeSolar, SOLAR_ROLES, SOLAR_UNITS } from './solarValue';
+import { describeSolar, SOLAR_ROLES, SOLAR_UNITS } from './utils/solarValue';
 
 export default {
     kind: 'solar',

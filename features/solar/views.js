@@ -3,7 +3,7 @@ import { openHistoryPanel } from '../history/openHistoryPanel';
 import SolarSettingsRows from './components/SolarSettingsRows';
 import SolarTile from './components/SolarTile';
 import definition from './definition';
-import { getSolarAppearance, getSolarQuantity } from './solarValue';
+import { getSolarAppearance, getSolarQuantity } from './utils/solarValue';
 
 export default {
     Tile: SolarTile,

@@ -1,5 +1,5 @@
-import { temperatureConfigSchema } from './temperatureConfig';
-import { readThermometer } from './thermometerReading';
+import { temperatureConfigSchema } from './utils/temperatureConfig';
+import { readThermometer } from './utils/thermometerReading';
 
 export default {
     kind: 'thermometer',

@@ -1,7 +1,7 @@
 import TemperatureUnitRows from './components/TemperatureUnitRows';
 import ThermometerTile from './components/ThermometerTile';
 import definition from './definition';
-import { readThermometer } from './thermometerReading';
+import { readThermometer } from './utils/thermometerReading';
 
 export default {
     Tile: ThermometerTile,

@@ -2,8 +2,14 @@ import { saveStore } from '../../stores/createPersistedStore';
 import { showToast } from '../../stores/toastStore';
 import { reportError } from '../../utils/errorReporting';
 import { getText } from '../../utils/i18n';
-import { FRAMES_PER_SECOND, getFrameDirectory, getJobDirectory, getVideoPath, MIN_FRAME_COUNT } from './timelapseRules';
 import { findJob, updateJob, useTimelapseStore } from './timelapseStore';
+import {
+    FRAMES_PER_SECOND,
+    getFrameDirectory,
+    getJobDirectory,
+    getVideoPath,
+    MIN_FRAME_COUNT,
+} from './utils/timelapseRules';
 
 /** Resolves to the reason that the job cannot be finished, or to null once its video is in the photo library. */
 async function encodeAndSave({ files, videoEncoder, photoLibrary }, job) {

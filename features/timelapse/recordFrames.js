@@ -1,7 +1,7 @@
 import { useConfigStore } from '../../stores/configStore';
 import { findCamera } from '../cameras/cameraRecords';
-import { FRAME_MAX_DIMENSION, getEndTime, getFrameDirectory, getFramePath } from './timelapseRules';
 import { findJob, updateJob, useTimelapseStore } from './timelapseStore';
+import { FRAME_MAX_DIMENSION, getEndTime, getFrameDirectory, getFramePath } from './utils/timelapseRules';
 
 const isRecording = (job) => findJob(job.id)?.state === 'recording';
 

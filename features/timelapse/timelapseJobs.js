@@ -2,8 +2,8 @@ import { createId } from '../../utils/createId';
 import { reportError } from '../../utils/errorReporting';
 import { exportTimelapse } from './exportTimelapse';
 import { recordFrames } from './recordFrames';
-import { getJobDirectory } from './timelapseRules';
 import { addJob, isCameraRecording, removeJob, updateJob, useTimelapseStore } from './timelapseStore';
+import { getJobDirectory } from './utils/timelapseRules';
 
 /** Records and saves a time-lapse. Resolves when the job is saved or has failed. */
 export async function runTimelapse(services, { cameraId, durationMin, intervalSec }) {

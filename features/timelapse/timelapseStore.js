@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createPersistedStore } from '../../stores/createPersistedStore';
-import { DURATION_CHOICES_MIN, MAX_INTERVAL_SEC } from './timelapseRules';
+import { DURATION_CHOICES_MIN, MAX_INTERVAL_SEC } from './utils/timelapseRules';
 
 const jobSchema = z.object({
     id: z.string().regex(/^\w+$/),

@@ -15,7 +15,9 @@ export function createAudioPlayback(native, onUnsupported) {
     }
 
     function pushFrame(frame, { codec, sampleRate, channelCount }) {
-        if (!isAudible || hasFailed) return;
+        if (!isAudible || hasFailed) {
+            return;
+        }
         try {
             if (!player) {
                 player = new native.AudioPlayer();
@@ -30,7 +32,9 @@ export function createAudioPlayback(native, onUnsupported) {
 
     function setAudible(shouldPlay) {
         isAudible = shouldPlay;
-        if (!isAudible) reset();
+        if (!isAudible) {
+            reset();
+        }
     }
 
     return { pushFrame, setAudible, reset };

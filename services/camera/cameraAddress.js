@@ -50,8 +50,12 @@ function parseLocation(text) {
         .replace(/ ?([.:]) ?/g, '$1');
     const [, hostText = authority, portText = ''] = /^(\[.*\]|[^:]*):([^:]*)$/.exec(authority) ?? [];
     const host = normalizeHost(hostText);
-    if (!host) return { error: 'invalidHost' };
-    if (portText === '') return { host, port: null, path };
+    if (!host) {
+        return { error: 'invalidHost' };
+    }
+    if (portText === '') {
+        return { host, port: null, path };
+    }
     const port = Number(portText);
     return /^\d+$/.test(portText) && port >= 1 && port <= MAX_PORT ? { host, port, path } : { error: 'invalidPort' };
 }
@@ -67,10 +71,18 @@ function containsPath(text) {
 
 /** Rates how likely a candidate's host is a real one: an IP address, then an RTSP port, then a dotted name. */
 function rateCandidate({ error, login, host, port }) {
-    if (error) return 0;
-    if (/^(\[.*\]|[\d.]+)$/.test(host)) return 3;
-    if (String(port).endsWith('554')) return 2;
-    if (host.includes('.')) return login === '' ? 2 : 1;
+    if (error) {
+        return 0;
+    }
+    if (/^(\[.*\]|[\d.]+)$/.test(host)) {
+        return 3;
+    }
+    if (String(port).endsWith('554')) {
+        return 2;
+    }
+    if (host.includes('.')) {
+        return login === '' ? 2 : 1;
+    }
     return 0;
 }
 
@@ -90,7 +102,9 @@ function splitLogin(text) {
 function extractPathPasswords(path) {
     const passwords = [];
     function maskPassword(value) {
-        if (value === '' || value === PASSWORD_PLACEHOLDER) return value;
+        if (value === '' || value === PASSWORD_PLACEHOLDER) {
+            return value;
+        }
         passwords.push(decodeCredential(value));
         return PASSWORD_PLACEHOLDER;
     }
@@ -115,27 +129,43 @@ function normalizePath(path) {
  *     |'invalidScheme'|'invalidHost'|'invalidPort'|'conflictingPasswords'}}
  */
 export function parseCameraAddress(input) {
-    if (input.length > MAX_ADDRESS_LENGTH) return { error: 'tooLong' };
+    if (input.length > MAX_ADDRESS_LENGTH) {
+        return { error: 'tooLong' };
+    }
     const text = input.replace(ZERO_WIDTH_PATTERN, '').trim().replace(QUOTED_PATTERN, '$1').trim();
-    if (text === '') return { error: 'empty' };
-    if (INVALID_CHARACTER_PATTERN.test(text)) return { error: 'invalidCharacter' };
+    if (text === '') {
+        return { error: 'empty' };
+    }
+    if (INVALID_CHARACTER_PATTERN.test(text)) {
+        return { error: 'invalidCharacter' };
+    }
     const [prefix, scheme] = SCHEME_PATTERN.exec(text) ?? [];
-    if (!scheme) return { error: 'invalidScheme' };
+    if (!scheme) {
+        return { error: 'invalidScheme' };
+    }
 
     // Pasting into a field that already holds "rtsp://" repeats the scheme.
     const remainder = text.slice(prefix.length);
-    if (SCHEME_PATTERN.test(remainder)) return parseCameraAddress(remainder);
+    if (SCHEME_PATTERN.test(remainder)) {
+        return parseCameraAddress(remainder);
+    }
 
     const { error, login, host, port, path } = splitLogin(remainder);
-    if (error) return { error };
+    if (error) {
+        return { error };
+    }
 
     const [, loginUsername, loginPassword] = /^([^:]*):?(.*)$/.exec(login);
     const { maskedPath, passwords } = extractPathPasswords(path);
     const [password = '', otherPassword] = new Set([decodeCredential(loginPassword), ...passwords].filter(Boolean));
-    if (otherPassword) return { error: 'conflictingPasswords' };
+    if (otherPassword) {
+        return { error: 'conflictingPasswords' };
+    }
 
     const url = `${scheme.toLowerCase()}://${host}${port ? `:${port}` : ''}${normalizePath(maskedPath)}`;
-    if (url.length > MAX_ADDRESS_LENGTH) return { error: 'tooLong' };
+    if (url.length > MAX_ADDRESS_LENGTH) {
+        return { error: 'tooLong' };
+    }
     const username = loginUsername || (USERNAME_PARAMETER_PATTERN.exec(maskedPath)?.[1] ?? '');
     return { url, username: decodeCredential(username), password };
 }

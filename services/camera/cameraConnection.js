@@ -48,7 +48,9 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
         const status = failure?.status ?? (demand === 'play' ? pictureStatus : 'paused');
         const details = { unsupportedCodec: null, certificateFingerprint, ...failure?.details };
         const state = { ...store.getState(), ...details, ...patch, status };
-        if (!isEqual(state, store.getState())) store.setState(state);
+        if (!isEqual(state, store.getState())) {
+            store.setState(state);
+        }
     }
 
     function setPictureStatus(status, patch) {
@@ -72,7 +74,9 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
     }
 
     function connectIfNeeded() {
-        if (demand === 'idle' || stopStream || pendingRetry) return;
+        if (demand === 'idle' || stopStream || pendingRetry) {
+            return;
+        }
         const pinnedCamera = { ...camera, certificateFingerprint };
         stopStream = playCamera(dependencies, pinnedCamera, {
             onDescription: handleDescription,
@@ -118,7 +122,9 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
         if (nextDemand !== demand) {
             demand = nextDemand;
             clearTimeout(idleTimer);
-            if (demand === 'idle') idleTimer = setTimeout(disconnect, IDLE_DISCONNECT_MS);
+            if (demand === 'idle') {
+                idleTimer = setTimeout(disconnect, IDLE_DISCONNECT_MS);
+            }
             pictureStatus = 'connecting';
             video.setDecoding(demand === 'play');
             connectIfNeeded();
@@ -128,7 +134,9 @@ export function createCameraConnection(dependencies, camera, loginRetryTime) {
 
     /** Connects now, unless video is arriving. An automatic retry, by contrast, keeps the failure status until then. */
     function retry() {
-        if (firstFrameTime !== null) return;
+        if (firstFrameTime !== null) {
+            return;
+        }
         disconnect();
         cancelRetry();
         failure = null;

@@ -50,7 +50,9 @@ export async function saveCameraPassword(secrets, camera, password) {
  *     is stored for its endpoint. `wasAccepted` tells whether the camera has ever accepted the password.
  */
 export async function loadCameraLogin(secrets, camera) {
-    if (!camera.passwordRef && !usesLogin(camera)) return { password: '', wasAccepted: false };
+    if (!camera.passwordRef && !usesLogin(camera)) {
+        return { password: '', wasAccepted: false };
+    }
     const entry = await readEntry(secrets, camera);
     return entry && { password: entry.password, wasAccepted: entry.wasAccepted };
 }
@@ -63,7 +65,9 @@ export async function loadCameraPassword(secrets, camera) {
 /** Records that the camera accepted `password`, provided that it is still the stored one. */
 export async function markPasswordAccepted(secrets, camera, password) {
     const entry = await readEntry(secrets, camera);
-    if (entry?.password === password) await writeEntry(secrets, camera, { ...entry, wasAccepted: true });
+    if (entry?.password === password) {
+        await writeEntry(secrets, camera, { ...entry, wasAccepted: true });
+    }
 }
 
 export function deleteCameraPassword(secrets, camera) {

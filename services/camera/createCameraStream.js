@@ -28,8 +28,9 @@ export function createCameraStream(dependencies) {
     }
 
     function releaseEntry({ key, camera, connection }) {
-        if (!isDraft(camera))
+        if (!isDraft(camera)) {
             refusalsByCameraId.set(camera.id, { key, loginRetryTime: connection.getLoginRetryTime() });
+        }
         entriesByKey.delete(key);
         connection.release();
     }
@@ -39,7 +40,9 @@ export function createCameraStream(dependencies) {
         const hasDemand = (demand) => consumers.some((consumer) => consumer.demand === demand);
         clearTimeout(entry.releaseTimer);
         // The delay keeps the connection when a React effect closes its handle and opens another.
-        if (consumers.length === 0) entry.releaseTimer = setTimeout(() => releaseEntry(entry), 0);
+        if (consumers.length === 0) {
+            entry.releaseTimer = setTimeout(() => releaseEntry(entry), 0);
+        }
         entry.connection.setAudible(consumers.some(({ demand, isMuted }) => demand === 'play' && !isMuted));
         entry.connection.setDemand(['play', 'buffer'].find(hasDemand) ?? 'idle');
     }
@@ -57,7 +60,9 @@ export function createCameraStream(dependencies) {
 
         function updateConsumer(patch) {
             Object.assign(consumer, patch);
-            if (consumers.has(consumer)) applyConsumers(entry);
+            if (consumers.has(consumer)) {
+                applyConsumers(entry);
+            }
         }
 
         consumers.add(consumer);
@@ -69,10 +74,14 @@ export function createCameraStream(dependencies) {
             setDemand: (nextDemand) => updateConsumer({ demand: nextDemand }),
             setMuted: (isMuted) => updateConsumer({ isMuted }),
             retry() {
-                if (consumers.has(consumer)) connection.retry();
+                if (consumers.has(consumer)) {
+                    connection.retry();
+                }
             },
             close() {
-                if (consumers.delete(consumer)) applyConsumers(entry);
+                if (consumers.delete(consumer)) {
+                    applyConsumers(entry);
+                }
             },
         };
     }
@@ -80,7 +89,9 @@ export function createCameraStream(dependencies) {
     subscribeToPasswordSaves((cameraId) => {
         refusalsByCameraId.delete(cameraId);
         for (const { camera, connection } of entriesByKey.values()) {
-            if (camera.id === cameraId && !isDraft(camera)) connection.retry();
+            if (camera.id === cameraId && !isDraft(camera)) {
+                connection.retry();
+            }
         }
     });
 

@@ -23,17 +23,25 @@ export function playCamera({ secrets, ...platform }, camera, callbacks) {
     }
 
     function fail(error) {
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         stop();
         callbacks.onError(convertToRtspError(error), wasLoginAccepted);
     }
 
     async function start() {
         const address = parseCameraAddress(camera.url);
-        if (address.error) throw new RtspError('notFound', `The camera URL is invalid: ${address.error}`);
+        if (address.error) {
+            throw new RtspError('notFound', `The camera URL is invalid: ${address.error}`);
+        }
         const login = isDraft(camera) ? { password: camera.password } : await loadCameraLogin(secrets, camera);
-        if (!login) throw new RtspError('passwordNeeded', 'No password is stored for the endpoint');
-        if (isStopped) return;
+        if (!login) {
+            throw new RtspError('passwordNeeded', 'No password is stored for the endpoint');
+        }
+        if (isStopped) {
+            return;
+        }
         wasLoginAccepted = Boolean(login.wasAccepted);
 
         // Some cameras check the login only at SETUP or PLAY, so it takes a frame to prove it.

@@ -16,8 +16,12 @@ export function createRetryPolicy() {
 
     return function getRetryDelay({ status, playedMs, wasLoginAccepted }) {
         // Cameras lock a client out after a few refusals, but some also refuse a good login while they are busy.
-        if (isLoginFailure(status)) return wasLoginAccepted ? LOGIN_RETRY_DELAY_MS : Infinity;
-        if (status !== 'unreachable' || playedMs === null) return RETRY_DELAY_MS;
+        if (isLoginFailure(status)) {
+            return wasLoginAccepted ? LOGIN_RETRY_DELAY_MS : Infinity;
+        }
+        if (status !== 'unreachable' || playedMs === null) {
+            return RETRY_DELAY_MS;
+        }
         quickReconnectCount = playedMs < STABLE_STREAM_MS ? quickReconnectCount + 1 : 0;
         return quickReconnectCount > MAX_QUICK_RECONNECTS ? RETRY_DELAY_MS : RECONNECT_DELAY_MS;
     };

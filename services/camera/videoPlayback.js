@@ -34,7 +34,9 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
     });
     const subscription = decoder.addListener('onPicture', ({ width, height }) => {
         // The event can arrive after decoding has stopped.
-        if (!configuredCodec) return;
+        if (!configuredCodec) {
+            return;
+        }
         hasPicture = true;
         lastDisplayedCodec = configuredCodec;
         decodeWatchdog.stop();
@@ -43,15 +45,20 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
     });
 
     function reportFailure(message) {
-        if (configuredCodec === lastDisplayedCodec) onError(new RtspError('unreachable', message));
-        else onError(new RtspError('unsupported', message, { unsupportedCodec: CODEC_NAMES[configuredCodec] }));
+        if (configuredCodec === lastDisplayedCodec) {
+            onError(new RtspError('unreachable', message));
+        } else {
+            onError(new RtspError('unsupported', message, { unsupportedCodec: CODEC_NAMES[configuredCodec] }));
+        }
     }
 
     function configureDecoder({ codec, parameterSets }) {
         configuredSets = parameterSets;
         configuredCodec = codec;
         hasPicture = false;
-        if (!decodeWatchdog.isRunning()) decodeWatchdog.restart(DECODE_TIMEOUT_MS);
+        if (!decodeWatchdog.isRunning()) {
+            decodeWatchdog.restart(DECODE_TIMEOUT_MS);
+        }
         try {
             decoder.configure({ codec, parameterSets });
         } catch (error) {
@@ -64,11 +71,18 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
         if (frame.isKeyframe) {
             const needsConfiguration = frame.parameterSets !== configuredSets;
             skipsLeadingFrames = needsConfiguration;
-            if (needsConfiguration) configureDecoder(frame);
+            if (needsConfiguration) {
+                configureDecoder(frame);
+            }
         }
-        if (!configuredSets || (frame.isLeading && skipsLeadingFrames)) return;
-        if (!decoder.decode(frame.data, frame.isKeyframe, shouldDisplay)) configuredSets = null;
-        else if (hasPicture) stallWatchdog.restart(STALL_TIMEOUT_MS);
+        if (!configuredSets || (frame.isLeading && skipsLeadingFrames)) {
+            return;
+        }
+        if (!decoder.decode(frame.data, frame.isKeyframe, shouldDisplay)) {
+            configuredSets = null;
+        } else if (hasPicture) {
+            stallWatchdog.restart(STALL_TIMEOUT_MS);
+        }
     }
 
     function clearBuffer() {
@@ -77,10 +91,15 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
     }
 
     function bufferFrame(frame) {
-        if (frame.isKeyframe) clearBuffer();
-        else if (bufferedFrames.length === 0) return;
+        if (frame.isKeyframe) {
+            clearBuffer();
+        } else if (bufferedFrames.length === 0) {
+            return;
+        }
         bufferedByteCount += frame.data.length;
-        if (bufferedFrames.push(frame) > MAX_BUFFERED_FRAMES || bufferedByteCount > MAX_BUFFERED_BYTES) clearBuffer();
+        if (bufferedFrames.push(frame) > MAX_BUFFERED_FRAMES || bufferedByteCount > MAX_BUFFERED_BYTES) {
+            clearBuffer();
+        }
     }
 
     function stopDecoder() {
@@ -99,13 +118,20 @@ export function createVideoPlayback(decoder, { onPicture, onStall, onError }) {
     return {
         pushFrame(frame) {
             bufferFrame(frame);
-            if (isDecoding) decodeFrame(frame, true);
+            if (isDecoding) {
+                decodeFrame(frame, true);
+            }
         },
         setDecoding(shouldDecode) {
-            if (shouldDecode === isDecoding) return;
+            if (shouldDecode === isDecoding) {
+                return;
+            }
             isDecoding = shouldDecode;
-            if (!isDecoding) stopDecoder();
-            else bufferedFrames.forEach((frame, index, frames) => decodeFrame(frame, index === frames.length - 1));
+            if (!isDecoding) {
+                stopDecoder();
+            } else {
+                bufferedFrames.forEach((frame, index, frames) => decodeFrame(frame, index === frames.length - 1));
+            }
         },
         reset,
         release() {

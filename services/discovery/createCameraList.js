@@ -8,8 +8,12 @@ const isLinkLocal = (host) => host.startsWith('169.254.');
 
 /** Cloned firmware gives many cameras one device id, and a bridge has several devices on one host. */
 function isSameDevice(camera, device) {
-    if (camera.source === 'probe') return camera.host === device.host;
-    if (camera.host === device.host && isEqual(camera.deviceEndpoints, device.deviceEndpoints)) return true;
+    if (camera.source === 'probe') {
+        return camera.host === device.host;
+    }
+    if (camera.host === device.host && isEqual(camera.deviceEndpoints, device.deviceEndpoints)) {
+        return true;
+    }
     return camera.deviceId === device.deviceId && [device.host, ...device.advertisedHosts].includes(camera.host);
 }
 
@@ -20,7 +24,9 @@ export function createCameraList(onCamera) {
 
     function saveCamera(fields) {
         const camera = { id: `camera-${cameras.size}`, needsLogin: false, ...fields };
-        if (!cameras.has(camera.id) && cameras.size >= MAX_CAMERA_COUNT) return;
+        if (!cameras.has(camera.id) && cameras.size >= MAX_CAMERA_COUNT) {
+            return;
+        }
         cameras.set(camera.id, camera);
         onCamera({ ...camera, name: camera.name || getText('discovery.unnamedCamera') });
     }
@@ -29,7 +35,9 @@ export function createCameraList(onCamera) {
         const { deviceId, host, name, deviceEndpoints } = device;
         const camera = findCamera((candidate) => isSameDevice(candidate, device));
         const isRepeat = camera?.source === 'onvif' && (isLinkLocal(host) || !isLinkLocal(camera.host));
-        if (isRepeat) return;
+        if (isRepeat) {
+            return;
+        }
         saveCamera({ ...camera, source: 'onvif', deviceId, host, deviceEndpoints, name: name || camera?.name });
     }
 

@@ -30,7 +30,9 @@ function searchNetwork(platform, { hosts, onCamera, signal }) {
 
 /** Runs WS-Discovery and the subnet sweep together. See `createCameraDiscovery`. */
 export async function discoverCameras(platform, { onCamera, onProgress = noop, signal }) {
-    if (signal?.aborted) return;
+    if (signal?.aborted) {
+        return;
+    }
     const hosts = listSubnetHosts(platform.native.listSubnets());
     const progressTimer = startProgressTimer(estimateSweepDuration(hosts.length), onProgress);
     // Also aborted after a failure, to close the sockets that are still open.
@@ -39,9 +41,13 @@ export async function discoverCameras(platform, { onCamera, onProgress = noop, s
     signal?.addEventListener('abort', abortSearch);
     try {
         await searchNetwork(platform, { hosts, onCamera, signal: controller.signal });
-        if (!signal?.aborted) onProgress(1);
+        if (!signal?.aborted) {
+            onProgress(1);
+        }
     } catch (error) {
-        if (!signal?.aborted) throw error;
+        if (!signal?.aborted) {
+            throw error;
+        }
     } finally {
         clearInterval(progressTimer);
         signal?.removeEventListener('abort', abortSearch);

@@ -19,21 +19,27 @@ async function findOnvifSession(platform, camera, options) {
     for (const attempt of attempts) {
         const session = await attempt;
         // Any web server may answer 401, so a guessed endpoint counts only if it reports the time.
-        if (session && (isAdvertised || session.isClockKnown)) return session;
+        if (session && (isAdvertised || session.isClockKnown)) {
+            return session;
+        }
     }
     return null;
 }
 
 async function findOnvifStream(platform, camera, options) {
     const session = await findOnvifSession(platform, camera, options);
-    if (!session) return { status: 'unreachable' };
+    if (!session) {
+        return { status: 'unreachable' };
+    }
     try {
         const urls = await listStreamUrls(session);
         const result = await findVideoStream(platform, { urls, timeoutMs: STREAM_SEARCH_TIMEOUT_MS, ...options });
         // The camera named this URL itself, so it holds although no connection is free to confirm it.
         return result.status === 'busy' ? { status: 'ok', url: urls[0] } : result;
     } catch (error) {
-        if (error instanceof OnvifError) return { status: 'onvifLoginRefused' };
+        if (error instanceof OnvifError) {
+            return { status: 'onvifLoginRefused' };
+        }
         throw error;
     }
 }
@@ -52,8 +58,11 @@ export async function resolveStream(platform, camera, { username = '', password 
     // Hikvision and Axis keep separate ONVIF accounts, so a login that ONVIF refused gets one attempt over RTSP.
     const result = isConclusive(onvifResult) ? onvifResult : await findUsualStream(platform, camera, options);
 
-    if (result.status === 'ok') return { status: 'ok', url: result.url };
-    if (result.status === 'loginRefused' || onvifResult.status === 'onvifLoginRefused')
+    if (result.status === 'ok') {
+        return { status: 'ok', url: result.url };
+    }
+    if (result.status === 'loginRefused' || onvifResult.status === 'onvifLoginRefused') {
         return { status: 'loginRefused' };
+    }
     return { status: result.status === 'notFound' ? 'notFound' : 'unreachable' };
 }

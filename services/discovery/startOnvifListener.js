@@ -13,7 +13,9 @@ function readDevices({ data, host }) {
     try {
         return readProbeMatches(new TextDecoder().decode(data), host);
     } catch (error) {
-        if (error instanceof OnvifError) return [];
+        if (error instanceof OnvifError) {
+            return [];
+        }
         throw error;
     }
 }
@@ -57,7 +59,9 @@ export async function startOnvifListener(socket, { getRandomBytes, signal }) {
 
     async function repeatProbes() {
         await waitForTimeout(PROBE_REPEAT_DELAY_MS, signal);
-        if (!signal.aborted) probedHosts.forEach(sendProbes);
+        if (!signal.aborted) {
+            probedHosts.forEach(sendProbes);
+        }
     }
 
     await socket.bind(0);

@@ -39,19 +39,33 @@ export async function findVideoStream(platform, { urls, username, password, time
 
     for (const url of urls) {
         const remainingMs = deadline - performance.now();
-        if (remainingMs <= 0 || signal?.aborted) break;
+        if (remainingMs <= 0 || signal?.aborted) {
+            break;
+        }
         const reply = await describeStream(platform, { url, username, password, signal, timeoutMs: remainingMs });
         // Some cameras close the connection on an unknown path.
-        if (!reply.isRtspServer) continue;
+        if (!reply.isRtspServer) {
+            continue;
+        }
 
         const banner = `${reply.server ?? ''} ${reply.realm ?? ''}`;
-        if (reply.status === 'ok') return { status: 'ok', url, banner };
-        if (reply.status === 'passwordNeeded') return { status: 'loginRefused', banner };
-        if (reply.status === 'loginRefused' || reply.status === 'busy') return { status: reply.status, banner };
+        if (reply.status === 'ok') {
+            return { status: 'ok', url, banner };
+        }
+        if (reply.status === 'passwordNeeded') {
+            return { status: 'loginRefused', banner };
+        }
+        if (reply.status === 'loginRefused' || reply.status === 'busy') {
+            return { status: reply.status, banner };
+        }
         // A failure after a challenge may be a refused login too, and a few of those cause a lockout.
-        if (reply.status === 'unreachable' && reply.realm !== null) break;
+        if (reply.status === 'unreachable' && reply.realm !== null) {
+            break;
+        }
 
-        if (result.status === 'ok') continue;
+        if (result.status === 'ok') {
+            continue;
+        }
         result = reply.unsupportedCodec ? { status: 'ok', url, banner } : { status: 'notFound', banner };
     }
     return result;

@@ -18,7 +18,9 @@ async function checkPort(native, { host, port, signal }) {
         );
         return 'open';
     } catch (error) {
-        if (error.code === 'ERR_LOCAL_NETWORK_DENIED') throw error;
+        if (error.code === 'ERR_LOCAL_NETWORK_DENIED') {
+            throw error;
+        }
         return error.code === 'ERR_CONNECTION_FAILED' ? 'closed' : 'silent';
     }
 }
@@ -27,18 +29,26 @@ async function checkPort(native, { host, port, signal }) {
 async function probeRtspPort(platform, { host, port, signal }) {
     const urls = listUsualUrls(host, port);
     const { status, banner } = await findVideoStream(platform, { urls, timeoutMs: PATH_PROBE_TIMEOUT_MS, signal });
-    if (status === 'notFound' || status === 'unreachable') return null;
+    if (status === 'notFound' || status === 'unreachable') {
+        return null;
+    }
     const brand = BRANDS.find((name) => banner.toLowerCase().includes(name.toLowerCase()));
     return { host, rtspPort: port, needsLogin: status === 'loginRefused', brand };
 }
 
 async function sweepHost(platform, host, { onHostFound, onCameraFound, signal }) {
     for (const port of RTSP_PORTS) {
-        if (signal.aborted) return;
+        if (signal.aborted) {
+            return;
+        }
         const portState = await checkPort(platform.native, { host, port, signal });
         // Most addresses have no host, and each further port would cost another timeout.
-        if (portState === 'silent') return;
-        if (port === RTSP_PORTS[0]) onHostFound(host);
+        if (portState === 'silent') {
+            return;
+        }
+        if (port === RTSP_PORTS[0]) {
+            onHostFound(host);
+        }
         const camera = portState === 'open' ? await probeRtspPort(platform, { host, port, signal }) : null;
         if (camera) {
             onCameraFound(camera);
@@ -57,7 +67,9 @@ export function estimateSweepDuration(hostCount) {
  *     for every host that answers at all, and `onCameraFound` with each result of `probeRtspPort`.
  */
 export async function sweepHosts(platform, hosts, options) {
-    if (options.signal.aborted) return;
+    if (options.signal.aborted) {
+        return;
+    }
     const limit = pLimit(MAX_CONCURRENT_HOSTS);
     // A signal for each host keeps hundreds of listeners off the caller's.
     const controllers = hosts.map(() => new AbortController());

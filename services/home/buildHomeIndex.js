@@ -19,13 +19,19 @@ function createDevice(fields, home, accessory) {
 
 function addService(index, { id, type, name, rawCharacteristics }, home, accessory) {
     const device = createDevice({ id, type, name }, home, accessory);
-    if (type === 'doorbell') device.cameraId = accessory.cameras[0]?.id;
+    if (type === 'doorbell') {
+        device.cameraId = accessory.cameras[0]?.id;
+    }
     index.devices.set(id, device);
 
     for (const [characteristicName, rawCharacteristic] of Object.entries(rawCharacteristics)) {
-        if (!rawCharacteristic) continue;
+        if (!rawCharacteristic) {
+            continue;
+        }
         if (characteristicName === 'switchEvent') {
-            if (type === 'doorbell') index.doorbellIds.set(rawCharacteristic.id, id);
+            if (type === 'doorbell') {
+                index.doorbellIds.set(rawCharacteristic.id, id);
+            }
             continue;
         }
         device.characteristics[characteristicName] = describeCharacteristic(characteristicName, rawCharacteristic);
@@ -49,7 +55,9 @@ function addAccessory(index, accessory, home, sceneCharacteristicIds) {
             service.type !== 'other' ||
             service.rawCharacteristics.lightLevel ||
             Object.values(service.rawCharacteristics).some((raw) => sceneCharacteristicIds.has(raw?.id));
-        if (isRelevant) addService(index, service, home, accessory);
+        if (isRelevant) {
+            addService(index, service, home, accessory);
+        }
     }
     for (const camera of accessory.cameras) {
         index.devices.set(camera.id, createDevice({ ...camera, type: 'camera' }, home, accessory));
@@ -66,14 +74,20 @@ function replaceRepeatedNames(devices) {
     const groups = groupBy(devices, ({ type, roomName, name }) => `${type}\n${roomName}\n${name}`);
     for (const group of Object.values(groups).filter(({ length }) => length > 1)) {
         const hasDistinctAccessoryNames = uniq(group.map((device) => device.accessoryName)).length === group.length;
-        if (!hasDistinctAccessoryNames) continue;
-        for (const device of group) device.name = device.accessoryName;
+        if (!hasDistinctAccessoryNames) {
+            continue;
+        }
+        for (const device of group) {
+            device.name = device.accessoryName;
+        }
     }
 }
 
 function addGroup(index, { id, name, serviceIds }, home) {
     const members = serviceIds.map((serviceId) => index.devices.get(serviceId)).filter(Boolean);
-    if (members.length === 0) return;
+    if (members.length === 0) {
+        return;
+    }
     const roomNames = uniq(members.map((member) => member.roomName));
     const roomName = roomNames.length === 1 ? roomNames[0] : '';
     const memberIds = members.map((member) => member.id);
@@ -83,7 +97,9 @@ function addGroup(index, { id, name, serviceIds }, home) {
 
 function addScene(index, scene, home) {
     // HomeKit lists its four built-in scenes even when they have no actions.
-    if (scene.actions.length === 0) return;
+    if (scene.actions.length === 0) {
+        return;
+    }
     const actions = scene.actions
         .filter(({ characteristicId }) => index.characteristics.has(characteristicId))
         .map(({ characteristicId, value }) => {
@@ -103,9 +119,15 @@ export function buildHomeIndex(home) {
     const index = createEmptyHomeIndex();
     const sceneActions = home.scenes.flatMap((scene) => scene.actions);
     const sceneCharacteristicIds = new Set(sceneActions.map((action) => action.characteristicId));
-    for (const accessory of home.accessories) addAccessory(index, accessory, home, sceneCharacteristicIds);
+    for (const accessory of home.accessories) {
+        addAccessory(index, accessory, home, sceneCharacteristicIds);
+    }
     replaceRepeatedNames([...index.devices.values()].filter((device) => isOnlyOneOfType(index, device)));
-    for (const group of home.groups) addGroup(index, group, home);
-    for (const scene of home.scenes) addScene(index, scene, home);
+    for (const group of home.groups) {
+        addGroup(index, group, home);
+    }
+    for (const scene of home.scenes) {
+        addScene(index, scene, home);
+    }
     return index;
 }

@@ -8,8 +8,12 @@ const MIN_COARSE_STEP = 0.5;
 const DECIMAL_PLACES = 5;
 
 function parseNumber(rawValue) {
-    if (rawValue === true || rawValue === 'true') return 1;
-    if (rawValue === false || rawValue === 'false') return 0;
+    if (rawValue === true || rawValue === 'true') {
+        return 1;
+    }
+    if (rawValue === false || rawValue === 'false') {
+        return 0;
+    }
     const number = typeof rawValue === 'string' && rawValue.trim() !== '' ? Number(rawValue) : rawValue;
     return Number.isFinite(number) ? number : undefined;
 }
@@ -22,10 +26,16 @@ function parseLimit(rawValue) {
 /** Converts `rawValue` to the format of the characteristic `name`. Returns undefined for a missing or invalid value. */
 export function coerceValue(name, rawValue) {
     const number = parseNumber(rawValue);
-    if (number === undefined) return undefined;
+    if (number === undefined) {
+        return undefined;
+    }
     const { format, validValues } = CHARACTERISTIC_TYPES[name];
-    if (format === 'boolean') return number !== 0;
-    if (format === 'enum' && !validValues.includes(number)) return undefined;
+    if (format === 'boolean') {
+        return number !== 0;
+    }
+    if (format === 'enum' && !validValues.includes(number)) {
+        return undefined;
+    }
     return number;
 }
 
@@ -33,7 +43,9 @@ export function coerceValue(name, rawValue) {
 export function describeCharacteristic(name, rawCharacteristic) {
     const { id, isReadable, isWritable, minValue, maxValue, minStep } = rawCharacteristic;
     const defaults = CHARACTERISTIC_TYPES[name];
-    if (defaults.format === 'boolean') return { id, isReadable, isWritable };
+    if (defaults.format === 'boolean') {
+        return { id, isReadable, isWritable };
+    }
 
     const limits = [parseLimit(minValue) ?? defaults.min, parseLimit(maxValue) ?? defaults.max];
     const min = Math.min(...limits);
@@ -48,7 +60,9 @@ export function describeCharacteristic(name, rawCharacteristic) {
 
 /** Returns the nearest value on the characteristic's step, clamped. A coarse step counts from `min`. */
 export function snapValue(value, { min, max, step }) {
-    if (!step || value <= min || value >= max) return clamp(value, min, max);
+    if (!step || value <= min || value >= max) {
+        return clamp(value, min, max);
+    }
     const origin = step >= MIN_COARSE_STEP ? min : 0;
     const snappedValue = origin + Math.round((value - origin) / step) * step;
     return clamp(round(snappedValue, DECIMAL_PLACES), min, max);
@@ -57,10 +71,16 @@ export function snapValue(value, { min, max, step }) {
 /** Returns the value to write to the characteristic `name` of `device`, or undefined if it cannot be written. */
 export function prepareWriteValue(device, name, value) {
     const characteristic = device.characteristics[name];
-    if (!characteristic?.isWritable) return undefined;
+    if (!characteristic?.isWritable) {
+        return undefined;
+    }
     const coercedValue = coerceValue(name, value);
-    if (typeof coercedValue !== 'number') return coercedValue;
+    if (typeof coercedValue !== 'number') {
+        return coercedValue;
+    }
     // The neighbour of an enum value is a different command, so an enum is never snapped.
-    if (characteristic.validValues) return characteristic.validValues.find((valid) => valid === coercedValue);
+    if (characteristic.validValues) {
+        return characteristic.validValues.find((valid) => valid === coercedValue);
+    }
     return snapValue(coercedValue, characteristic);
 }

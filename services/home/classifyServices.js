@@ -12,7 +12,9 @@ function parseService({ id, name, type, linkedServiceIds, characteristics }) {
     const rawCharacteristics = {};
     for (const characteristic of characteristics) {
         const characteristicName = getCharacteristicName(characteristic.type);
-        if (characteristicName) rawCharacteristics[characteristicName] ??= characteristic;
+        if (characteristicName) {
+            rawCharacteristics[characteristicName] ??= characteristic;
+        }
     }
     return { id, name, type: getServiceType(type), linkedServiceIds, rawCharacteristics };
 }
@@ -31,18 +33,24 @@ function mergeAirServices(services) {
         ...services.filter(({ type }) => type === 'airQuality'),
         ...services.filter(({ type }) => type === 'carbonDioxideSensor'),
     ];
-    if (airServices.length === 0) return services;
+    if (airServices.length === 0) {
+        return services;
+    }
     const airService = { ...mergeServices(airServices[0], airServices), type: 'airQuality' };
     return [airService, ...services.filter((service) => !airServices.includes(service))];
 }
 
 function isSlatsOfCovering(slats, covering) {
-    if (slats.type !== 'slats' || covering.type !== 'windowCovering') return false;
+    if (slats.type !== 'slats' || covering.type !== 'windowCovering') {
+        return false;
+    }
     return covering.linkedServiceIds.includes(slats.id) || slats.linkedServiceIds.includes(covering.id);
 }
 
 function mergeLinkedSlats(services) {
-    if (!services.some(({ type }) => type === 'slats')) return services;
+    if (!services.some(({ type }) => type === 'slats')) {
+        return services;
+    }
     const listLinkedSlats = (covering) => services.filter((service) => isSlatsOfCovering(service, covering));
     const linkedSlats = services.flatMap(listLinkedSlats);
     return services
@@ -52,7 +60,9 @@ function mergeLinkedSlats(services) {
 
 function mergeBatteries(services) {
     const batteries = services.filter(({ type }) => type === 'battery');
-    if (batteries.length === 0) return services;
+    if (batteries.length === 0) {
+        return services;
+    }
     const { batteryLevel, lowBattery } = mergeServices(batteries[0], batteries).rawCharacteristics;
     const batteryStatus = { rawCharacteristics: { batteryLevel, lowBattery } };
     return services.map((service) =>
@@ -62,7 +72,9 @@ function mergeBatteries(services) {
 
 /** Exposes one tilt axis as currentTilt and targetTilt, preferring an axis that has a target. */
 function selectTiltAxis(service) {
-    if (service.type !== 'windowCovering' && service.type !== 'slats') return service;
+    if (service.type !== 'windowCovering' && service.type !== 'slats') {
+        return service;
+    }
     const { currentVerticalTilt, targetVerticalTilt, currentSlatTilt, targetSlatTilt, ...remaining } =
         service.rawCharacteristics;
     const axes = [

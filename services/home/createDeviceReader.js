@@ -18,7 +18,9 @@ export function createDeviceReader({ getCachedValues, readValues, onChange }) {
 
     function scheduleRead(delayMs) {
         cancelScheduledRead();
-        if (isStarted) readTimer = setTimeout(readNow, delayMs);
+        if (isStarted) {
+            readTimer = setTimeout(readNow, delayMs);
+        }
     }
 
     function markUnreachable() {
@@ -32,18 +34,25 @@ export function createDeviceReader({ getCachedValues, readValues, onChange }) {
         status = 'ready';
         values = nextValues;
         const isPartial = Object.keys(getCachedValues()).some((name) => !(name in values));
-        if (isPartial) scheduleRead(PARTIAL_READ_RETRY_MS);
+        if (isPartial) {
+            scheduleRead(PARTIAL_READ_RETRY_MS);
+        }
     }
 
     async function readNow() {
-        if (!isStarted) return;
+        if (!isStarted) {
+            return;
+        }
         cancelScheduledRead();
         const read = { newerValues: {} };
         activeRead = read;
         const [result] = await Promise.allSettled([readValues()]);
         if (activeRead === read) {
-            if (result.status === 'fulfilled') markReady({ ...result.value, ...read.newerValues });
-            else markUnreachable();
+            if (result.status === 'fulfilled') {
+                markReady({ ...result.value, ...read.newerValues });
+            } else {
+                markUnreachable();
+            }
         }
         onChange();
     }
@@ -59,7 +68,9 @@ export function createDeviceReader({ getCachedValues, readValues, onChange }) {
         /** Sets values that take precedence over the result of a read in flight. */
         confirmValues(confirmedValues) {
             values = { ...values, ...confirmedValues };
-            if (activeRead) Object.assign(activeRead.newerValues, confirmedValues);
+            if (activeRead) {
+                Object.assign(activeRead.newerValues, confirmedValues);
+            }
         },
 
         startReading() {

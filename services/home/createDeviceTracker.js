@@ -39,20 +39,26 @@ export function createDeviceTracker({ home, id, onChange }) {
             return await promise;
         } finally {
             clearTimeout(slowTimer);
-            if (activeRequests.get(key) === request) activeRequests.delete(key);
+            if (activeRequests.get(key) === request) {
+                activeRequests.delete(key);
+            }
         }
     }
 
     function setError(nextError) {
         error = nextError;
         clearTimeout(errorTimer);
-        if (error) errorTimer = setTimeout(() => setError(null), ERROR_DURATION_MS);
+        if (error) {
+            errorTimer = setTimeout(() => setError(null), ERROR_DURATION_MS);
+        }
         onChange();
     }
 
     function reportFailure({ code }) {
         const failure = code === HOME_ERROR_CODES.refused ? 'refused' : 'failed';
-        if (code === HOME_ERROR_CODES.unreachable) reader.markUnreachable();
+        if (code === HOME_ERROR_CODES.unreachable) {
+            reader.markUnreachable();
+        }
         hasUnconfirmedWrite ||= failure === 'failed';
         setError(failure);
         return failure;
@@ -76,15 +82,21 @@ export function createDeviceTracker({ home, id, onChange }) {
     function handleEvent({ values = {}, isReachable = true }) {
         for (const [name, value] of Object.entries(values)) {
             const needsVerification = value !== reader.getValues()[name] && echoFilter.isPossibleEcho(name, value);
-            if (needsVerification) reader.scheduleRead(READ_BACK_DELAY_MS);
-            else reader.confirmValues({ [name]: value });
+            if (needsVerification) {
+                reader.scheduleRead(READ_BACK_DELAY_MS);
+            } else {
+                reader.confirmValues({ [name]: value });
+            }
         }
         if (hasUnconfirmedWrite && Object.keys(values).length > 0) {
             hasUnconfirmedWrite = false;
             reader.scheduleRead(READ_BACK_DELAY_MS);
         }
-        if (!isReachable) reader.markUnreachable();
-        else if (reader.getStatus() === 'unreachable') reader.readNow();
+        if (!isReachable) {
+            reader.markUnreachable();
+        } else if (reader.getStatus() === 'unreachable') {
+            reader.readNow();
+        }
         onChange();
     }
 
@@ -102,7 +114,9 @@ export function createDeviceTracker({ home, id, onChange }) {
         },
 
         startTracking() {
-            if (unsubscribe) return;
+            if (unsubscribe) {
+                return;
+            }
             unsubscribe = home.subscribe(id, handleEvent);
             reader.startReading();
         },
@@ -118,11 +132,15 @@ export function createDeviceTracker({ home, id, onChange }) {
 
         /** Writes those of `values` that `device` has a characteristic for, and shows them until the write settles. */
         async writeValues(device, values) {
-            if (reader.getStatus() === 'unreachable') return rejectRequest('failed');
+            if (reader.getStatus() === 'unreachable') {
+                return rejectRequest('failed');
+            }
             const supportedValues = pickBy(values, (_, name) => device.characteristics[name]?.isWritable);
             const preparedValues = mapValues(supportedValues, (value, name) => prepareWriteValue(device, name, value));
             const valueList = Object.values(preparedValues);
-            if (valueList.length === 0 || valueList.includes(undefined)) return rejectRequest('refused');
+            if (valueList.length === 0 || valueList.includes(undefined)) {
+                return rejectRequest('refused');
+            }
             const result = writeQueue.enqueueValues(preparedValues);
             setError(null);
             return result;
@@ -130,8 +148,12 @@ export function createDeviceTracker({ home, id, onChange }) {
 
         /** Calls `sendRequest()` once, unless the command with the same `key` is still in flight. */
         async runCommand(key, sendRequest) {
-            if (activeRequests.has(key)) return false;
-            if (reader.getStatus() === 'unreachable') return rejectRequest('failed');
+            if (activeRequests.has(key)) {
+                return false;
+            }
+            if (reader.getStatus() === 'unreachable') {
+                return rejectRequest('failed');
+            }
             setError(null);
             try {
                 await monitorRequest(key, sendRequest());

@@ -31,7 +31,9 @@ export function createHomeSystem(native) {
 
     function getDevice(id) {
         const device = index.devices.get(id);
-        if (!device) throw createHomeError(HOME_ERROR_CODES.notFound, `No device has the id "${id}"`);
+        if (!device) {
+            throw createHomeError(HOME_ERROR_CODES.notFound, `No device has the id "${id}"`);
+        }
         return device;
     }
 
@@ -52,20 +54,32 @@ export function createHomeSystem(native) {
 
     function handleValueChange({ characteristicId, value }) {
         const doorbellId = index.doorbellIds.get(characteristicId);
-        if (doorbellId && value != null) emitter.emit('ring', { deviceId: doorbellId });
+        if (doorbellId && value != null) {
+            emitter.emit('ring', { deviceId: doorbellId });
+        }
 
         const entry = index.characteristics.get(characteristicId);
-        if (!entry) return;
+        if (!entry) {
+            return;
+        }
         const event = { values: { [entry.name]: coerceValue(entry.name, value) } };
-        for (const deviceId of entry.deviceIds) emitDeviceEvent(deviceId, event);
+        for (const deviceId of entry.deviceIds) {
+            emitDeviceEvent(deviceId, event);
+        }
     }
 
     function handleReachabilityChange({ accessoryId, isReachable }) {
         const accessory = index.accessories.get(accessoryId);
-        if (!accessory) return;
+        if (!accessory) {
+            return;
+        }
         accessory.isReachable = isReachable;
-        if (isReachable) notifications.retryAll();
-        for (const deviceId of accessory.deviceIds) emitDeviceEvent(deviceId, { isReachable });
+        if (isReachable) {
+            notifications.retryAll();
+        }
+        for (const deviceId of accessory.deviceIds) {
+            emitDeviceEvent(deviceId, { isReachable });
+        }
     }
 
     async function readCharacteristic([name, { id }]) {
@@ -117,7 +131,9 @@ export function createHomeSystem(native) {
             }
             const results = await Promise.all(entries.map(readCharacteristic));
             const primaryResults = results.filter(({ name }) => !STATUS_NAMES.includes(name));
-            if (primaryResults.length > 0 && primaryResults.every(({ error }) => error)) throw primaryResults[0].error;
+            if (primaryResults.length > 0 && primaryResults.every(({ error }) => error)) {
+                throw primaryResults[0].error;
+            }
             notifications.retryIds(listNotifyingIds(id));
             return Object.fromEntries(results.filter(({ error }) => !error).map(({ name, value }) => [name, value]));
         },
@@ -143,7 +159,9 @@ export function createHomeSystem(native) {
             }
             const listeners = listenersByDeviceId.get(id).add(listener);
             return () => {
-                if (!listeners.delete(listener) || listeners.size > 0) return;
+                if (!listeners.delete(listener) || listeners.size > 0) {
+                    return;
+                }
                 listenersByDeviceId.delete(id);
                 notifications.releaseIds(listNotifyingIds(id));
             };

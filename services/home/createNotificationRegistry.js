@@ -14,7 +14,9 @@ export function createNotificationRegistry(native) {
             await limitRequestTime(native.setNotificationEnabled(id, referenceCounts.has(id)));
         } catch {
             // A notification that stays enabled is harmless: its events have no listener.
-            if (!referenceCounts.has(id)) return;
+            if (!referenceCounts.has(id)) {
+                return;
+            }
             failedIds.add(id);
             retryTimer ??= setTimeout(retryAll, RETRY_INTERVAL_MS);
         }
@@ -40,14 +42,18 @@ export function createNotificationRegistry(native) {
         retainIds(ids) {
             for (const id of ids) {
                 referenceCounts.set(id, (referenceCounts.get(id) ?? 0) + 1);
-                if (referenceCounts.get(id) === 1) updateNotification(id);
+                if (referenceCounts.get(id) === 1) {
+                    updateNotification(id);
+                }
             }
         },
 
         releaseIds(ids) {
             for (const id of ids) {
                 referenceCounts.set(id, referenceCounts.get(id) - 1);
-                if (referenceCounts.get(id) > 0) continue;
+                if (referenceCounts.get(id) > 0) {
+                    continue;
+                }
                 referenceCounts.delete(id);
                 updateNotification(id);
             }
@@ -58,7 +64,9 @@ export function createNotificationRegistry(native) {
             const affectedIds = new Set([...referenceCounts.keys(), ...ids]);
             cancelRetry();
             referenceCounts.clear();
-            for (const id of ids) referenceCounts.set(id, (referenceCounts.get(id) ?? 0) + 1);
+            for (const id of ids) {
+                referenceCounts.set(id, (referenceCounts.get(id) ?? 0) + 1);
+            }
             affectedIds.forEach(updateNotification);
         },
     };

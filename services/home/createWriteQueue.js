@@ -27,8 +27,12 @@ export function createWriteQueue({ sendBatch, onSettled }) {
         const failure = await sendBatch(activeBatch.values);
         activeBatch.resolve(failure === null);
         activeBatch = null;
-        if (failure === 'failed') discardQueuedValues();
-        if (nextBatch) sendNextBatch();
+        if (failure === 'failed') {
+            discardQueuedValues();
+        }
+        if (nextBatch) {
+            sendNextBatch();
+        }
         onSettled();
     }
 
@@ -43,7 +47,9 @@ export function createWriteQueue({ sendBatch, onSettled }) {
             // Keys stay in order of their latest change: a brightness written after `on: false` turns a lamp on.
             nextBatch.values = { ...omit(nextBatch.values, Object.keys(values)), ...values };
             const { result } = nextBatch;
-            if (!activeBatch) sendNextBatch();
+            if (!activeBatch) {
+                sendNextBatch();
+            }
             return result;
         },
     };

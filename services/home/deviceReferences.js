@@ -29,9 +29,13 @@ function filterByNames(devices, reference, keys) {
 function findLooseMatch(reference, candidates) {
     for (const keys of LOOSE_KEY_SETS) {
         // A scene or group has no accessory, so only its own name identifies it.
-        if (!reference.accessoryName && !keys.includes('name')) continue;
+        if (!reference.accessoryName && !keys.includes('name')) {
+            continue;
+        }
         const matches = filterByNames(candidates, reference, keys);
-        if (matches.length > 0) return matches.length === 1 ? matches[0] : undefined;
+        if (matches.length > 0) {
+            return matches.length === 1 ? matches[0] : undefined;
+        }
     }
     return undefined;
 }
@@ -43,13 +47,17 @@ function findLooseMatch(reference, candidates) {
 export function matchReferences(references, devicesById) {
     const matches = new Map();
     const missingIds = Object.keys(references).filter((id) => !devicesById.has(id));
-    if (missingIds.length === 0) return matches;
+    if (missingIds.length === 0) {
+        return matches;
+    }
 
     const devicesByType = groupBy([...devicesById.values()], 'type');
     const listCandidates = (id) => devicesByType[references[id].type] ?? [];
     for (const id of missingIds) {
         const devices = filterByNames(listCandidates(id), references[id], NAME_KEYS);
-        if (devices.length === 1) matches.set(id, { deviceId: devices[0].id, isExact: true });
+        if (devices.length === 1) {
+            matches.set(id, { deviceId: devices[0].id, isExact: true });
+        }
     }
 
     // A device that another reference identifies is not the missing one, however similar its names are.

@@ -16,7 +16,9 @@ export async function withFallback(promise, fallback) {
     try {
         return await promise;
     } catch (error) {
-        if (error instanceof OnvifError && error.status !== 'loginRefused') return fallback;
+        if (error instanceof OnvifError && error.status !== 'loginRefused') {
+            return fallback;
+        }
         throw error;
     }
 }

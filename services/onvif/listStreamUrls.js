@@ -17,7 +17,9 @@ async function listMediaServices(session) {
     const { deviceEndpoint } = session;
     for (const request of [DEVICE_REQUESTS.getServices(), DEVICE_REQUESTS.getCapabilities()]) {
         const services = readMediaServices(await sendOptionalRequest(session, deviceEndpoint, request));
-        if (services.length === 0) continue;
+        if (services.length === 0) {
+            continue;
+        }
         // The reported host may be loopback or behind a NAT, and the login must reach no other host.
         return services.map(({ version, url }) => ({
             version,
@@ -42,7 +44,9 @@ async function listServiceStreamUrls(session, { version, endpoint }) {
 export async function listStreamUrls(session) {
     for (const service of await listMediaServices(session)) {
         const urls = await listServiceStreamUrls(session, service);
-        if (urls.length > 0) return urls;
+        if (urls.length > 0) {
+            return urls;
+        }
     }
     return [];
 }

@@ -17,7 +17,9 @@ export function readFault(body) {
 export function readSystemTime(body) {
     const [dateTime] = findElements(body, 'GetSystemDateAndTimeResponse.SystemDateAndTime.UTCDateTime');
     const fields = DATE_TIME_FIELDS.map((path) => findText(dateTime, path));
-    if (!fields.every((field) => /^\d{1,4}$/.test(field))) return null;
+    if (!fields.every((field) => /^\d{1,4}$/.test(field))) {
+        return null;
+    }
     const [year, month, ...remainingFields] = fields.map(Number);
     return Date.UTC(year, month - 1, ...remainingFields);
 }

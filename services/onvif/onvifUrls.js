@@ -7,7 +7,9 @@ const STREAM_HOST_PATTERN = /^(rtsps?:\/\/)(?:\[[^\]]*\]|[^:/?]*)/;
 /** Splits an XAddr into the endpoint `{host, port, useTls, path}`. Returns null unless it is an HTTP or HTTPS URL. */
 export function parseServiceUrl(url) {
     const match = SERVICE_URL_PATTERN.exec(url);
-    if (!match) return null;
+    if (!match) {
+        return null;
+    }
     const [, scheme, host, portText, path = '/'] = match;
     const useTls = scheme.toLowerCase() === 'https';
     const port = Number(portText ?? (useTls ? 443 : 80));

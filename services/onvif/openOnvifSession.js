@@ -20,12 +20,18 @@ const findChallenge = (response) => selectChallenge(listHeaderValues(response, '
 
 /** Returns `{body}` for a successful response, else `{error}`. */
 function readOutcome(request, { statusCode, body: xml }) {
-    if (LOGIN_STATUS_CODES.includes(statusCode)) return createRefusal(request);
+    if (LOGIN_STATUS_CODES.includes(statusCode)) {
+        return createRefusal(request);
+    }
     try {
         const body = parseEnvelope(xml);
         const fault = readFault(body);
-        if (!fault) return { body };
-        if (fault.isLoginRefused) return createRefusal(request);
+        if (!fault) {
+            return { body };
+        }
+        if (fault.isLoginRefused) {
+            return createRefusal(request);
+        }
         return { error: new OnvifError('requestFailed', `${request.operation} returned a fault`) };
     } catch (error) {
         return { error };
@@ -58,7 +64,9 @@ export async function openOnvifSession({ native, getRandomBytes }, { deviceEndpo
         const request = DEVICE_REQUESTS.getSystemDateAndTime();
         const response = await postRequest(deviceEndpoint, request, { timeoutMs: CLOCK_REQUEST_TIMEOUT_MS });
         const { body, error } = readOutcome(request, response);
-        if (error?.status === 'invalidResponse') throw error;
+        if (error?.status === 'invalidResponse') {
+            throw error;
+        }
         return readSystemTime(body);
     }
 
@@ -76,9 +84,13 @@ export async function openOnvifSession({ native, getRandomBytes }, { deviceEndpo
         const outcome = readOutcome(request, response);
         isLoginConfirmed ||= !outcome.error;
         // A camera may refuse a login with a fault of its own wording.
-        if (!isLoginConfirmed && loginCount >= MAX_UNCONFIRMED_LOGIN_COUNT) return createRefusal(request);
+        if (!isLoginConfirmed && loginCount >= MAX_UNCONFIRMED_LOGIN_COUNT) {
+            return createRefusal(request);
+        }
         const mayBeTimestamp = isClockSkewed || (!isClockKnown && challenge !== null);
-        if (outcome.error?.status !== 'loginRefused' || !mayBeTimestamp || isLoginConfirmed) return outcome;
+        if (outcome.error?.status !== 'loginRefused' || !mayBeTimestamp || isLoginConfirmed) {
+            return outcome;
+        }
         // HTTP authentication needs no timestamp.
         readClock = challenge ? null : Date.now;
         return sendWithLogin(endpoint, request, findChallenge(response) ?? challenge);
@@ -88,8 +100,12 @@ export async function openOnvifSession({ native, getRandomBytes }, { deviceEndpo
     async function sendRequest(endpoint, request) {
         const response = await postRequest(endpoint, request);
         let outcome = readOutcome(request, response);
-        if (outcome.error && username !== '') outcome = await sendWithLogin(endpoint, request, findChallenge(response));
-        if (outcome.error) throw outcome.error;
+        if (outcome.error && username !== '') {
+            outcome = await sendWithLogin(endpoint, request, findChallenge(response));
+        }
+        if (outcome.error) {
+            throw outcome.error;
+        }
         return outcome.body;
     }
 

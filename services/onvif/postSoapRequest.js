@@ -32,7 +32,9 @@ export async function postSoapRequest(native, { endpoint, action, envelope, auth
             pTimeout(exchangeMessages(socket), { milliseconds: timeoutMs }),
         );
     } catch (error) {
-        if (error instanceof OnvifError) throw error;
+        if (error instanceof OnvifError) {
+            throw error;
+        }
         throw new OnvifError('unreachable', `The HTTP request failed with ${error.code ?? error.name}`);
     }
 }

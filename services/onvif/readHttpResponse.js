@@ -12,7 +12,9 @@ const LINE_FEED = 0x0a;
 const decodeText = (bytes) => new TextDecoder().decode(bytes);
 
 function assertWithinLimit(byteCount, limit, partName) {
-    if (byteCount > limit) throw new OnvifError('invalidResponse', `The HTTP ${partName} exceeds ${limit} bytes`);
+    if (byteCount > limit) {
+        throw new OnvifError('invalidResponse', `The HTTP ${partName} exceeds ${limit} bytes`);
+    }
 }
 
 function findLineEnd(bytes) {
@@ -27,7 +29,9 @@ function createResponseReader(socket) {
 
     async function readMore() {
         const chunk = await socket.read();
-        if (!chunk) return false;
+        if (!chunk) {
+            return false;
+        }
         totalByteCount += chunk.length;
         assertWithinLimit(totalByteCount, MAX_RESPONSE_BYTES, 'response');
         pendingBytes = concatBytes(pendingBytes, chunk);
@@ -35,7 +39,9 @@ function createResponseReader(socket) {
     }
 
     async function requireMore() {
-        if (!(await readMore())) throw new OnvifError('invalidResponse', 'The HTTP response is truncated');
+        if (!(await readMore())) {
+            throw new OnvifError('invalidResponse', 'The HTTP response is truncated');
+        }
     }
 
     function takeBytes(maxByteCount) {
@@ -61,9 +67,14 @@ function createResponseReader(socket) {
             const bytes = takeBytes(remainingByteCount);
             text += bodyDecoder.decode(bytes, { stream: true });
             remainingByteCount -= bytes.length;
-            if (remainingByteCount === 0) return text;
-            if (byteCount !== Infinity) await requireMore();
-            else if (!(await readMore())) return text;
+            if (remainingByteCount === 0) {
+                return text;
+            }
+            if (byteCount !== Infinity) {
+                await requireMore();
+            } else if (!(await readMore())) {
+                return text;
+            }
         }
     }
 
@@ -72,7 +83,9 @@ function createResponseReader(socket) {
 
 function parseLength(text, radix) {
     const length = parseInt(text, radix);
-    if (!(length >= 0)) throw new OnvifError('invalidResponse', 'The HTTP body length is invalid');
+    if (!(length >= 0)) {
+        throw new OnvifError('invalidResponse', 'The HTTP body length is invalid');
+    }
     assertWithinLimit(length, MAX_RESPONSE_BYTES, 'response');
     return length;
 }
@@ -81,14 +94,18 @@ async function readChunkedBody(reader) {
     let body = '';
     while (true) {
         const chunkLength = parseLength(await reader.readDelimitedText(findLineEnd), 16);
-        if (chunkLength === 0) return body;
+        if (chunkLength === 0) {
+            return body;
+        }
         body += await reader.readBodyText(chunkLength);
         await reader.readDelimitedText(findLineEnd);
     }
 }
 
 function readBody(reader, head) {
-    if (/chunked/i.test(getHeaderValue(head, 'transfer-encoding') ?? '')) return readChunkedBody(reader);
+    if (/chunked/i.test(getHeaderValue(head, 'transfer-encoding') ?? '')) {
+        return readChunkedBody(reader);
+    }
     const contentLength = getHeaderValue(head, 'content-length');
     return reader.readBodyText(contentLength === undefined ? Infinity : parseLength(contentLength, 10));
 }
@@ -98,7 +115,11 @@ export async function readHttpResponse(socket) {
     const reader = createResponseReader(socket);
     while (true) {
         const head = parseMessageHead(await reader.readDelimitedText(findHeadEnd));
-        if (head.statusCode === null) throw new OnvifError('invalidResponse', 'The HTTP status line is invalid');
-        if (head.statusCode >= 200) return { ...head, body: await readBody(reader, head) };
+        if (head.statusCode === null) {
+            throw new OnvifError('invalidResponse', 'The HTTP status line is invalid');
+        }
+        if (head.statusCode >= 200) {
+            return { ...head, body: await readBody(reader, head) };
+        }
     }
 }

@@ -70,11 +70,15 @@ export function parseEnvelope(xml) {
     if (xml.length > MAX_XML_LENGTH) {
         throw new OnvifError('invalidResponse', `The XML exceeds ${MAX_XML_LENGTH} characters`);
     }
-    if (/<!DOCTYPE/i.test(xml)) throw new OnvifError('invalidResponse', 'A SOAP envelope must not have a DOCTYPE');
+    if (/<!DOCTYPE/i.test(xml)) {
+        throw new OnvifError('invalidResponse', 'A SOAP envelope must not have a DOCTYPE');
+    }
     if (!ENVELOPE_END_PATTERN.test(xml)) {
         throw new OnvifError('invalidResponse', 'The XML is not a complete SOAP envelope');
     }
     const [body] = findElements(parseXml(xml), 'Envelope.Body');
-    if (body === undefined) throw new OnvifError('invalidResponse', 'The SOAP envelope has no Body');
+    if (body === undefined) {
+        throw new OnvifError('invalidResponse', 'The SOAP envelope has no Body');
+    }
     return body;
 }

@@ -18,10 +18,16 @@ const LOGIN_STATUS_CODES = [401, 403];
 const BUSY_STATUS_CODES = [429, 453, 503];
 
 function getFailureStatus(method, statusCode) {
-    if (LOGIN_STATUS_CODES.includes(statusCode)) return 'loginRefused';
-    if (BUSY_STATUS_CODES.includes(statusCode)) return 'busy';
+    if (LOGIN_STATUS_CODES.includes(statusCode)) {
+        return 'loginRefused';
+    }
+    if (BUSY_STATUS_CODES.includes(statusCode)) {
+        return 'busy';
+    }
     // Cameras report an unknown path with 400, 404, 451, 454 and other client errors.
-    if (method === 'DESCRIBE' && statusCode >= 400 && statusCode < 500) return 'notFound';
+    if (method === 'DESCRIBE' && statusCode >= 400 && statusCode < 500) {
+        return 'notFound';
+    }
     return 'unreachable';
 }
 
@@ -35,7 +41,9 @@ export function createResponseError(method, { statusCode }) {
 
 /** Wraps a native socket error; returns an RtspError unchanged. */
 export function convertToRtspError(error) {
-    if (error instanceof RtspError) return error;
+    if (error instanceof RtspError) {
+        return error;
+    }
     return new RtspError(
         error.code === 'ERR_LOCAL_NETWORK_DENIED' ? 'localNetworkDenied' : 'unreachable',
         error.message,

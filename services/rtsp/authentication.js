@@ -18,8 +18,11 @@ export function parseChallenges(headerValues) {
     for (const headerValue of headerValues) {
         for (const [, name, quotedValue, tokenValue] of headerValue.matchAll(TOKEN_PATTERN)) {
             const value = quotedValue?.replace(/\\(.)/g, '$1') ?? tokenValue;
-            if (value === undefined) challenges.push({ scheme: name.toLowerCase(), parameters: {} });
-            else if (challenges.length > 0) challenges.at(-1).parameters[name.toLowerCase()] = value;
+            if (value === undefined) {
+                challenges.push({ scheme: name.toLowerCase(), parameters: {} });
+            } else if (challenges.length > 0) {
+                challenges.at(-1).parameters[name.toLowerCase()] = value;
+            }
         }
     }
     return challenges;
@@ -64,8 +67,12 @@ function createDigestAuthorizer({ challenge, username, password, getRandomBytes 
         const fields = Object.entries({ username, realm, nonce, uri, response, opaque })
             .filter(([, value]) => value !== undefined)
             .map(([name, value]) => `${name}=${quoteValue(value)}`);
-        if (algorithm) fields.push(`algorithm=${algorithm}`);
-        if (qop) fields.push(`qop=${qop}`, `nc=${nonceCount}`, `cnonce="${cnonce}"`);
+        if (algorithm) {
+            fields.push(`algorithm=${algorithm}`);
+        }
+        if (qop) {
+            fields.push(`qop=${qop}`, `nc=${nonceCount}`, `cnonce="${cnonce}"`);
+        }
         return `Digest ${fields.join(', ')}`;
     };
 }
@@ -75,6 +82,8 @@ function createDigestAuthorizer({ challenge, username, password, getRandomBytes 
  * @returns {(method: string, uri: string, body?: string) => string} Builds one request's Authorization value.
  */
 export function createAuthorizer({ challenge, username, password, getRandomBytes }) {
-    if (challenge.scheme === 'digest') return createDigestAuthorizer({ challenge, username, password, getRandomBytes });
+    if (challenge.scheme === 'digest') {
+        return createDigestAuthorizer({ challenge, username, password, getRandomBytes });
+    }
     return () => `Basic ${base64.encode(utf8ToBytes(`${username}:${password}`))}`;
 }

@@ -18,7 +18,9 @@ export async function describeStream(platform, { signal, timeoutMs = CONNECT_TIM
         timer = setTimeout(() => reject(new RtspError('unreachable', `No response within ${timeoutMs} ms`)), timeoutMs);
     });
     signal?.addEventListener('abort', handleAbort);
-    if (signal?.aborted) client.close();
+    if (signal?.aborted) {
+        client.close();
+    }
 
     try {
         const { codecs } = await Promise.race([client.describe(), interruption]);

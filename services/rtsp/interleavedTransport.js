@@ -11,7 +11,9 @@ export function createInterleavedTransport(sendPacket) {
 
         function acceptAnswer(answer) {
             const answeredChannel = /interleaved\s*=\s*(\d+)/i.exec(answer)?.[1];
-            if (!answeredChannel && !/\/TCP/i.test(answer) && /_port\s*=/i.test(answer)) return false;
+            if (!answeredChannel && !/\/TCP/i.test(answer) && /_port\s*=/i.test(answer)) {
+                return false;
+            }
             const channel = Number(answeredChannel ?? offeredChannel);
             // Some cameras repeat the first track's channel in every answer.
             readersByChannel.set(readersByChannel.has(channel) ? offeredChannel : channel, readPacket);

@@ -30,8 +30,12 @@ export function startKeepAlive({ sessionTimeoutMs, ssrc, sendRequest, sendReport
     let lateResponseCount = 0;
 
     function selectNextMethod(sentMethod, response) {
-        if (sentMethod === 'GET_PARAMETER' && !isSuccessful(response)) hasRejectedGetParameter = true;
-        if (hasRejectedGetParameter) return 'OPTIONS';
+        if (sentMethod === 'GET_PARAMETER' && !isSuccessful(response)) {
+            hasRejectedGetParameter = true;
+        }
+        if (hasRejectedGetParameter) {
+            return 'OPTIONS';
+        }
         return /GET_PARAMETER/i.test(getHeaderValue(response, 'public') ?? '') ? 'GET_PARAMETER' : sentMethod;
     }
 
@@ -41,10 +45,14 @@ export function startKeepAlive({ sessionTimeoutMs, ssrc, sendRequest, sendReport
         sendReport(report);
         // An unanswered keep-alive is no failure while video arrives, and a closed connection reports itself.
         const response = await sendRequest(sentMethod).catch(() => null);
-        if (!response) return;
+        if (!response) {
+            return;
+        }
         method = selectNextMethod(sentMethod, response);
         lateResponseCount = performance.now() - sendTime > MAX_BACKLOG_MS ? lateResponseCount + 1 : 0;
-        if (lateResponseCount === MAX_LATE_RESPONSE_COUNT) onBacklog();
+        if (lateResponseCount === MAX_LATE_RESPONSE_COUNT) {
+            onBacklog();
+        }
     }
 
     const intervalMs = clamp(sessionTimeoutMs / 3, MIN_KEEP_ALIVE_INTERVAL_MS, MAX_KEEP_ALIVE_INTERVAL_MS);

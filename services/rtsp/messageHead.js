@@ -4,8 +4,12 @@ const CARRIAGE_RETURN = 0x0d;
 /** Returns the offset after the blank line (CRLF or bare LF) that ends an RTSP or HTTP head, or -1. */
 export function findHeadEnd(bytes) {
     for (let index = bytes.indexOf(LINE_FEED); index !== -1; index = bytes.indexOf(LINE_FEED, index + 1)) {
-        if (bytes[index + 1] === LINE_FEED) return index + 2;
-        if (bytes[index + 1] === CARRIAGE_RETURN && bytes[index + 2] === LINE_FEED) return index + 3;
+        if (bytes[index + 1] === LINE_FEED) {
+            return index + 2;
+        }
+        if (bytes[index + 1] === CARRIAGE_RETURN && bytes[index + 2] === LINE_FEED) {
+            return index + 3;
+        }
     }
     return -1;
 }

@@ -24,7 +24,9 @@ const createSyntaxError = (message) => new RtspError('unreachable', message);
 function matchesPrefix(bytes, offset, prefix) {
     const length = Math.min(prefix.length, bytes.length - offset);
     for (let index = 0; index < length; index += 1) {
-        if (bytes[offset + index] !== prefix.charCodeAt(index)) return false;
+        if (bytes[offset + index] !== prefix.charCodeAt(index)) {
+            return false;
+        }
     }
     return true;
 }
@@ -32,8 +34,12 @@ function matchesPrefix(bytes, offset, prefix) {
 function getBodyLength(head, followingBytes) {
     const value = getHeaderValue(head, 'content-length');
     // Some cameras send an SDP body without a Content-Length.
-    if (!value) return matchesPrefix(followingBytes, 0, 'v=') ? followingBytes.length : 0;
-    if (!/^\d+$/.test(value)) throw createSyntaxError('Content-Length is not a non-negative integer');
+    if (!value) {
+        return matchesPrefix(followingBytes, 0, 'v=') ? followingBytes.length : 0;
+    }
+    if (!/^\d+$/.test(value)) {
+        throw createSyntaxError('Content-Length is not a non-negative integer');
+    }
     return Number(value);
 }
 
@@ -57,33 +63,49 @@ export function createMessageReader({ onMessage, onPacket }) {
     // Each of the next three functions returns the number of bytes that it consumed.
     function skipStrayByte() {
         strayByteCount += 1;
-        if (strayByteCount > strayByteLimit) throw createSyntaxError('The received data is not RTSP');
+        if (strayByteCount > strayByteLimit) {
+            throw createSyntaxError('The received data is not RTSP');
+        }
         return 1;
     }
 
     function readPacket(bytes, offset) {
         const start = offset + INTERLEAVED_HEADER_BYTES;
-        if (start >= bytes.length) return INCOMPLETE;
-        if (strayByteCount > 0 && bytes[start] >> 6 !== RTP_VERSION) return skipStrayByte();
+        if (start >= bytes.length) {
+            return INCOMPLETE;
+        }
+        if (strayByteCount > 0 && bytes[start] >> 6 !== RTP_VERSION) {
+            return skipStrayByte();
+        }
         const end = start + ((bytes[offset + 2] << 8) | bytes[offset + 3]);
-        if (end > bytes.length) return INCOMPLETE;
+        if (end > bytes.length) {
+            return INCOMPLETE;
+        }
         strayByteCount = 0;
         onPacket(bytes[offset + 1], bytes, start, end);
         return end - offset;
     }
 
     function readMessage(bytes, offset) {
-        if (!MESSAGE_PREFIXES.some((prefix) => matchesPrefix(bytes, offset, prefix))) return skipStrayByte();
+        if (!MESSAGE_PREFIXES.some((prefix) => matchesPrefix(bytes, offset, prefix))) {
+            return skipStrayByte();
+        }
         const headLength = findHeadEnd(bytes.subarray(offset, offset + MAX_HEAD_BYTES));
         if (headLength === -1) {
-            if (bytes.length - offset < MAX_HEAD_BYTES) return INCOMPLETE;
+            if (bytes.length - offset < MAX_HEAD_BYTES) {
+                return INCOMPLETE;
+            }
             throw createSyntaxError(`The message head exceeds ${MAX_HEAD_BYTES} bytes`);
         }
         const head = parseMessageHead(decodeText(bytes.subarray(offset, offset + headLength)));
         const followingBytes = bytes.subarray(offset + headLength);
         const bodyLength = getBodyLength(head, followingBytes);
-        if (bodyLength > MAX_BODY_BYTES) throw createSyntaxError(`The message body exceeds ${MAX_BODY_BYTES} bytes`);
-        if (bodyLength > followingBytes.length) return INCOMPLETE;
+        if (bodyLength > MAX_BODY_BYTES) {
+            throw createSyntaxError(`The message body exceeds ${MAX_BODY_BYTES} bytes`);
+        }
+        if (bodyLength > followingBytes.length) {
+            return INCOMPLETE;
+        }
         strayByteCount = 0;
         strayByteLimit = MAX_STRAY_BYTES;
         onMessage({ ...head, body: decodeText(followingBytes.subarray(0, bodyLength)) });
@@ -97,7 +119,9 @@ export function createMessageReader({ onMessage, onPacket }) {
         while (offset < length) {
             const byteCount =
                 bytes[offset] === INTERLEAVED_MARKER ? readPacket(bytes, offset) : readMessage(bytes, offset);
-            if (byteCount === INCOMPLETE) break;
+            if (byteCount === INCOMPLETE) {
+                break;
+            }
             offset += byteCount;
         }
         pendingBytes = offset < length ? bytes.subarray(offset) : null;

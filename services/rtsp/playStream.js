@@ -28,7 +28,9 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
     let isStopped = false;
 
     function stop() {
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         isStopped = true;
         packetWatchdog.stop();
         frameWatchdog.stop();
@@ -36,13 +38,17 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
     }
 
     function fail(error) {
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         stop();
         onError(convertToRtspError(error));
     }
 
     function handleVideoFrame(frame) {
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         packetWatchdog.restart(STALL_TIMEOUT_MS);
         frameWatchdog.restart(KEYFRAME_TIMEOUT_MS);
         onVideoFrame(frame);
@@ -53,7 +59,9 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
         let lastTimestamp = null;
         // A new timestamp proves that the camera is sending, also while frames are dropped until a keyframe.
         function readPayload(bytes, start, end, timestamp, hasMarker) {
-            if (timestamp !== lastTimestamp && !isStopped) packetWatchdog.restart(STALL_TIMEOUT_MS);
+            if (timestamp !== lastTimestamp && !isStopped) {
+                packetWatchdog.restart(STALL_TIMEOUT_MS);
+            }
             lastTimestamp = timestamp;
             depacketizer.readPayload(bytes, start, end, timestamp, hasMarker);
         }
@@ -67,7 +75,9 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
 
     async function start() {
         const description = await session.describe();
-        if (isStopped) return;
+        if (isStopped) {
+            return;
+        }
         onDescription(description);
         await session.play({
             readVideoPacket: createVideoReader(description.video),

@@ -26,16 +26,26 @@ export function createReorderBuffer(onPacket) {
     }
 
     return function addPacket(packet) {
-        if (packet.length < RTP_HEADER_BYTES) return;
+        if (packet.length < RTP_HEADER_BYTES) {
+            return;
+        }
         const sequenceNumber = (packet[2] << 8) | packet[3];
         nextNumber ??= sequenceNumber;
         const distance = getDistance(sequenceNumber);
-        if (distance < 0 && distance >= -MAX_LATE_DISTANCE) return;
+        if (distance < 0 && distance >= -MAX_LATE_DISTANCE) {
+            return;
+        }
 
-        if (distance !== 0 && heldPackets.size === 0) holdStartTime = performance.now();
+        if (distance !== 0 && heldPackets.size === 0) {
+            holdStartTime = performance.now();
+        }
         heldPackets.set(sequenceNumber, packet);
-        while (heldPackets.has(nextNumber)) releasePacket(nextNumber);
-        if (heldPackets.size === 0) return;
+        while (heldPackets.has(nextNumber)) {
+            releasePacket(nextNumber);
+        }
+        if (heldPackets.size === 0) {
+            return;
+        }
         if (heldPackets.size > MAX_HELD_PACKETS || performance.now() - holdStartTime > MAX_HOLD_MS) {
             [...heldPackets.keys()].sort((a, b) => getDistance(a) - getDistance(b)).forEach(releasePacket);
         }

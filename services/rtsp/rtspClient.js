@@ -30,8 +30,12 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
 
     async function openConnection() {
         const endpoint = parseRtspUrl(url);
-        if (!endpoint) throw new RtspError('notFound', 'The URL is not a valid rtsp:// or rtsps:// URL');
-        if (isClosed) throw new RtspError('unreachable', 'The client was closed');
+        if (!endpoint) {
+            throw new RtspError('notFound', 'The URL is not a valid rtsp:// or rtsps:// URL');
+        }
+        if (isClosed) {
+            throw new RtspError('unreachable', 'The client was closed');
+        }
         connection?.close();
         connection = createRtspConnection({ socket: new native.TcpSocket(), onPacket, onClose });
         const { host, port, useTls } = endpoint;
@@ -60,13 +64,19 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
     function adoptChallenge(response) {
         const challenge = selectChallenge(listHeaderValues(response, 'www-authenticate'));
         peer.realm = challenge?.parameters.realm ?? null;
-        if (username === '' && password === '') throw new RtspError('passwordNeeded', 'The camera requires a login');
-        if (!challenge || getEndpointKey(url) !== getEndpointKey(target.url)) return false;
+        if (username === '' && password === '') {
+            throw new RtspError('passwordNeeded', 'The camera requires a login');
+        }
+        if (!challenge || getEndpointKey(url) !== getEndpointKey(target.url)) {
+            return false;
+        }
         const { nonce, stale = '' } = challenge.parameters;
         if (authorization) {
             const mayHaveExpired = isDescribed || authorization.connection !== connection;
             const isStale = stale.toLowerCase() === 'true' || (mayHaveExpired && nonce !== authorization.nonce);
-            if (!isStale) return false;
+            if (!isStale) {
+                return false;
+            }
         }
         const buildHeader = createAuthorizer({ challenge, username, password, getRandomBytes });
         authorization = { nonce, connection, buildHeader };
@@ -91,7 +101,9 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
         try {
             return await sendDescribe();
         } catch (error) {
-            if (!authorization) throw error;
+            if (!authorization) {
+                throw error;
+            }
             // Some cameras close the connection after sending their challenge.
             await openConnection();
             return sendDescribe();
@@ -100,7 +112,9 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
 
     function getRedirectUrl(response) {
         const location = getHeaderValue(response, 'location');
-        if (response.statusCode < 300 || response.statusCode >= 400 || !location) return null;
+        if (response.statusCode < 300 || response.statusCode >= 400 || !location) {
+            return null;
+        }
         const redirectUrl = resolveHeaderUrl(url, location);
         const dropsTls = parseRtspUrl(url).useTls && !parseRtspUrl(redirectUrl)?.useTls;
         return dropsTls ? null : redirectUrl;
@@ -114,7 +128,9 @@ export function createRtspClient({ native, getRandomBytes }, target, { onPacket 
             url = getRedirectUrl(response);
             response = await requestDescription();
         }
-        if (!isSuccessful(response)) throw createResponseError('DESCRIBE', response);
+        if (!isSuccessful(response)) {
+            throw createResponseError('DESCRIBE', response);
+        }
         const base = getHeaderValue(response, 'content-base') ?? getHeaderValue(response, 'content-location');
         const description = parseSessionDescription(response.body, resolveHeaderUrl(url, base));
         isDescribed = true;

@@ -21,7 +21,9 @@ export function createRtspConnection({ socket, onPacket, onClose }) {
     let closeError = null;
 
     function close(cause = new RtspError('unreachable', 'The connection was closed')) {
-        if (closeError) return;
+        if (closeError) {
+            return;
+        }
         closeError = convertToRtspError(cause);
         socket.close();
         pendingRequests.splice(0).forEach(({ reject }) => reject(closeError));
@@ -29,13 +31,17 @@ export function createRtspConnection({ socket, onPacket, onClose }) {
     }
 
     function writeBytes(bytes) {
-        if (!closeError) socket.write(bytes).catch(close);
+        if (!closeError) {
+            socket.write(bytes).catch(close);
+        }
     }
 
     function handleMessage(message) {
         const sequenceText = getHeaderValue(message, 'cseq');
         if (message.statusCode === null) {
-            if (message.startLine.startsWith('RTSP/')) throw new RtspError('unreachable', 'Invalid RTSP status line');
+            if (message.startLine.startsWith('RTSP/')) {
+                throw new RtspError('unreachable', 'Invalid RTSP status line');
+            }
             // Some servers check that the client is alive with a request of their own.
             writeBytes(utf8ToBytes(formatMessageHead('RTSP/1.0 200 OK', { CSeq: sequenceText })));
         } else if (message.statusCode >= 200) {
@@ -49,8 +55,12 @@ export function createRtspConnection({ socket, onPacket, onClose }) {
         const readChunk = createMessageReader({ onMessage: handleMessage, onPacket });
         while (!closeError) {
             const chunk = await socket.read();
-            if (!chunk) throw new RtspError('unreachable', 'The camera closed the connection');
-            if (!closeError) readChunk(chunk);
+            if (!chunk) {
+                throw new RtspError('unreachable', 'The camera closed the connection');
+            }
+            if (!closeError) {
+                readChunk(chunk);
+            }
         }
     }
 
@@ -67,7 +77,9 @@ export function createRtspConnection({ socket, onPacket, onClose }) {
     }
 
     function sendRequest(method, uri, headers) {
-        if (closeError) return Promise.reject(closeError);
+        if (closeError) {
+            return Promise.reject(closeError);
+        }
         if (pendingRequests.length === MAX_PENDING_REQUESTS) {
             pendingRequests.shift().reject(new RtspError('unreachable', 'The request got no response'));
         }

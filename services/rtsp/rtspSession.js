@@ -36,7 +36,9 @@ export function createRtspSession(platform, target, onError) {
             Transport: header,
             Session: session?.id,
         });
-        if (!isSuccessful(response)) return createResponseError('SETUP', response);
+        if (!isSuccessful(response)) {
+            return createResponseError('SETUP', response);
+        }
         const sessionHeader = getHeaderValue(response, 'session');
         if (sessionHeader && !session) {
             const timeoutSec = Number(/timeout\s*=\s*(\d+)/i.exec(sessionHeader)?.[1]) || DEFAULT_SESSION_TIMEOUT_SEC;
@@ -49,14 +51,20 @@ export function createRtspSession(platform, target, onError) {
     /** Cameras refuse TCP with an error code, with a UDP answer or by disconnecting. UDP would bypass TLS. */
     async function setUpVideo(readPacket) {
         const tcpError = await setUpTrack(description.video, readPacket).catch((error) => error);
-        if (!tcpError) return;
+        if (!tcpError) {
+            return;
+        }
         const { host, useTls } = client.getEndpoint();
-        if (tcpError.status !== 'unreachable' || useTls || isClosed) throw tcpError;
+        if (tcpError.status !== 'unreachable' || useTls || isClosed) {
+            throw tcpError;
+        }
         transport = createUdpTransport({ native: platform.native, host, onError });
         session = null;
         description = await client.describe();
         const udpError = await setUpTrack(description.video, readPacket);
-        if (udpError) throw udpError;
+        if (udpError) {
+            throw udpError;
+        }
     }
 
     /** Resolves to the result of `parseSessionDescription`, with the `certificateFingerprint`. */
@@ -68,11 +76,17 @@ export function createRtspSession(platform, target, onError) {
     /** Starts delivery to the RTP readers. A refused audio track leaves the video playing. */
     async function play({ readVideoPacket, readAudioPacket }) {
         await setUpVideo(readVideoPacket);
-        if (readAudioPacket && description.audio) await setUpTrack(description.audio, readAudioPacket);
+        if (readAudioPacket && description.audio) {
+            await setUpTrack(description.audio, readAudioPacket);
+        }
         hasSentPlay = true;
         const response = await sendSessionRequest('PLAY', { Range: 'npt=0.000-' });
-        if (!isSuccessful(response)) throw createResponseError('PLAY', response);
-        if (isClosed) return;
+        if (!isSuccessful(response)) {
+            throw createResponseError('PLAY', response);
+        }
+        if (isClosed) {
+            return;
+        }
         stopKeepAlive = startKeepAlive({
             sessionTimeoutMs: session?.timeoutMs ?? DEFAULT_SESSION_TIMEOUT_SEC * 1000,
             ssrc: platform.getRandomBytes(4),

@@ -11,7 +11,9 @@ const ABSOLUTE_URL_PATTERN = /^rtsps?:\/\//i;
  */
 export function parseRtspUrl(url) {
     const match = URL_PATTERN.exec(url);
-    if (!match) return null;
+    if (!match) {
+        return null;
+    }
     const [, origin, rawScheme, ipv6Host, otherHost, port, path = ''] = match;
     const scheme = rawScheme.toLowerCase();
     return {
@@ -31,26 +33,40 @@ export function getEndpointKey(url) {
 
 /** Many cameras compare the password without decoding it, so only characters that would alter the URL are escaped. */
 export function insertPassword(url, password) {
-    if (!url.includes(PASSWORD_PLACEHOLDER)) return url;
+    if (!url.includes(PASSWORD_PLACEHOLDER)) {
+        return url;
+    }
     const escapedPassword = password.replace(/[^!-~]+|[&#?/;]|%(?=[\da-f]{2})/gi, encodeURIComponent);
     return url.split(PASSWORD_PLACEHOLDER).join(escapedPassword);
 }
 
 /** Resolves a Content-Base, Content-Location or Location value, which some cameras send without scheme or host. */
 export function resolveHeaderUrl(requestUrl, value) {
-    if (!value) return requestUrl;
-    if (ABSOLUTE_URL_PATTERN.test(value)) return value;
+    if (!value) {
+        return requestUrl;
+    }
+    if (ABSOLUTE_URL_PATTERN.test(value)) {
+        return value;
+    }
     const { origin, useTls } = parseRtspUrl(requestUrl);
     return value.startsWith('/') ? origin + value : `${useTls ? 'rtsps' : 'rtsp'}://${value}`;
 }
 
 /** Resolves an SDP control attribute. Cameras expect it appended to the base, even after a query, unlike RFC 3986. */
 export function resolveControlUrl(baseUrl, control) {
-    if (control === '' || control === '*') return baseUrl;
-    if (ABSOLUTE_URL_PATTERN.test(control)) return control;
-    if (control.startsWith('?')) return baseUrl + control;
+    if (control === '' || control === '*') {
+        return baseUrl;
+    }
+    if (ABSOLUTE_URL_PATTERN.test(control)) {
+        return control;
+    }
+    if (control.startsWith('?')) {
+        return baseUrl + control;
+    }
     const trimmedBaseUrl = baseUrl.replace(/\/$/, '');
     const base = parseRtspUrl(trimmedBaseUrl);
-    if (base && control.startsWith(`${base.path}/`)) return base.origin + control;
+    if (base && control.startsWith(`${base.path}/`)) {
+        return base.origin + control;
+    }
     return `${trimmedBaseUrl}/${control.replace(/^\//, '')}`;
 }

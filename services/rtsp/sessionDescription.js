@@ -40,10 +40,16 @@ const MAX_SETS_PER_KEY = 16;
 function normalizeLine(rawLine) {
     const line = rawLine.replace(/[\s\0]+/g, ' ').trim();
     const media = /^m ?= ?(\w+)\b\S* \S+ \S+ ?(.*)$/i.exec(line);
-    if (media) return [`m=${media[1].toLowerCase()} 0 RTP/AVP ${media[2]}`];
-    if (/^m ?=/i.test(line)) return ['m=invalid 0 RTP/AVP'];
+    if (media) {
+        return [`m=${media[1].toLowerCase()} 0 RTP/AVP ${media[2]}`];
+    }
+    if (/^m ?=/i.test(line)) {
+        return ['m=invalid 0 RTP/AVP'];
+    }
     const attribute = /^a ?= ?(rtpmap|fmtp|control) ?: ?(.*)$/i.exec(line);
-    if (attribute) return [`a=${attribute[1].toLowerCase()}:${attribute[2]}`];
+    if (attribute) {
+        return [`a=${attribute[1].toLowerCase()}:${attribute[2]}`];
+    }
     return /^(v=0|a=sendonly)$/i.test(line) ? [line.toLowerCase()] : [];
 }
 
@@ -82,17 +88,25 @@ function decodeParameterSets(text) {
 
 function readVideoFormat({ encoding, parameters }) {
     const codec = VIDEO_CODECS[encoding];
-    if (!codec) return null;
+    if (!codec) {
+        return null;
+    }
     const encodedSets = PARAMETER_SET_KEYS.flatMap((key) => parameters[key]?.split(',', MAX_SETS_PER_KEY) ?? []);
     return { codec, parameterSets: encodedSets.flatMap(decodeParameterSets) };
 }
 
 function readAudioFormat(format) {
     const { encoding, clockRate, channelCount } = format;
-    if (encoding === 'MPEG4-GENERIC') return readAacFormat(format);
-    if (encoding === 'MP4A-LATM') return readLatmFormat(format);
+    if (encoding === 'MPEG4-GENERIC') {
+        return readAacFormat(format);
+    }
+    if (encoding === 'MP4A-LATM') {
+        return readLatmFormat(format);
+    }
     const law = /^(?:PCM|G\.?711-?)([AU])$/.exec(encoding)?.[1];
-    if (!law) return null;
+    if (!law) {
+        return null;
+    }
     return { codec: law === 'A' ? 'pcma' : 'pcmu', sampleRate: clockRate ?? G711_SAMPLE_RATE, channelCount };
 }
 
@@ -101,14 +115,18 @@ function selectTrack(formats, readFormat) {
     for (const format of formats) {
         const fields = readFormat(format);
         const { payloadType, controlUrl } = format;
-        if (fields) return { track: { payloadType, controlUrl, ...fields }, unsupportedName: null };
+        if (fields) {
+            return { track: { payloadType, controlUrl, ...fields }, unsupportedName: null };
+        }
     }
     const encoding = formats[0]?.encoding.slice(0, MAX_DISPLAY_NAME_LENGTH) ?? null;
     return { track: null, unsupportedName: DISPLAY_NAMES[encoding] ?? encoding };
 }
 
 function getAudioCodecName(track) {
-    if (!track) return 'none';
+    if (!track) {
+        return 'none';
+    }
     return track.codec === 'aac' ? 'aac' : 'g711';
 }
 
@@ -120,7 +138,9 @@ function getAudioCodecName(track) {
  */
 export function parseSessionDescription(text, baseUrl) {
     const lines = text.split(/[\r\n]+/).flatMap(normalizeLine);
-    if (lines.length === 0) throw new RtspError('notFound', 'The DESCRIBE response contains no SDP');
+    if (lines.length === 0) {
+        throw new RtspError('notFound', 'The DESCRIBE response contains no SDP');
+    }
     if (lines.length > MAX_SDP_LINE_COUNT || lines.some((line) => line.length > MAX_SDP_LINE_LENGTH)) {
         const message = `The SDP exceeds ${MAX_SDP_LINE_COUNT} lines or ${MAX_SDP_LINE_LENGTH} characters in a line`;
         throw new RtspError('unreachable', message);
@@ -141,7 +161,9 @@ export function parseSessionDescription(text, baseUrl) {
         unsupportedCodec: video.unsupportedName,
         unsupportedAudioCodec: audio.unsupportedName,
     };
-    if (!video.track) throw new RtspError('unsupported', 'The SDP has no H.264 or H.265 track', codecs);
+    if (!video.track) {
+        throw new RtspError('unsupported', 'The SDP has no H.264 or H.265 track', codecs);
+    }
     const controlUrl = resolveControlUrl(baseUrl, String(session.control ?? ''));
     return { controlUrl, video: video.track, audio: audio.track, codecs };
 }

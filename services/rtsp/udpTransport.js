@@ -13,7 +13,9 @@ export function createUdpTransport({ native, host, onError }) {
     let isClosed = false;
 
     async function bindSocket(port) {
-        if (isClosed) throw new RtspError('unreachable', 'The UDP transport was closed');
+        if (isClosed) {
+            throw new RtspError('unreachable', 'The UDP transport was closed');
+        }
         const socket = new native.UdpSocket();
         sockets.add(socket);
         return { socket, port: await socket.bind(port) };
@@ -27,7 +29,9 @@ export function createUdpTransport({ native, host, onError }) {
             const second = await bindSocket(isEven ? first.port + 1 : first.port - 1);
             return isEven ? [first, second] : [second, first];
         } catch (error) {
-            if (attemptCount === MAX_BIND_ATTEMPTS) throw error;
+            if (attemptCount === MAX_BIND_ATTEMPTS) {
+                throw error;
+            }
             return bindPortPair(attemptCount + 1);
         }
     }
@@ -38,11 +42,14 @@ export function createUdpTransport({ native, host, onError }) {
         let source = ipaddr.IPv4.isValid(host) ? host : null;
         while (!isClosed) {
             const datagrams = await socket.receive();
-            if (!datagrams) return;
+            if (!datagrams) {
+                return;
+            }
             for (const datagram of datagrams) {
                 source ??= datagram.host;
-                if (!isClosed && (datagram.host === source || datagram.host === announcedSource))
+                if (!isClosed && (datagram.host === source || datagram.host === announcedSource)) {
                     addPacket(datagram.data);
+                }
             }
         }
     }
@@ -51,7 +58,9 @@ export function createUdpTransport({ native, host, onError }) {
         const [rtp, rtcp] = await bindPortPair();
 
         function acceptAnswer(answer) {
-            if (isClosed) return false;
+            if (isClosed) {
+                return false;
+            }
             receivePackets(rtp.socket, /source=([\d.]+)/i.exec(answer)?.[1], readPacket).catch(onError);
             const [, rtpPort, rtcpPort] = /server_port=([1-9]\d*)(?:-([1-9]\d*))?/i.exec(answer) ?? [];
             if (rtpPort) {

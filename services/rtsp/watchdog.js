@@ -15,13 +15,18 @@ export function createWatchdog(onTimeout) {
 
     function handleTimer() {
         timer = null;
-        if (deadline > timerTime) startTimer();
-        else onTimeout();
+        if (deadline > timerTime) {
+            startTimer();
+        } else {
+            onTimeout();
+        }
     }
 
     function restart(timeoutMs) {
         deadline = performance.now() + timeoutMs;
-        if (timer === null || deadline < timerTime) startTimer();
+        if (timer === null || deadline < timerTime) {
+            startTimer();
+        }
     }
 
     function stop() {

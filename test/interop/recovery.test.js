@@ -1,5 +1,5 @@
-import { findFreePort } from '../../dev/server/bundlerProxy';
 import { openNodeStream, waitForStatus } from '../../dev/node/nodeStreams';
+import { findFreePort } from '../../dev/server/bundlerProxy';
 import { serveSource } from './support';
 
 let stream;

@@ -36,6 +36,8 @@ export function buildDevice(type, characteristics = {}, fields = {}) {
 /** Builds a Snapshot of a device that has a characteristic for each key of `values`. */
 export function buildSnapshot(type, values = {}, { status = 'ready', error = null, characteristics, ...fields } = {}) {
     const device = buildDevice(type, { ...mapValues(values, () => ({})), ...characteristics }, fields);
-    if (status === 'notFound') return { id: device.id, device: null, status, values: {}, error };
+    if (status === 'notFound') {
+        return { id: device.id, device: null, status, values: {}, error };
+    }
     return { id: device.id, device, status, values, error };
 }

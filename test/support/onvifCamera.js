@@ -57,9 +57,15 @@ function buildOperationResponse(operation, path, xml, { profilesByVersion, servi
         const entries = Object.keys(profilesByVersion).map((key) => [key, getServiceUrl(key)]);
         return responses.buildServicesResponse(Object.fromEntries(entries));
     }
-    if (operation === 'GetCapabilities') return responses.buildCapabilitiesResponse(getServiceUrl(1));
-    if (operation === 'GetProfiles' && profiles) return responses.buildProfilesResponse(version, profiles);
-    if (operation === 'GetStreamUri' && profile) return responses.buildStreamUriResponse(version, profile.uri);
+    if (operation === 'GetCapabilities') {
+        return responses.buildCapabilitiesResponse(getServiceUrl(1));
+    }
+    if (operation === 'GetProfiles' && profiles) {
+        return responses.buildProfilesResponse(version, profiles);
+    }
+    if (operation === 'GetStreamUri' && profile) {
+        return responses.buildStreamUriResponse(version, profile.uri);
+    }
     return null;
 }
 

@@ -22,7 +22,9 @@ export async function startTestHome(options = {}) {
         network: { onReconnect: (listener) => addListener('reconnect', listener) },
         appState: { addEventListener: (_, listener) => ({ remove: addListener('appState', listener) }) },
     });
-    if (native.hasRequestedAccess()) await requestHomeAccess();
+    if (native.hasRequestedAccess()) {
+        await requestHomeAccess();
+    }
     return {
         home,
         native,

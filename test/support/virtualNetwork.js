@@ -20,9 +20,13 @@ export function createVirtualNetwork() {
         async connect({ host, port, ...options }) {
             network.openSockets.add(this);
             network.dialedHosts.add(host);
-            if (network.isDenied) throw createNativeError('ERR_LOCAL_NETWORK_DENIED', 'Access is denied');
+            if (network.isDenied) {
+                throw createNativeError('ERR_LOCAL_NETWORK_DENIED', 'Access is denied');
+            }
             const route = servers.find((entry) => entry.host === host && entry.port === port);
-            if (route) return super.connect({ ...options, host: '127.0.0.1', port: route.server.port });
+            if (route) {
+                return super.connect({ ...options, host: '127.0.0.1', port: route.server.port });
+            }
             const hostExists = [...servers, ...probeResponses].some((entry) => entry.host === host);
             throw createNativeError(hostExists ? 'ERR_CONNECTION_FAILED' : 'ERR_TIMEOUT', 'No connection');
         }
@@ -52,7 +56,9 @@ export function createVirtualNetwork() {
 
         async receive() {
             while (network.openSockets.has(this)) {
-                if (this.datagrams.length > 0) return this.datagrams.splice(0);
+                if (this.datagrams.length > 0) {
+                    return this.datagrams.splice(0);
+                }
                 await new Promise((resolve) => (this.resumeReceive = resolve));
             }
             return null;

@@ -18,7 +18,9 @@ function sampleChannel({ width, height, pixels }, x, y, channel) {
 
 function swayFoliage(frame, image, phase) {
     image.sway.forEach((amplitude, pixelIndex) => {
-        if (amplitude === 0) return;
+        if (amplitude === 0) {
+            return;
+        }
         const x = pixelIndex % image.width;
         const y = Math.floor(pixelIndex / image.width);
         const offset = 0.6 * amplitude * Math.sin(2 * Math.PI * (phase + sampleNoise(x / 90, y / 90)));
@@ -52,6 +54,8 @@ function drawPetal(frame, { width, height }, petalIndex, phase) {
 export function animateFrame(image, phase) {
     const frame = image.pixels.slice();
     swayFoliage(frame, image, phase);
-    for (let petalIndex = 0; petalIndex < PETAL_COUNT; petalIndex += 1) drawPetal(frame, image, petalIndex, phase);
+    for (let petalIndex = 0; petalIndex < PETAL_COUNT; petalIndex += 1) {
+        drawPetal(frame, image, petalIndex, phase);
+    }
     return frame;
 }

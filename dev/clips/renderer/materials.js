@@ -17,7 +17,9 @@ export function createMaterial(hex, { getShade = () => 1, sway = 0, reflectance 
 function shadeCourses(u, v, jointU, jointV) {
     const row = Math.floor(v);
     const staggeredU = u + row * 0.43;
-    if (getFraction(staggeredU) < jointU || getFraction(v) < jointV) return 0.36;
+    if (getFraction(staggeredU) < jointU || getFraction(v) < jointV) {
+        return 0.36;
+    }
     return 0.74 + 0.42 * hashCell(Math.floor(staggeredU), row);
 }
 

@@ -38,7 +38,9 @@ export function createShrub([x, y, z], radius, petals = null) {
     const center = [x, y + radius * 0.75, z];
     const radii = [radius, radius * 0.88, radius];
     const foliage = createFoliage(center, radii, 0.015 + radius * 0.06, DARK_LEAVES, 26);
-    if (!petals) return foliage;
+    if (!petals) {
+        return foliage;
+    }
     const flowerRadii = scale([1, 0.8, 1], radius * 0.15);
     const flowers = times(46, () => {
         const direction = mapToSphere(getRandom(0, 0.62), getRandom());

@@ -47,7 +47,9 @@ function denoisePixel(tracedPixels, pixelIndex, width) {
     for (let row = -DENOISE_RADIUS; row <= DENOISE_RADIUS; row += 1) {
         for (let column = -DENOISE_RADIUS; column <= DENOISE_RADIUS; column += 1) {
             const neighbor = tracedPixels[pixelIndex + row * width + column];
-            if (neighbor?.face === face) neighborLights.push(neighbor.bounceLight);
+            if (neighbor?.face === face) {
+                neighborLights.push(neighbor.bounceLight);
+            }
         }
     }
     return add(color, multiply(albedo, subtract(averageVectors(neighborLights), bounceLight)));

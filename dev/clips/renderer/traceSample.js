@@ -35,7 +35,9 @@ function traceSunlight(hierarchy, { point, normal, material }, sunDirection) {
 
 function traceBounce(hierarchy, origin, direction, sunDirection) {
     const ray = castRay(hierarchy, origin, direction);
-    if (!ray.face) return SKY_LIGHT;
+    if (!ray.face) {
+        return SKY_LIGHT;
+    }
     const surface = getSurface(ray);
     const intensity = traceSunlight(hierarchy, surface, sunDirection);
     return multiply(surface.color, addScaled(AMBIENT_LIGHT, SUN_COLOR, intensity));
@@ -44,8 +46,9 @@ function traceBounce(hierarchy, origin, direction, sunDirection) {
 /** Returns the `color` seen along `direction`, with the `albedo` and `bounceLight` whose product is its noisy part. */
 export function traceSample(hierarchy, view, direction, scatter) {
     const ray = castRay(hierarchy, view.position, direction);
-    if (!ray.face)
+    if (!ray.face) {
         return { color: getSkyColor(direction), albedo: [0, 0, 0], bounceLight: SKY_LIGHT, sway: 0, face: null };
+    }
     const surface = getSurface(ray);
     const { point, normal, material } = surface;
     const sunDirection = normalize(addScaled(normalize(view.sunDirection), scatter, SUN_ANGULAR_RADIUS));

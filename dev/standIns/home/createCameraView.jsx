@@ -13,7 +13,9 @@ export function createCameraView(cameraStore) {
     return function CameraView({ cameraId, mode, contentFit = 'cover', onAspectRatioChange, style }) {
         const source = useStore(cameraStore, (cameras) => {
             const { isStreaming, snapshotCount } = cameras[cameraId] ?? IDLE_CAMERA_STATE;
-            if (mode === 'live' && isStreaming) return 'stream';
+            if (mode === 'live' && isStreaming) {
+                return 'stream';
+            }
             return snapshotCount > 0 ? 'snapshot' : null;
         });
         const reportAspectRatio = useEffectEvent(() =>
@@ -21,7 +23,9 @@ export function createCameraView(cameraStore) {
         );
 
         useEffect(() => {
-            if (source) reportAspectRatio();
+            if (source) {
+                reportAspectRatio();
+            }
         }, [source]);
 
         return (

@@ -9,9 +9,13 @@ export function createFaultInjector({ initialLatencyMs, isReachable }) {
     let latencyMs = initialLatencyMs;
 
     async function awaitResponse(deviceId) {
-        if (latencyMs > 0) await delay(latencyMs);
+        if (latencyMs > 0) {
+            await delay(latencyMs);
+        }
         await stalls.get(deviceId)?.promise;
-        if (!isReachable(deviceId)) throw createHomeError(HOME_ERROR_CODES.unreachable, `"${deviceId}" is unreachable`);
+        if (!isReachable(deviceId)) {
+            throw createHomeError(HOME_ERROR_CODES.unreachable, `"${deviceId}" is unreachable`);
+        }
     }
 
     return {
@@ -44,8 +48,11 @@ export function createFaultInjector({ initialLatencyMs, isReachable }) {
             },
 
             setRefusing(deviceId, isRefusing = true) {
-                if (isRefusing) refusingIds.add(deviceId);
-                else refusingIds.delete(deviceId);
+                if (isRefusing) {
+                    refusingIds.add(deviceId);
+                } else {
+                    refusingIds.delete(deviceId);
+                }
             },
 
             getFaults: (deviceId) => ({

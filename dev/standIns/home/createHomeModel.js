@@ -10,10 +10,14 @@ import { createHomeError, HOME_ERROR_CODES } from '../../../services/home/homeEr
 export function createHomeModel(homes) {
     const accessoriesByChildId = new Map();
     for (const accessory of homes.flatMap((home) => home.accessories)) {
-        for (const camera of accessory.cameras) accessoriesByChildId.set(camera.id, accessory);
+        for (const camera of accessory.cameras) {
+            accessoriesByChildId.set(camera.id, accessory);
+        }
         for (const service of accessory.services) {
             accessoriesByChildId.set(service.id, accessory);
-            for (const { id } of service.characteristics) accessoriesByChildId.set(id, accessory);
+            for (const { id } of service.characteristics) {
+                accessoriesByChildId.set(id, accessory);
+            }
         }
     }
     const scenes = new Map(homes.flatMap((home) => home.scenes).map((scene) => [scene.id, scene]));
@@ -25,7 +29,9 @@ export function createHomeModel(homes) {
     );
 
     function requireItem(item, id) {
-        if (!item) throw createHomeError(HOME_ERROR_CODES.notFound, `Nothing in the home has the id "${id}"`);
+        if (!item) {
+            throw createHomeError(HOME_ERROR_CODES.notFound, `Nothing in the home has the id "${id}"`);
+        }
         return item;
     }
 

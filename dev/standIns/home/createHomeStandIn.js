@@ -7,9 +7,13 @@ import { prefixHomeIds } from './rawHomeBuilders';
 const DEFAULT_LATENCY_MS = 20;
 
 function createHomes(query) {
-    if (query.get('home') === 'none') return [];
+    if (query.get('home') === 'none') {
+        return [];
+    }
     const homes = [growHome(createDemoHome(), Number(query.get('homeSize')))];
-    if (query.get('home') === 'several') homes.push(createSecondDemoHome());
+    if (query.get('home') === 'several') {
+        homes.push(createSecondDemoHome());
+    }
     const idPrefix = query.get('idPrefix');
     return idPrefix ? homes.map((home) => prefixHomeIds(home, idPrefix)) : homes;
 }

@@ -34,15 +34,21 @@ export function createInMemoryCameras({ faults, emitEvent }) {
             const token = {};
             startTokens.set(cameraId, token);
             await faults.awaitAcceptance(cameraId);
-            if (startTokens.get(cameraId) !== token) throw createFailure(`The start of "${cameraId}" was cancelled`);
+            if (startTokens.get(cameraId) !== token) {
+                throw createFailure(`The start of "${cameraId}" was cancelled`);
+            }
             updateCamera(cameraId, { isStreaming: true, audioMode: 'muted' });
         },
 
         stopStream: async (cameraId) => endStream(cameraId),
 
         async setStreamAudio(cameraId, audioMode) {
-            if (!getCameraState(cameraId).isStreaming) throw createFailure(`"${cameraId}" is not streaming`);
-            if (audioMode === 'talk' && !hasMicrophoneAccess) throw createFailure('Microphone access is not granted');
+            if (!getCameraState(cameraId).isStreaming) {
+                throw createFailure(`"${cameraId}" is not streaming`);
+            }
+            if (audioMode === 'talk' && !hasMicrophoneAccess) {
+                throw createFailure('Microphone access is not granted');
+            }
             updateCamera(cameraId, { audioMode });
         },
 
@@ -62,7 +68,9 @@ export function createInMemoryCameras({ faults, emitEvent }) {
         },
 
         dropStream(cameraId) {
-            if (!getCameraState(cameraId).isStreaming) return;
+            if (!getCameraState(cameraId).isStreaming) {
+                return;
+            }
             endStream(cameraId);
             emitEvent('onStreamStop', { cameraId });
         },

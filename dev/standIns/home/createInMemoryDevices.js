@@ -22,7 +22,9 @@ export function createInMemoryDevices({ getModel, faults, emitEvent, onWrite }) 
     /** Changes a value at the device. It raises an event only if the app has enabled its notification. */
     function setValue(deviceId, name, value, { isSilent = false } = {}) {
         const characteristic = getModel().getDevice(deviceId).rawCharacteristics[name];
-        if (!characteristic) throw new Error(`"${deviceId}" has no characteristic "${name}"`);
+        if (!characteristic) {
+            throw new Error(`"${deviceId}" has no characteristic "${name}"`);
+        }
         characteristic.value = value;
         if (!isSilent && notifyingIds.has(characteristic.id) && getModel().isReachable(deviceId)) {
             emitEvent('onValueChange', { characteristicId: characteristic.id, value });
@@ -31,14 +33,18 @@ export function createInMemoryDevices({ getModel, faults, emitEvent, onWrite }) 
 
     function applyStep(device, { values }) {
         for (const [name, value] of Object.entries(values)) {
-            if (device.rawCharacteristics[name]) setValue(device.id, name, value);
+            if (device.rawCharacteristics[name]) {
+                setValue(device.id, name, value);
+            }
         }
     }
 
     function runSteps(motorId, device, [step, ...remainingSteps]) {
         clearTimeout(motionTimers.get(motorId));
         motionTimers.delete(motorId);
-        if (!step) return;
+        if (!step) {
+            return;
+        }
         const timer = setTimeout(() => {
             applyStep(device, step);
             runSteps(motorId, device, remainingSteps);
@@ -51,8 +57,11 @@ export function createInMemoryDevices({ getModel, faults, emitEvent, onWrite }) 
         const { device, name, characteristic } = getModel().locateCharacteristic(characteristicId);
         characteristic.value = value;
         const steps = planMotion(device.type, name, getModel().getValues(device.id));
-        if (isInstant) steps.forEach((step) => applyStep(device, step));
-        else runSteps(name === 'targetTilt' ? characteristicId : device.id, device, steps);
+        if (isInstant) {
+            steps.forEach((step) => applyStep(device, step));
+        } else {
+            runSteps(name === 'targetTilt' ? characteristicId : device.id, device, steps);
+        }
     }
 
     const functions = {
@@ -80,8 +89,11 @@ export function createInMemoryDevices({ getModel, faults, emitEvent, onWrite }) 
         async setNotificationEnabled(characteristicId, isEnabled) {
             notifyingIds.delete(characteristicId);
             const { device } = getModel().locateCharacteristic(characteristicId);
-            if (isEnabled && getModel().isReachable(device.id)) notifyingIds.add(characteristicId);
-            else if (isEnabled) throw createHomeError(HOME_ERROR_CODES.unreachable, `"${device.id}" is unreachable`);
+            if (isEnabled && getModel().isReachable(device.id)) {
+                notifyingIds.add(characteristicId);
+            } else if (isEnabled) {
+                throw createHomeError(HOME_ERROR_CODES.unreachable, `"${device.id}" is unreachable`);
+            }
         },
 
         async executeScene(sceneId) {

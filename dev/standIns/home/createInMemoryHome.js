@@ -27,7 +27,9 @@ export function createInMemoryHome({
     const devices = createInMemoryDevices({ getModel: () => model, faults, emitEvent: emitter.emit, onWrite });
 
     for (const [characteristicId, value] of savedWrites) {
-        if (model.hasId(characteristicId)) devices.applyWrite(characteristicId, value, { isInstant: true });
+        if (model.hasId(characteristicId)) {
+            devices.applyWrite(characteristicId, value, { isInstant: true });
+        }
     }
 
     function setHomes(nextHomes) {
@@ -39,8 +41,12 @@ export function createInMemoryHome({
     function setUnreachable(deviceId, isUnreachable = true, { isSilent = false } = {}) {
         const accessory = model.getAccessory(deviceId);
         accessory.isReachable = !isUnreachable;
-        if (isUnreachable) accessory.cameras.forEach(({ id }) => cameras.controls.dropStream(id));
-        if (!isSilent) emitter.emit('onReachabilityChange', { accessoryId: accessory.id, isReachable: !isUnreachable });
+        if (isUnreachable) {
+            accessory.cameras.forEach(({ id }) => cameras.controls.dropStream(id));
+        }
+        if (!isSilent) {
+            emitter.emit('onReachabilityChange', { accessoryId: accessory.id, isReachable: !isUnreachable });
+        }
     }
 
     const controls = {
@@ -91,7 +97,9 @@ export function createInMemoryHome({
         loadHome: async (homeId) => model.getHome(homeId),
 
         async listHomes() {
-            if (!access.hasRequestedAccess) onAccessRequest();
+            if (!access.hasRequestedAccess) {
+                onAccessRequest();
+            }
             access.hasRequestedAccess = true;
             const visibleHomes = access.isAuthorized ? model.homes : [];
             return { isAuthorized: access.isAuthorized, homes: visibleHomes.map(({ id, name }) => ({ id, name })) };

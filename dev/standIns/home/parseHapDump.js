@@ -111,7 +111,9 @@ export function convertHapDump(dump) {
 
 /** Parses the bytes of a dump file, which is JSON in UTF-8. */
 export function parseHapDump(bytes) {
-    if (bytes.length > MAX_DUMP_BYTES) throw new Error('The file is larger than the limit of 50 MB');
+    if (bytes.length > MAX_DUMP_BYTES) {
+        throw new Error('The file is larger than the limit of 50 MB');
+    }
     try {
         return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
     } catch (error) {

@@ -20,7 +20,9 @@ function planTravel(target, { currentPosition }) {
 }
 
 function planDoor(target, { currentDoorState }) {
-    if (target === currentDoorState) return [];
+    if (target === currentDoorState) {
+        return [];
+    }
     const movingState = target === DOOR_STATES.open ? DOOR_STATES.opening : DOOR_STATES.closing;
     return [
         { delayMs: 0, values: { currentDoorState: movingState } },
@@ -30,7 +32,9 @@ function planDoor(target, { currentDoorState }) {
 
 /** Returns 0 for idle, 1 for heating or 2 for cooling. */
 function getClimateDemand(temperature, heatBelow, coolAbove) {
-    if (temperature < heatBelow) return 1;
+    if (temperature < heatBelow) {
+        return 1;
+    }
     return temperature > coolAbove ? 2 : 0;
 }
 

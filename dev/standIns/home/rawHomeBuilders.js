@@ -64,7 +64,9 @@ export function buildHome({ id = 'home', name = 'Home', accessories = [], groups
 /** Returns a copy of `home` with `prefix` before every id, as another device of the same account would list it. */
 export function prefixHomeIds(home, prefix) {
     return JSON.parse(JSON.stringify(home), (key, value) => {
-        if (key === 'id' || key === 'characteristicId') return prefix + value;
+        if (key === 'id' || key === 'characteristicId') {
+            return prefix + value;
+        }
         return key.endsWith('Ids') ? value.map((id) => prefix + id) : value;
     });
 }

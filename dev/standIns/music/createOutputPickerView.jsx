@@ -1,4 +1,4 @@
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import { showToast } from '../../../stores/toastStore';
 
 /** Returns a stand-in for the system's AirPlay button, which calls `onOpen` when it is pressed. */

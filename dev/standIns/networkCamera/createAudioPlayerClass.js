@@ -44,18 +44,24 @@ export function createAudioPlayerClass(state) {
         play(frame) {
             this.assertNotReleased();
             assertBytes(frame, 'frame');
-            if (this.webDecoder?.state !== 'configured') this.openWebDecoder();
+            if (this.webDecoder?.state !== 'configured') {
+                this.openWebDecoder();
+            }
             this.webDecoder.decode(new EncodedAudioChunk({ type: 'key', timestamp: 0, data: frame }));
         }
 
         release() {
-            if (!state.openAudioPlayers.delete(this)) return;
+            if (!state.openAudioPlayers.delete(this)) {
+                return;
+            }
             this.closeWebDecoder();
             this.context.close();
         }
 
         assertNotReleased() {
-            if (!state.openAudioPlayers.has(this)) throw new Error('The AudioPlayer was used after release()');
+            if (!state.openAudioPlayers.has(this)) {
+                throw new Error('The AudioPlayer was used after release()');
+            }
         }
 
         openWebDecoder() {
@@ -70,13 +76,19 @@ export function createAudioPlayerClass(state) {
         }
 
         closeWebDecoder() {
-            if (this.webDecoder?.state === 'configured') this.webDecoder.close();
+            if (this.webDecoder?.state === 'configured') {
+                this.webDecoder.close();
+            }
         }
 
         scheduleBuffer(buffer) {
             const { currentTime } = this.context;
-            if (this.nextStartTime - currentTime > MAX_QUEUED_SECONDS) return;
-            if (this.nextStartTime <= currentTime) this.nextStartTime = currentTime + JITTER_BUFFER_SECONDS;
+            if (this.nextStartTime - currentTime > MAX_QUEUED_SECONDS) {
+                return;
+            }
+            if (this.nextStartTime <= currentTime) {
+                this.nextStartTime = currentTime + JITTER_BUFFER_SECONDS;
+            }
             const source = new AudioBufferSourceNode(this.context, { buffer });
             source.connect(this.context.destination);
             source.start(this.nextStartTime);

@@ -19,7 +19,9 @@ export function createNetworkCameraStandIn({ query, files }) {
 
     function setLocalNetworkDenied(isDenied) {
         state.isLocalNetworkDenied = isDenied;
-        if (isDenied) closeSockets();
+        if (isDenied) {
+            closeSockets();
+        }
     }
 
     return {

@@ -4,7 +4,9 @@ import { openRelayChannel } from './openRelayChannel';
 /** TcpSocket and UdpSocket over the relay. `state` holds `isLocalNetworkDenied` and the set `openSockets`. */
 export function createSocketClasses(state) {
     function assertLocalNetworkAllowed(errorCode) {
-        if (!state.isLocalNetworkDenied) return;
+        if (!state.isLocalNetworkDenied) {
+            return;
+        }
         throw createNativeError(errorCode, 'Local network access is denied');
     }
 
@@ -13,7 +15,9 @@ export function createSocketClasses(state) {
         isClosed = false;
 
         async callRelay(method, ...args) {
-            if (this.isClosed) throw createNativeError('ERR_CLOSED', 'The socket is closed');
+            if (this.isClosed) {
+                throw createNativeError('ERR_CLOSED', 'The socket is closed');
+            }
             this.channel ??= openRelayChannel(this.protocol);
             state.openSockets.add(this);
             return this.channel.call(method, ...args);
@@ -24,7 +28,9 @@ export function createSocketClasses(state) {
             try {
                 return await this.callRelay(method);
             } catch (error) {
-                if (this.isClosed) return null;
+                if (this.isClosed) {
+                    return null;
+                }
                 throw error;
             }
         }

@@ -49,15 +49,21 @@ export function createVideoDecoderClass(state, files) {
             this.assertOpen();
             assertBytes(frame, 'frame');
             if (this.webDecoder?.state !== 'configured') {
-                if (!this.format || !isKeyframe) return false;
+                if (!this.format || !isKeyframe) {
+                    return false;
+                }
                 this.openWebDecoder();
             }
             const queuedCount = this.webDecoder.decodeQueueSize;
             const queuedDisplayedCount = Math.min(queuedCount, this.displayedTimestamps.size);
-            if (queuedCount >= MAX_QUEUED_FRAMES || queuedDisplayedCount >= MAX_QUEUED_DISPLAYED_FRAMES) return false;
+            if (queuedCount >= MAX_QUEUED_FRAMES || queuedDisplayedCount >= MAX_QUEUED_DISPLAYED_FRAMES) {
+                return false;
+            }
 
             const timestamp = this.nextTimestamp++;
-            if (shouldDisplay) this.displayedTimestamps.add(timestamp);
+            if (shouldDisplay) {
+                this.displayedTimestamps.add(timestamp);
+            }
             const data = convertToAnnexB(frame, isKeyframe ? this.format.parameterSets : []);
             try {
                 this.webDecoder.decode(new EncodedVideoChunk({ type: isKeyframe ? 'key' : 'delta', timestamp, data }));
@@ -71,7 +77,9 @@ export function createVideoDecoderClass(state, files) {
 
         async saveFrame(path, maxDimension) {
             this.assertOpen();
-            if (!this.picture) return false;
+            if (!this.picture) {
+                return false;
+            }
             await files.writeBytes(path, await encodeJpeg(this.picture, maxDimension));
             return true;
         }
@@ -86,12 +94,16 @@ export function createVideoDecoderClass(state, files) {
         /** For the view: calls `render` with the latest VideoFrame, now and for each new one. Returns a detach function. */
         attachRenderer(render) {
             this.renderers.add(render);
-            if (this.picture) render(this.picture);
+            if (this.picture) {
+                render(this.picture);
+            }
             return () => this.renderers.delete(render);
         }
 
         assertOpen() {
-            if (!state.openDecoders.has(this)) throw new Error('The VideoDecoder was used after close()');
+            if (!state.openDecoders.has(this)) {
+                throw new Error('The VideoDecoder was used after close()');
+            }
         }
 
         openWebDecoder() {
@@ -104,19 +116,27 @@ export function createVideoDecoderClass(state, files) {
         }
 
         closeWebDecoder() {
-            if (this.webDecoder?.state === 'configured') this.webDecoder.close();
+            if (this.webDecoder?.state === 'configured') {
+                this.webDecoder.close();
+            }
         }
 
         handlePicture(picture) {
             this.picture?.close();
             this.picture = picture;
             state.decodedFrameCount += 1;
-            if (!this.displayedTimestamps.delete(picture.timestamp)) return;
+            if (!this.displayedTimestamps.delete(picture.timestamp)) {
+                return;
+            }
 
             this.renderers.forEach((render) => render(picture));
-            if (this.renderers.size > 0) state.displayedFrameCount += 1;
+            if (this.renderers.size > 0) {
+                state.displayedFrameCount += 1;
+            }
             const { displayWidth: width, displayHeight: height } = picture;
-            if (this.reportedSize?.width === width && this.reportedSize?.height === height) return;
+            if (this.reportedSize?.width === width && this.reportedSize?.height === height) {
+                return;
+            }
             this.reportedSize = { width, height };
             this.emitter.emit('onPicture', { width, height });
         }

@@ -14,7 +14,9 @@ const roundDownToEven = (length) => length - (length % 2);
 
 /** Encodes the JPEG files at `framePaths` as an MP4 with the first frame's size. */
 export async function encodeMp4({ framePaths, outputPath, framesPerSecond }, files) {
-    if (framePaths.length === 0) throw new Error('framePaths must not be empty');
+    if (framePaths.length === 0) {
+        throw new Error('framePaths must not be empty');
+    }
     const loadFrame = async (path) => createImageBitmap(new Blob([await files.readBytes(path)]));
 
     const firstFrame = await loadFrame(framePaths[0]);

@@ -5,7 +5,9 @@ import { createNativeError } from './nativeErrors';
 async function fetchSocketUrl(protocol) {
     // A POST, because browsers omit the Origin header from a same-origin GET.
     const response = await fetch(TOKEN_PATH, { method: 'POST' });
-    if (!response.ok) throw new Error(`${TOKEN_PATH} returned status ${response.status}`);
+    if (!response.ok) {
+        throw new Error(`${TOKEN_PATH} returned status ${response.status}`);
+    }
     return `ws://${window.location.host}${SOCKET_PATHS[protocol]}?token=${await response.text()}`;
 }
 
@@ -27,12 +29,17 @@ export function openRelayChannel(protocol) {
         const { id, result, error } = decodeMessage(new Uint8Array(data));
         const { resolve, reject } = pendingCalls.get(id);
         pendingCalls.delete(id);
-        if (error) reject(createNativeError(error.code, error.message));
-        else resolve(result);
+        if (error) {
+            reject(createNativeError(error.code, error.message));
+        } else {
+            resolve(result);
+        }
     }
 
     function connect(url) {
-        if (closeError) return;
+        if (closeError) {
+            return;
+        }
         webSocket = new WebSocket(url);
         webSocket.binaryType = 'arraybuffer';
         webSocket.onopen = () => pendingCalls.forEach(({ message }) => webSocket.send(message));
@@ -46,10 +53,14 @@ export function openRelayChannel(protocol) {
 
     return {
         call(method, ...args) {
-            if (closeError) return Promise.reject(closeError);
+            if (closeError) {
+                return Promise.reject(closeError);
+            }
             const id = nextCallId++;
             const message = encodeMessage({ id, method, args });
-            if (webSocket?.readyState === WebSocket.OPEN) webSocket.send(message);
+            if (webSocket?.readyState === WebSocket.OPEN) {
+                webSocket.send(message);
+            }
             return new Promise((resolve, reject) => pendingCalls.set(id, { message, resolve, reject }));
         },
         close: () => close(createNativeError('ERR_CLOSED', 'The socket is closed')),

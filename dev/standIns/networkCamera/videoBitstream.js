@@ -7,9 +7,13 @@ const H265_CODEC_STRING = 'hev1.1.6.L153.B0';
 
 /** The WebCodecs codec string for `codec` ('h264' or 'h265'). */
 export function getCodecString(codec, parameterSets) {
-    if (codec === 'h265') return H265_CODEC_STRING;
+    if (codec === 'h265') {
+        return H265_CODEC_STRING;
+    }
     const sps = parameterSets.find((unit) => (unit[0] & 0x1f) === H264_SPS_TYPE);
-    if (!sps) throw new Error('parameterSets must contain an H.264 SPS');
+    if (!sps) {
+        throw new Error('parameterSets must contain an H.264 SPS');
+    }
     return `avc1.${bytesToHex(sps.subarray(1, 4))}`;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
 import useTheme from '../../../hooks/useTheme';
-import { getStateAppearance } from '../stateAppearance';
+import { getStateAppearance } from '../utils/stateAppearance';
 
 /** The large icon and wording at the top of a lock's or the alarm's sheet. */
 export default function StateBanner({ state, tile }) {

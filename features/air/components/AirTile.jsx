@@ -1,12 +1,12 @@
-import TileFrame from '../../../components/TileFrame';
-import { useDevice } from '../../../hooks/useDevice';
+import TileFrame from '../../../components/tile/TileFrame';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { formatNumber } from '../../../utils/format';
 import ChartTileContent from '../../history/components/ChartTileContent';
 import { openHistoryPanel } from '../../history/openHistoryPanel';
-import { describeAir, getAirHeadline, listAirQuantities, listPollutants } from '../airReadings';
 import definition from '../definition';
+import { describeAir, getAirHeadline, listAirQuantities, listPollutants } from '../utils/airReadings';
 
 export default function AirTile({ tile }) {
     const theme = useTheme();

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Touchable from '../../../components/controls/Touchable';
 import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getContrastingColor } from '../../../utils/color';

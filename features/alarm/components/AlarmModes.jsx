@@ -5,11 +5,11 @@ import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import { planCellGrid } from '../../../utils/tileLayout';
-import { getUnavailableTextKey } from '../../access/accessStates';
 import { usePendingCommand } from '../../access/sendAccessCommand';
-import { getStateAppearance } from '../../access/stateAppearance';
+import { getUnavailableTextKey } from '../../access/utils/accessStates';
+import { getStateAppearance } from '../../access/utils/stateAppearance';
 import { setAlarmMode } from '../alarmCommands';
-import { listAlarmModes } from '../alarmState';
+import { listAlarmModes } from '../utils/alarmState';
 import AlarmModeButton from './AlarmModeButton';
 
 const GAP = 6;

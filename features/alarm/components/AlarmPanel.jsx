@@ -1,11 +1,11 @@
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
-import { useDevice } from '../../../hooks/useDevice';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
+import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
 import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
-import { useDeviceName } from '../../access/useDeviceName';
-import { getAlarmState } from '../alarmState';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
+import { getAlarmState } from '../utils/alarmState';
 import AlarmModes from './AlarmModes';
 
 /** The width is that of the narrowest phone. The buttons stretch in a wider sheet. */

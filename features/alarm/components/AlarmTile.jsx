@@ -1,12 +1,12 @@
-import TileFrame from '../../../components/TileFrame';
-import TileSplit from '../../../components/TileSplit';
-import TileSummary from '../../../components/TileSummary';
-import { useDevice } from '../../../hooks/useDevice';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileSplit from '../../../components/tile/TileSplit';
+import TileSummary from '../../../components/tile/TileSummary';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
-import { getStateAppearance } from '../../access/stateAppearance';
-import { getAlarmState, listAlarmModes } from '../alarmState';
+import { getStateAppearance } from '../../access/utils/stateAppearance';
 import { openAlarmPanel } from '../openAlarmPanel';
+import { getAlarmState, listAlarmModes } from '../utils/alarmState';
 import AlarmModes from './AlarmModes';
 
 export default function AlarmTile({ tile }) {

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '../../../constants/metrics';
-import { useDevice } from '../../../hooks/useDevice';
+import useDevice from '../../../hooks/useDevice';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import { formatTime } from '../../../utils/format';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import { WHITE } from '../../../constants/colors';
 import { ThemeContext } from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';

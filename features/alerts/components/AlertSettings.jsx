@@ -1,11 +1,11 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import { useDevices } from '../../../hooks/useDevices';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
 import { useAlertStore } from '../alertStore';
-import { listDeviceHazards, listMonitoredDevices } from '../hazards';
+import { listDeviceHazards, listMonitoredDevices } from '../utils/hazards';
 
 function describeMonitoring(device, { status, values }, alert) {
     if (alert) {

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import useTheme from '../../../hooks/useTheme';
 
 /** A ListRow that shows a spinner while `isBusy`. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
+import ListSection from '../../../components/list/ListSection';
 
 /** A ListSection that shows why its last action failed. */
 export default function ActionSection({ errorMessage, children, ...props }) {

@@ -4,8 +4,8 @@ import { showToast } from '../../../stores/toastStore';
 import { getText } from '../../../utils/i18n';
 import { backUpToCloud } from '../cloud/backUpToCloud';
 import { useCloudStatusStore } from '../cloud/cloudStores';
-import { formatBackupDate } from '../formatBackupDate';
-import useBackupAction from '../useBackupAction';
+import useBackupAction from '../hooks/useBackupAction';
+import { formatBackupDate } from '../utils/formatBackupDate';
 import ActionRow from './ActionRow';
 import ActionSection from './ActionSection';
 

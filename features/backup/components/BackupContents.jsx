@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import ListSection from '../../../components/ListSection';
+import ListSection from '../../../components/list/ListSection';
 import { formatNumber } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 

@@ -1,10 +1,10 @@
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 import { useCloudStatusStore, useOwnSlotStore } from '../cloud/cloudStores';
 import { downloadMissingImages } from '../cloud/downloadMissingImages';
-import useCloudSlots from '../cloud/useCloudSlots';
+import useCloudSlots from '../hooks/useCloudSlots';
 import BackUpSection from './BackUpSection';
 import SlotListSection from './SlotListSection';
 

@@ -5,8 +5,8 @@ import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';
 import { requirePremium } from '../../premium/requirePremium';
 import { openBackupFile, saveBackupFile } from '../fileBackup';
+import useBackupAction from '../hooks/useBackupAction';
 import { openRestoreSheet } from '../restore/openRestoreSheet';
-import useBackupAction from '../useBackupAction';
 import ActionRow from './ActionRow';
 import ActionSection from './ActionSection';
 

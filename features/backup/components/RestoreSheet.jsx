@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
+import { confirmAction } from '../../../components/overlay/confirmAction';
+import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
 import { showToast } from '../../../stores/toastStore';
 import { reportError } from '../../../utils/errorReporting';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
 import { downloadMissingImages } from '../cloud/downloadMissingImages';
-import { formatBackupDate } from '../formatBackupDate';
+import useBackupAction from '../hooks/useBackupAction';
 import { restoreBackup } from '../restore/restoreBackup';
-import useBackupAction from '../useBackupAction';
+import { formatBackupDate } from '../utils/formatBackupDate';
 import BackupContents from './BackupContents';
 
 export default function RestoreSheet({ backup, summary, onDelete, onClose }) {

@@ -1,10 +1,10 @@
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { deleteSlot, readSlot } from '../cloud/cloudSlots';
-import { formatBackupDate } from '../formatBackupDate';
+import useBackupAction from '../hooks/useBackupAction';
 import { openRestoreSheet } from '../restore/openRestoreSheet';
-import useBackupAction from '../useBackupAction';
+import { formatBackupDate } from '../utils/formatBackupDate';
 import ActionRow from './ActionRow';
 import ActionSection from './ActionSection';
 

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { confirmAction } from '../../../components/confirmAction';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
+import { confirmAction } from '../../../components/overlay/confirmAction';
 import { showToast } from '../../../stores/toastStore';
 import { getText } from '../../../utils/i18n';
-import { formatBackupDate } from '../formatBackupDate';
+import useBackupAction from '../hooks/useBackupAction';
 import { undoRestore } from '../restore/restoreBackup';
 import { deleteExpiredSnapshots, useUndoStore } from '../restore/undoStore';
-import useBackupAction from '../useBackupAction';
+import { formatBackupDate } from '../utils/formatBackupDate';
 import ActionSection from './ActionSection';
 
 async function confirmUndo() {

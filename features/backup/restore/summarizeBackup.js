@@ -5,7 +5,7 @@ import { matchReferences } from '../../../services/home/deviceReferences';
 import { listAccessoryIds, listImagePaths, listTiles } from '../../../stores/configQueries';
 import { useHomeStore } from '../../../stores/homeStore';
 import { hasPremium } from '../../premium/entitlementStore';
-import { findLockedTileIds } from '../../premium/gate';
+import { findLockedTileIds } from '../../premium/utils/gate';
 
 function countMissingDevices(config) {
     const { status, devices, homes, homeName } = useHomeStore.getState();

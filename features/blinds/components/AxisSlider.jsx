@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../../../components/IconButton';
-import Slider from '../../../components/Slider';
+import IconButton from '../../../components/controls/IconButton';
+import Slider from '../../../components/controls/Slider';
 import useTheme from '../../../hooks/useTheme';
 import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { findAdjacentPercent } from '../blindState';
+import { findAdjacentPercent } from '../utils/blindState';
 
 const BUTTON_SIZE = 52;
 const BUTTONS = [

@@ -6,7 +6,7 @@ import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from
 
 import Icon from '../../../components/Icon';
 import useTheme from '../../../hooks/useTheme';
-import { convertFromPercent } from '../blindState';
+import { convertFromPercent } from '../utils/blindState';
 
 const CLOSED_SLAT_DEGREES = 90;
 const PANE_ASPECT_RATIO = 0.8;

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import DeviceNotice from '../../../components/DeviceNotice';
-import IconButton from '../../../components/IconButton';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
+import IconButton from '../../../components/controls/IconButton';
+import DeviceNotice from '../../../components/feedback/DeviceNotice';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { getText } from '../../../utils/i18n';
-import { describeCondition } from '../blindState';
-import useBlind from '../useBlind';
+import useBlind from '../hooks/useBlind';
+import { describeCondition } from '../utils/blindState';
 import AxisSlider from './AxisSlider';
 import BlindDrawing from './BlindDrawing';
 import PositionSurface from './PositionSurface';

@@ -1,8 +1,8 @@
-import ListSection from '../../../components/ListSection';
-import SwitchRow from '../../../components/SwitchRow';
-import { useDevice } from '../../../hooks/useDevice';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
+import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { AXES, readBlind } from '../blindState';
+import { AXES, readBlind } from '../utils/blindState';
 
 export default function BlindSettingsRows({ tile, onChange }) {
     const blind = readBlind(useDevice(tile.accessoryIds[0]), tile.config);

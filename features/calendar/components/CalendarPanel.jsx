@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import EmptyState from '../../../components/EmptyState';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';

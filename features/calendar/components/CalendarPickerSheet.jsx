@@ -1,12 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Notice from '../../../components/feedback/Notice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
 import { updateSettings } from '../../../stores/configStore';
 import { reportError } from '../../../utils/errorReporting';

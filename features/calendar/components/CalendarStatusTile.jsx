@@ -1,4 +1,4 @@
-import TileStatus from '../../../components/TileStatus';
+import TileStatus from '../../../components/tile/TileStatus';
 import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
 import { openProtectedSheet } from '../../pin/protectedSheets';

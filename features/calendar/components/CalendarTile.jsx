@@ -1,5 +1,5 @@
-import TileFrame from '../../../components/TileFrame';
-import TileSections from '../../../components/TileSections';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileSections from '../../../components/tile/TileSections';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';

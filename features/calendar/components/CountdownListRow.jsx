@@ -1,4 +1,4 @@
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import { formatCountdownDate, formatDayCount } from '../utils/calendarText';
 
 export default function CountdownListRow({ countdown, onPress }) {

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
-import Button from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import Sheet from '../../../components/Sheet';
-import TextField from '../../../components/TextField';
+import Button from '../../../components/controls/Button';
+import TextField from '../../../components/controls/TextField';
+import { confirmAction } from '../../../components/overlay/confirmAction';
+import Sheet from '../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../constants/metrics';
 import { updateConfig } from '../../../stores/configStore';
 import { createId } from '../../../utils/createId';

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
-import ListSection from '../../../components/ListSection';
-import Touchable from '../../../components/Touchable';
+import IconButton from '../../../components/controls/IconButton';
+import Touchable from '../../../components/controls/Touchable';
+import ListSection from '../../../components/list/ListSection';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { formatDate, formatNumber, getRegion } from '../../../utils/format';

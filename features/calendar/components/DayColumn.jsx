@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
 import { formatDate } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { estimateTextWidth } from '../../../utils/textFit';

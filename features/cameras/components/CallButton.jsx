@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Touchable from '../../../components/controls/Touchable';
 import IconChip from '../../../components/IconChip';
-import Touchable from '../../../components/Touchable';
 import useTheme from '../../../hooks/useTheme';
 
 /** A large round button with its `label` below. With `isOn` it is a switch, filled with `color` while on. */

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import Sheet from '../../../components/Sheet';
-import TextField from '../../../components/TextField';
+import Button from '../../../components/controls/Button';
+import TextField from '../../../components/controls/TextField';
+import { confirmAction } from '../../../components/overlay/confirmAction';
+import Sheet from '../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../constants/metrics';
 import { MAX_ADDRESS_LENGTH } from '../../../services/camera/cameraAddress';
 import { openOverlay } from '../../../stores/overlayStore';

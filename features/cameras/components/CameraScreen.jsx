@@ -1,15 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/screen/Screen';
 import ThemeProvider from '../../../components/ThemeProvider';
 import { listTiles } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';
-import { canUse } from '../../premium/gate';
 import { requirePremium } from '../../premium/requirePremium';
+import { canUse } from '../../premium/utils/gate';
 import useCameraSource from '../hooks/useCameraSource';
 import CameraViewer from './CameraViewer';
 

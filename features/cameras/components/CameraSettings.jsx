@@ -1,13 +1,13 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import useTheme from '../../../hooks/useTheme';
 import { getAddressEndpoint } from '../../../services/camera/cameraAddress';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import DoorbellSettings from '../../doorbell/components/DoorbellSettings';
 import { getSavedUsage } from '../../premium/entitlementStore';
-import { canUse } from '../../premium/gate';
 import { requirePremium } from '../../premium/requirePremium';
+import { canUse } from '../../premium/utils/gate';
 import TimelapseJobList from '../../timelapse/components/TimelapseJobList';
 import { openCameraForm } from '../navigation';
 

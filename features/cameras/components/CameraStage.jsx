@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
 import { MAX_CONTENT_WIDTH } from '../../../constants/metrics';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ListSection from '../../../components/ListSection';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListSection from '../../../components/list/ListSection';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';

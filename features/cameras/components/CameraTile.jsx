@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import TileFrame from '../../../components/TileFrame';
-import TileMessage from '../../../components/TileMessage';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileMessage from '../../../components/tile/TileMessage';
 import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
 import { useIsRecording } from '../../timelapse/timelapseStore';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/screen/ScreenHeader';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import { openTimelapseSheet } from '../../timelapse/openTimelapseSheet';

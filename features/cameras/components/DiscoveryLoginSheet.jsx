@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { describeFeedProblem } from '../utils/feedProblems';

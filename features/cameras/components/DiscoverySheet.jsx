@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import ProgressBar from '../../../components/ProgressBar';
-import Sheet from '../../../components/Sheet';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Notice from '../../../components/feedback/Notice';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';

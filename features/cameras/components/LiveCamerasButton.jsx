@@ -1,4 +1,4 @@
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { findLayout, listTiles } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import TextField from '../../../components/TextField';
+import TextField from '../../../components/controls/TextField';
 import { getText } from '../../../utils/i18n';
 
 /** A null `password` means that the stored one is kept. */

@@ -1,4 +1,4 @@
-import { useDevices } from '../../../hooks/useDevices';
+import useDevices from '../../../hooks/useDevices';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import { findCamera } from '../cameraRecords';

@@ -1,4 +1,4 @@
-import { confirmAction } from '../../../components/confirmAction';
+import { confirmAction } from '../../../components/overlay/confirmAction';
 import { getText } from '../../../utils/i18n';
 
 /** For each failure status: its icon, and the actions that can resolve it. */

@@ -1,10 +1,10 @@
-import ModeButtons from '../../../components/ModeButtons';
+import ModeButtons from '../../../components/controls/ModeButtons';
 import useTheme from '../../../hooks/useTheme';
 import { writeValues } from '../../../stores/deviceStore';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
-import { getModeAppearance } from '../climateAppearance';
-import { getMode, getModeValues, listModes } from '../climateModes';
+import { getModeAppearance } from '../utils/climateAppearance';
+import { getMode, getModeValues, listModes } from '../utils/climateModes';
 
 export default function ModeSelector({ snapshot, size }) {
     const theme = useTheme();

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import useTheme from '../../../hooks/useTheme';
 import { fitFontSize } from '../../../utils/textFit';
-import { getThresholdColor } from '../climateAppearance';
-import { MIN_STEPPER_WIDTH } from '../climateLayout';
-import { formatSetpoint } from '../climateText';
-import { listSetpointNames } from '../setpoints';
+import { getThresholdColor } from '../utils/climateAppearance';
+import { MIN_STEPPER_WIDTH } from '../utils/climateLayout';
+import { formatSetpoint } from '../utils/climateText';
+import { listSetpointNames } from '../utils/setpoints';
 import SetpointStepper from './SetpointStepper';
 
 /** A stepper for each setpoint, `height` high. Where two do not fit into `width`, it shows their range as text. */

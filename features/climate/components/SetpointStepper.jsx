@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Touchable from '../../../components/controls/Touchable';
 import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
 import useTheme from '../../../hooks/useTheme';
 import { getSnapshot, writeValues } from '../../../stores/deviceStore';
 import { applyAlpha } from '../../../utils/color';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
 import { fitFontSize } from '../../../utils/textFit';
-import { formatSetpoint } from '../climateText';
-import { planSetpointStep } from '../setpoints';
+import { formatSetpoint } from '../utils/climateText';
+import { planSetpointStep } from '../utils/setpoints';
 
 const BUTTONS = [
     { direction: -1, icon: 'minus', action: 'lower', alignItems: 'flex-start' },

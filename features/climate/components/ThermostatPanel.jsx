@@ -1,14 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
-import DeviceNotice from '../../../components/DeviceNotice';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
-import { useDevice } from '../../../hooks/useDevice';
+import DeviceNotice from '../../../components/feedback/DeviceNotice';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
-import useTemperatureUnit from '../../thermometers/useTemperatureUnit';
-import { getClimateAppearance } from '../climateAppearance';
-import { listModes } from '../climateModes';
-import { describeRoom } from '../climateText';
+import useTemperatureUnit from '../../thermometers/hooks/useTemperatureUnit';
+import { getClimateAppearance } from '../utils/climateAppearance';
+import { listModes } from '../utils/climateModes';
+import { describeRoom } from '../utils/climateText';
 import ModeSelector from './ModeSelector';
 import SetpointControls from './SetpointControls';
 import ThermostatRing from './ThermostatRing';

@@ -5,10 +5,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import AppText from '../../../components/AppText';
 import useTheme from '../../../hooks/useTheme';
 import { fitFontSize } from '../../../utils/textFit';
-import { getThresholdColor } from '../climateAppearance';
-import { RING_ASPECT_RATIO } from '../climateLayout';
-import { describeOperation, formatCurrentDegrees } from '../climateText';
-import { listSetpointNames } from '../setpoints';
+import { getThresholdColor } from '../utils/climateAppearance';
+import { RING_ASPECT_RATIO } from '../utils/climateLayout';
+import { describeOperation, formatCurrentDegrees } from '../utils/climateText';
+import { listSetpointNames } from '../utils/setpoints';
 
 const SWEEP_RADIANS = (4 * Math.PI) / 3;
 /** The part of the arc on each side of a setpoint that its knob covers. */

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import TileFrame from '../../../components/TileFrame';
+import TileFrame from '../../../components/tile/TileFrame';
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import { formatDate, formatTime } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { fitFontSize } from '../../../utils/textFit';
-import { getClockLayout, splitTime } from '../clockLayout';
+import { getClockLayout, splitTime } from '../utils/clockLayout';
 import ClockTime from './ClockTime';
 
 /** The time and the date. The owner's title, where there is one, replaces the weekday. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import { getLineHeight } from '../../../constants/typography';
-import { DAY_PERIOD_RATIO } from '../clockLayout';
+import { DAY_PERIOD_RATIO } from '../utils/clockLayout';
 
 /** Draws `time`, a result of splitTime. Each line of digits takes up `size` points of height. */
 export default function ClockTime({ time, size, isColumn }) {

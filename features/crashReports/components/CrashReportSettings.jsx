@@ -1,6 +1,6 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import SwitchRow from '../../../components/SwitchRow';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { setCrashReportsEnabled, useCrashReportStore } from '../crashReportStore';

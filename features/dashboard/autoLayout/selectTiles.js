@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import zip from 'lodash/zip';
 
-import { canAddTile } from '../../premium/gate';
+import { canAddTile } from '../../premium/utils/gate';
 import { createTile, getTileDefinition } from '../../tileDefinitions';
 
 /** The kinds that are arranged by room, in display order. */

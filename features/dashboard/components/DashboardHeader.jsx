@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import useTheme from '../../../hooks/useTheme';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Background from '../../../components/Background';
+import Background from '../../../components/screen/Background';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { findLayout } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
 import { buildFromHome } from '../autoLayout/buildFromHome';

@@ -1,5 +1,5 @@
-import TileFrame from '../../../components/TileFrame';
-import TileMessage from '../../../components/TileMessage';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileMessage from '../../../components/tile/TileMessage';
 import { getText } from '../../../utils/i18n';
 import useDefaultTitle from '../hooks/useDefaultTitle';
 

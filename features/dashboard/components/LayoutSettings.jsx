@@ -1,6 +1,6 @@
-import { confirmAction } from '../../../components/confirmAction';
-import ListSection from '../../../components/ListSection';
-import SwitchRow from '../../../components/SwitchRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
+import { confirmAction } from '../../../components/overlay/confirmAction';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';

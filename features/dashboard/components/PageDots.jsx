@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { showPage } from '../../../stores/pageStore';

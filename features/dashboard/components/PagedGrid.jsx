@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePageStore } from '../../../stores/pageStore';
 import { createLongPressGesture } from '../editing/dragGesture';
-import useEdgePaging from '../editing/useEdgePaging';
+import useEdgePaging from '../editing/hooks/useEdgePaging';
 import usePageSwipe from '../hooks/usePageSwipe';
 import useSettledValue from '../hooks/useSettledValue';
 import PageDots from './PageDots';

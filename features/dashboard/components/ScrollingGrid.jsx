@@ -5,7 +5,7 @@ import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import { setPageIndex } from '../../../stores/pageStore';
 import { getText } from '../../../utils/i18n';
 import AutoScroller from '../editing/components/AutoScroller';

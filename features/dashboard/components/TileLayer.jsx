@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 
 import { useDisplayStore } from '../../../stores/displayStore';
-import { findLockedTileIds } from '../../premium/gate';
+import { findLockedTileIds } from '../../premium/utils/gate';
 import EmptyCells from '../editing/components/EmptyCells';
 import { useDragStore } from '../editing/dragStore';
 import useReduceMotion from '../hooks/useReduceMotion';

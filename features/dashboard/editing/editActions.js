@@ -1,4 +1,4 @@
-import { confirmAction, confirmDiscard } from '../../../components/confirmAction';
+import { confirmAction, confirmDiscard } from '../../../components/overlay/confirmAction';
 import { MAX_PAGE_COUNT } from '../../../constants/grid';
 import { showPage } from '../../../stores/pageStore';
 import { showToast } from '../../../stores/toastStore';

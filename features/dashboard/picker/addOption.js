@@ -3,7 +3,7 @@ import { showToast } from '../../../stores/toastStore';
 import { reportError } from '../../../utils/errorReporting';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
-import { canAddTile } from '../../premium/gate';
+import { canAddTile } from '../../premium/utils/gate';
 import { createTile } from '../../tileDefinitions';
 import { showPageLimit } from '../editing/editActions';
 import { applyEdit, getDraft, showDraftTile } from '../editing/editStore';

@@ -4,7 +4,7 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { useConfigStore } from '../../../stores/configStore';
 import { useDisplayStore, wakePanel } from '../../../stores/displayStore';
 import { getText } from '../../../utils/i18n';
-import useTrailingFlag from '../useTrailingFlag';
+import useTrailingFlag from '../hooks/useTrailingFlag';
 import { useWakeSourceStore } from '../wakeSources';
 import NightClock from './NightClock';
 import WakeHint from './WakeHint';

@@ -1,10 +1,10 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
-import { getDimTimeoutSec, shouldKeepAwake } from '../dimTimeout';
+import { getDimTimeoutSec, shouldKeepAwake } from '../utils/dimTimeout';
 import OptionSheet from './OptionSheet';
 
 const TIMEOUTS_SEC = [15, 30, 60, 120, 300, 600, 1800, 0];

@@ -7,7 +7,7 @@ import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
 import { applyAlpha } from '../../../utils/color';
 import { formatDate, formatTime } from '../../../utils/format';
-import { getClockOffset, isNightTime } from '../nightHours';
+import { getClockOffset, isNightTime } from '../utils/nightHours';
 
 // Fractions of the window's size.
 const TIME_SIZE = 0.13;

@@ -1,8 +1,8 @@
-import ListSection from '../../../components/ListSection';
-import SwitchRow from '../../../components/SwitchRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
-import { DEFAULT_NIGHT_HOURS } from '../nightHours';
+import { DEFAULT_NIGHT_HOURS } from '../utils/nightHours';
 import TimeStepperRow from './TimeStepperRow';
 
 export default function NightHoursSection() {

@@ -1,6 +1,6 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
 
 /** Chooses one of `options`, each `{ value, title, subtitle }`, and closes. */
 export default function OptionSheet({ title, footer, options, value, onChange, onClose }) {

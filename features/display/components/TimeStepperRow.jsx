@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import IconButton from '../../../components/controls/IconButton';
+import ListRow from '../../../components/list/ListRow';
 import { formatTime } from '../../../utils/format';
-import { MINUTES_PER_DAY } from '../nightHours';
+import { MINUTES_PER_DAY } from '../utils/nightHours';
 
 const STEP_MINUTES = 30;
 

@@ -1,10 +1,10 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import SwitchRow from '../../../components/SwitchRow';
+import Notice from '../../../components/feedback/Notice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
-import usePermission from '../../permissions/usePermission';
+import usePermission from '../../permissions/hooks/usePermission';
 import WakeSensorRow from './WakeSensorRow';
 
 export default function WakeSection() {

@@ -1,5 +1,5 @@
-import ListRow from '../../../components/ListRow';
-import { useDevices } from '../../../hooks/useDevices';
+import ListRow from '../../../components/list/ListRow';
+import useDevices from '../../../hooks/useDevices';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { useHomeStore } from '../../../stores/homeStore';
 import { openOverlay } from '../../../stores/overlayStore';

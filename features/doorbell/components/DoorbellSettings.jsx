@@ -1,5 +1,5 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import { useConfigStore } from '../../../stores/configStore';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';

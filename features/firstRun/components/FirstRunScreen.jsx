@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Background from '../../../components/Background';
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
+import Background from '../../../components/screen/Background';
 import { updateSettings } from '../../../stores/configStore';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
 import HomeChoiceList from '../../home/components/HomeChoiceList';
 import { PERMISSIONS } from '../../permissions/permissions';
 import { finishFirstRun } from '../finishFirstRun';
-import { getNextStep } from '../steps';
+import { getNextStep } from '../utils/steps';
 import PermissionStep from './PermissionStep';
 import StepLayout from './StepLayout';
 

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
 import { getText } from '../../../utils/i18n';
-import usePermission from '../../permissions/usePermission';
+import usePermission from '../../permissions/hooks/usePermission';
 import StepLayout from './StepLayout';
 
 /** Explains the permission `name`, and raises the system's prompt only when the owner continues. */

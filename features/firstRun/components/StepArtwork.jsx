@@ -5,7 +5,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import IconChip from '../../../components/IconChip';
 import Logo from '../../../components/Logo';
 import useTheme from '../../../hooks/useTheme';
-import { STEP_ARTWORK } from '../artwork';
+import { STEP_ARTWORK } from '../utils/artwork';
 
 // Lengths are fractions of the artwork's size, and angles are in degrees clockwise from the top.
 const CENTER_SIZE = 0.3;

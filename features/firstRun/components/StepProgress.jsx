@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { getStage, STAGE_COUNT } from '../steps';
+import { getStage, STAGE_COUNT } from '../utils/steps';
 
 export default function StepProgress({ step }) {
     const theme = useTheme();

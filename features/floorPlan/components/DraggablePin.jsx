@@ -2,7 +2,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { findTouchedPinIndex } from '../planGeometry';
+import { findTouchedPinIndex } from '../utils/planGeometry';
 import PinButton, { getTargetStyle } from './PinButton';
 
 const ACTIVATION_DISTANCE = 5;

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { convertToPosition, getMarkerSize, getPinCenters } from '../planGeometry';
-import usePressLocation from '../usePressLocation';
+import usePressLocation from '../hooks/usePressLocation';
+import { convertToPosition, getMarkerSize, getPinCenters } from '../utils/planGeometry';
 import DraggablePin from './DraggablePin';
 import PlanImage from './PlanImage';
 

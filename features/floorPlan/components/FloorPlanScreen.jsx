@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/screen/Screen';
 import { getText } from '../../../utils/i18n';
 import { openProtectedSheet } from '../../pin/protectedSheets';
 import { useIsPremium } from '../../premium/entitlementStore';
 import { requirePremium } from '../../premium/requirePremium';
 import definition from '../definition';
 import { editFloorPlan } from '../editFloorPlan';
-import useFloorPlan from '../useFloorPlan';
+import useFloorPlan from '../hooks/useFloorPlan';
 import LivePlan from './LivePlan';
 import PlanViewport from './PlanViewport';
 

@@ -1,8 +1,8 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import { getText } from '../../../utils/i18n';
 import { editFloorPlan } from '../editFloorPlan';
-import useFloorPlan from '../useFloorPlan';
+import useFloorPlan from '../hooks/useFloorPlan';
 
 export default function FloorPlanSettings({ tile }) {
     const floorPlan = useFloorPlan(tile.config.floorPlanId);

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import TileFrame from '../../../components/TileFrame';
-import TileStatus from '../../../components/TileStatus';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileStatus from '../../../components/tile/TileStatus';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
 import definition from '../definition';
-import { fitImage, hasRoomForPins } from '../planGeometry';
-import useFloorPlan from '../useFloorPlan';
+import useFloorPlan from '../hooks/useFloorPlan';
+import { fitImage, hasRoomForPins } from '../utils/planGeometry';
 import LivePlan from './LivePlan';
 import PinList from './PinList';
 import PlanPreview from './PlanPreview';

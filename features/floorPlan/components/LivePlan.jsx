@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getMarkerSize, getPinCenters } from '../planGeometry';
 import { pressPin } from '../pressPin';
+import { getMarkerSize, getPinCenters } from '../utils/planGeometry';
 import PinButton, { getTargetStyle } from './PinButton';
 import PinFailure from './PinFailure';
 import PlanImage from './PlanImage';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
-import { useDeviceName } from '../../access/useDeviceName';
-import { findTouchedPinIndex } from '../planGeometry';
-import usePin from '../usePin';
-import usePressLocation from '../usePressLocation';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
+import usePin from '../hooks/usePin';
+import usePressLocation from '../hooks/usePressLocation';
+import { findTouchedPinIndex } from '../utils/planGeometry';
 import PinMarker from './PinMarker';
 
 export function getTargetStyle({ x, y }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
-import { useDevices } from '../../../hooks/useDevices';
+import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { getContrastingColor } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';

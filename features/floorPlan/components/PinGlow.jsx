@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import usePin from '../usePin';
+import usePin from '../hooks/usePin';
 
 const MIN_OPACITY = 0.55;
 

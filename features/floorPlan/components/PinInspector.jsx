@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
-import ListSection from '../../../components/ListSection';
-import { useDevice } from '../../../hooks/useDevice';
+import Button from '../../../components/controls/Button';
+import IconButton from '../../../components/controls/IconButton';
+import ListSection from '../../../components/list/ListSection';
+import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { useDeviceName } from '../../access/useDeviceName';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
 import { pickPinDevice } from '../pickers';
-import { nudgePin, relinkPin, removePin } from '../pinLayout';
+import { nudgePin, relinkPin, removePin } from '../utils/pinLayout';
 import PinMarker from './PinMarker';
 
 const DIRECTIONS = { left: { x: -1, y: 0 }, up: { x: 0, y: -1 }, down: { x: 0, y: 1 }, right: { x: 1, y: 0 } };

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 
-import TileItemGrid from '../../../components/TileItemGrid';
-import { useDevices } from '../../../hooks/useDevices';
+import TileItemGrid from '../../../components/tile/TileItemGrid';
+import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
-import { getDeviceName } from '../../access/useDeviceName';
+import { getDeviceName } from '../../access/hooks/useDeviceName';
 import { getPinState, listMemberIds } from '../pinState';
 
 /** Fills `box` with the name and state of each of `pins`, the active ones first. */

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import useTheme from '../../../hooks/useTheme';
 import { getContrastingColor } from '../../../utils/color';
-import usePin from '../usePin';
+import usePin from '../hooks/usePin';
 
 /** The visible disc of a pin, `size` points across. */
 export default function PinMarker({ accessoryId, size, isSelected = false }) {

@@ -6,7 +6,7 @@ import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useFileUri from '../../../hooks/useFileUri';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { getMeanSide, getPinCenters } from '../planGeometry';
+import { getMeanSide, getPinCenters } from '../utils/planGeometry';
 import PinGlow from './PinGlow';
 
 const GLOW_RADIUS_SCALE = 0.17;

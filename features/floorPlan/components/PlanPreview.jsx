@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { getLineHeight } from '../../../constants/typography';
 import useTile from '../../../hooks/useTile';
-import { fitImage } from '../planGeometry';
+import { fitImage } from '../utils/planGeometry';
 import PinList from './PinList';
 import PlanImage from './PlanImage';
 

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { fitImage } from '../planGeometry';
+import { fitImage } from '../utils/planGeometry';
 
 const MARGIN = MIN_TARGET_SIZE / 2;
 const MIN_ZOOM = 1.5;

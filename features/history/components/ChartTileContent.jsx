@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
-import TileStats from '../../../components/TileStats';
+import TileStats from '../../../components/tile/TileStats';
 import useTile from '../../../hooks/useTile';
 import { fitFontSize } from '../../../utils/textFit';
-import { getChartTileLayout } from '../chartTileLayout';
+import { getChartTileLayout } from '../utils/chartTileLayout';
 import HistoryChart from './HistoryChart';
 
 const NO_STATS = [];

@@ -7,8 +7,8 @@ import AppText from '../../../components/AppText';
 import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { getAxisMax, plotValues } from '../chartGeometry';
-import useHistory from '../useHistory';
+import useHistory from '../hooks/useHistory';
+import { getAxisMax, plotValues } from '../utils/chartGeometry';
 import TimeAxis from './TimeAxis';
 
 const AXES_MIN_HEIGHT = 110;

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import DeviceNotice from '../../../components/DeviceNotice';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
-import { useDevice } from '../../../hooks/useDevice';
+import DeviceNotice from '../../../components/feedback/DeviceNotice';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { readSample } from '../series';
+import { readSample } from '../utils/series';
 import HistoryChart from './HistoryChart';
 
 const SHEET_WIDTH = 600;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import { formatTime } from '../../../utils/format';
-import { listTimeTicks } from '../chartGeometry';
+import { listTimeTicks } from '../utils/chartGeometry';
 
 const LABEL_WIDTH_EM = 5.4;
 

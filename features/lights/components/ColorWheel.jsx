@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ColorPicker, { Panel3 } from 'reanimated-color-picker';
 
-import IconButton from '../../../components/IconButton';
-import ListSection from '../../../components/ListSection';
+import IconButton from '../../../components/controls/IconButton';
+import ListSection from '../../../components/list/ListSection';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { getContrastingColor } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
 import { setColor } from '../lightActions';
-import { isResponding } from '../lightState';
+import { isResponding } from '../utils/lightState';
 
 const PRESETS = [
     { labelKey: 'lights.warmWhite', h: 32, s: 35 },

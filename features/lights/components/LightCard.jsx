@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
-import TileFrame from '../../../components/TileFrame';
+import TileFrame from '../../../components/tile/TileFrame';
 import { DEFAULT_ACCENT } from '../../../constants/colors';
 import useTheme, { ThemeContext } from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
@@ -11,9 +11,10 @@ import { playLightHaptic } from '../../../utils/haptics';
 import { fitFontSize } from '../../../utils/textFit';
 import { createTheme } from '../../../utils/theme';
 import definition from '../definition';
-import { getFillColor, getLightsColor } from '../lampColor';
+import useLight from '../hooks/useLight';
 import { toggleLight } from '../lightActions';
-import { getLightLayout } from '../lightLayout';
+import { getFillColor, getLightsColor } from '../utils/lampColor';
+import { getLightLayout } from '../utils/lightLayout';
 import {
     describeLights,
     describeMembers,
@@ -21,8 +22,7 @@ import {
     getLightLevel,
     hasAdjustments,
     summarizeLights,
-} from '../lightState';
-import useLight from '../useLight';
+} from '../utils/lightState';
 import LightPanelButton from './LightPanelButton';
 
 /** A card that is on is light in both schemes, because a translucent warm colour over a dark card looks brown. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import { openOverlay } from '../../../stores/overlayStore';

@@ -1,11 +1,11 @@
-import SwitchRow from '../../../components/SwitchRow';
+import SwitchRow from '../../../components/list/SwitchRow';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import definition from '../definition';
-import { getLightsColor } from '../lampColor';
+import useLight from '../hooks/useLight';
 import { toggleLight } from '../lightActions';
-import { describeLights, summarizeLights } from '../lightState';
-import useLight from '../useLight';
+import { getLightsColor } from '../utils/lampColor';
+import { describeLights, summarizeLights } from '../utils/lightState';
 
 export default function LightSwitchRow({ id, title }) {
     const theme = useTheme();

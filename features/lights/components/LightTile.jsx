@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import useSliderGesture from '../../../hooks/useSliderGesture';
 import useTile from '../../../hooks/useTile';
 import { listRespondingLights, setBrightness } from '../lightActions';
-import { getLightLevel, summarizeLights } from '../lightState';
+import { getLightLevel, summarizeLights } from '../utils/lightState';
 import LightCard from './LightCard';
 
 function createDragHandlers(id) {

@@ -1,12 +1,12 @@
 import round from 'lodash/round';
 
-import Slider from '../../../components/Slider';
+import Slider from '../../../components/controls/Slider';
 import useTheme from '../../../hooks/useTheme';
 import { formatNumber } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { getWhiteColor } from '../lampColor';
 import { setWhiteTemperature } from '../lightActions';
-import { isResponding } from '../lightState';
+import { getWhiteColor } from '../utils/lampColor';
+import { isResponding } from '../utils/lightState';
 
 function formatKelvin(mireds) {
     return mireds > 0

@@ -1,7 +1,7 @@
 import { Circle, G, Rect } from 'react-native-svg';
 
 import useTheme from '../../../hooks/useTheme';
-import { LOCK_STATES } from '../../access/accessStates';
+import { LOCK_STATES } from '../../access/utils/accessStates';
 
 const EXTENSIONS = { [LOCK_STATES.unlocked]: 0, [LOCK_STATES.jammed]: 0.4, [LOCK_STATES.locked]: 1 };
 

@@ -2,7 +2,7 @@ import times from 'lodash/times';
 import { G, Path, Rect } from 'react-native-svg';
 
 import useTheme from '../../../hooks/useTheme';
-import { DOOR_STATES } from '../../access/accessStates';
+import { DOOR_STATES } from '../../access/utils/accessStates';
 
 const PANEL_COUNTS = {
     [DOOR_STATES.open]: 1,

@@ -1,10 +1,10 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import { pickDevice } from '../../../components/pickDevice';
-import { useDevice } from '../../../hooks/useDevice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import { pickDevice } from '../../../components/overlay/pickDevice';
+import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { useDeviceName } from '../../access/useDeviceName';
-import { canBeLatch } from '../lockState';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
+import { canBeLatch } from '../utils/lockState';
 
 export default function LatchSettings({ tile, onChange }) {
     const { latchAccessoryId } = tile.config;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
 import { getText } from '../../../utils/i18n';
 import { usePendingCommand } from '../../access/sendAccessCommand';
 import { performLockAction } from '../lockCommands';
-import { canPerformAction, listLockActions } from '../lockState';
+import { canPerformAction, listLockActions } from '../utils/lockState';
 import OpenDoorButton from './OpenDoorButton';
 
 /** The separate actions of a lock or gate. Each keeps its position, so a second tap never lands on the opposite one. */

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Notice from '../../../components/feedback/Notice';
 import IconChip from '../../../components/IconChip';
-import Notice from '../../../components/Notice';
 import { CARD_RADIUS } from '../../../constants/metrics';
-import { useDevice } from '../../../hooks/useDevice';
-import { findTileConfig } from '../../../stores/findTileConfig';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
+import { findTileConfig } from '../../../stores/findTileConfig';
 import { getText } from '../../../utils/i18n';
-import { getStateAppearance } from '../../access/stateAppearance';
-import { useDeviceName } from '../../access/useDeviceName';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
+import { getStateAppearance } from '../../access/utils/stateAppearance';
 import definition from '../definition';
-import useLockState from '../useLockState';
+import useLockState from '../hooks/useLockState';
 import LockActions from './LockActions';
 
 /** A card with the name, state and actions of one lock or gate. It takes its parent's width, from 240 points up. */

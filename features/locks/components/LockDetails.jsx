@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import TileItemGrid from '../../../components/TileItemGrid';
+import TileItemGrid from '../../../components/tile/TileItemGrid';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';
 import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { isGate, listLockActions } from '../lockState';
+import { isGate, listLockActions } from '../utils/lockState';
 import BoltDrawing from './BoltDrawing';
 import GateDrawing from './GateDrawing';
 

@@ -1,13 +1,13 @@
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
-import { useDevice } from '../../../hooks/useDevice';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
+import useDevice from '../../../hooks/useDevice';
 import { findTileConfig } from '../../../stores/findTileConfig';
 import { getText } from '../../../utils/i18n';
 import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
-import { useDeviceName } from '../../access/useDeviceName';
+import { useDeviceName } from '../../access/hooks/useDeviceName';
 import definition from '../definition';
-import useLockState from '../useLockState';
+import useLockState from '../hooks/useLockState';
 import LockActions from './LockActions';
 
 const FAULT_STATE_NAMES = ['jammed', 'obstructed'];

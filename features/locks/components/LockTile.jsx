@@ -1,11 +1,11 @@
-import TileFrame from '../../../components/TileFrame';
-import TileSplit from '../../../components/TileSplit';
-import TileSummary from '../../../components/TileSummary';
-import { useDevice } from '../../../hooks/useDevice';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileSplit from '../../../components/tile/TileSplit';
+import TileSummary from '../../../components/tile/TileSummary';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
-import { getStateAppearance } from '../../access/stateAppearance';
-import useLockState from '../useLockState';
+import { getStateAppearance } from '../../access/utils/stateAppearance';
+import useLockState from '../hooks/useLockState';
 import { openLockMenu } from '../openLockMenu';
 import LockDetails from './LockDetails';
 

@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import AppText from '../../../components/AppText';
-import { confirmAction } from '../../../components/confirmAction';
+import Touchable from '../../../components/controls/Touchable';
+import Notice from '../../../components/feedback/Notice';
 import Icon from '../../../components/Icon';
-import Notice from '../../../components/Notice';
-import Touchable from '../../../components/Touchable';
+import { confirmAction } from '../../../components/overlay/confirmAction';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
-import { useDevice } from '../../../hooks/useDevice';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { showToast } from '../../../stores/toastStore';
 import { applyAlpha } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
-import { getUnavailableTextKey } from '../../access/accessStates';
 import { usePendingCommand } from '../../access/sendAccessCommand';
+import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import { openDoor } from '../lockCommands';
 
 const HOLD_DURATION_MS = 800;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
 import { getText } from '../../../utils/i18n';
 import Artwork from './Artwork';
 

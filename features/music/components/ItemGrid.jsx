@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import EmptyState from '../../../components/EmptyState';
-import Notice from '../../../components/Notice';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Notice from '../../../components/feedback/Notice';
 import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
-import SegmentedControl from '../../../components/SegmentedControl';
-import Sheet from '../../../components/Sheet';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Sheet from '../../../components/overlay/Sheet';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { MUSIC_SECTIONS } from '../../../services/music/createMusic';
 import { getText } from '../../../utils/i18n';

@@ -1,4 +1,4 @@
-import TileStatus from '../../../components/TileStatus';
+import TileStatus from '../../../components/tile/TileStatus';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import TileFrame from '../../../components/TileFrame';
-import TileSections from '../../../components/TileSections';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileSections from '../../../components/tile/TileSections';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import usePlayer from '../hooks/usePlayer';
-import { getMusicLayout } from '../musicLayout';
+import { getMusicLayout } from '../utils/musicLayout';
 import Artwork from './Artwork';
 import MusicStatusTile from './MusicStatusTile';
 import PlayerControls from './PlayerControls';

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/controls/IconButton';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';

@@ -7,8 +7,8 @@ import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { queryClient } from '../../../utils/queryClient';
-import { getShelfLayout, SHELF_GAP } from '../musicLayout';
 import { createItemsQuery } from '../musicQueries';
+import { getShelfLayout, SHELF_GAP } from '../utils/musicLayout';
 import ItemCard from './ItemCard';
 
 /** Recently played items, as many as fit. */

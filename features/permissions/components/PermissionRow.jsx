@@ -1,8 +1,8 @@
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/list/ListRow';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
+import usePermission from '../hooks/usePermission';
 import { PERMISSIONS } from '../permissions';
-import usePermission from '../usePermission';
 
 export default function PermissionRow({ name }) {
     const theme = useTheme();

@@ -1,4 +1,4 @@
-import ListSection from '../../../components/ListSection';
+import ListSection from '../../../components/list/ListSection';
 import { getText } from '../../../utils/i18n';
 import { PERMISSIONS } from '../permissions';
 import PermissionRow from './PermissionRow';

@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
-import Backdrop from '../../../components/Backdrop';
-import Button from '../../../components/Button';
+import Button from '../../../components/controls/Button';
+import Backdrop from '../../../components/overlay/Backdrop';
 import { SHEET_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';

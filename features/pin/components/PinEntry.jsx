@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../pinRules';
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../utils/pinRules';
 import PinKeypad from './PinKeypad';
 
 /**

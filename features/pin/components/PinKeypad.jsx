@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
-import Touchable from '../../../components/Touchable';
+import IconButton from '../../../components/controls/IconButton';
+import Touchable from '../../../components/controls/Touchable';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 

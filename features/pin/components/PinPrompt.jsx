@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
+import useUnattended from '../hooks/useUnattended';
 import { verifyPin } from '../pinStorage';
-import useUnattended from '../useUnattended';
 import LockoutCountdown from './LockoutCountdown';
 import NewPinDialog from './NewPinDialog';
 import PinDialog from './PinDialog';

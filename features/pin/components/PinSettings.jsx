@@ -1,7 +1,7 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import SwitchRow from '../../../components/SwitchRow';
+import Notice from '../../../components/feedback/Notice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
 import { openOverlay } from '../../../stores/overlayStore';
 import { showToast } from '../../../stores/toastStore';
 import { reportError } from '../../../utils/errorReporting';

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
 import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
-import useBillingAction from '../useBillingAction';
+import useBillingAction from '../hooks/useBillingAction';
 import PremiumFeatureList from './PremiumFeatureList';
 
 function useOffer(billing) {

@@ -8,7 +8,7 @@ import { CARD_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
-import { PREMIUM_FEATURES } from '../premiumFeatures';
+import { PREMIUM_FEATURES } from '../utils/premiumFeatures';
 
 /** Describes `highlightedFeature`, the one that the owner asked for, and lists the others. */
 export default function PremiumFeatureList({ highlightedFeature }) {

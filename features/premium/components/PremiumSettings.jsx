@@ -1,14 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import useTheme from '../../../hooks/useTheme';
 import { formatDate } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { useEntitlementStore } from '../entitlementStore';
+import useBillingAction from '../hooks/useBillingAction';
 import { requirePremium } from '../requirePremium';
-import useBillingAction from '../useBillingAction';
 
 function describeEntitlement({ premium, expiresAt, inTrial }) {
     if (expiresAt === null) {

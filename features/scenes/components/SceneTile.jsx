@@ -1,17 +1,17 @@
-import TileFrame from '../../../components/TileFrame';
-import TileItemGrid from '../../../components/TileItemGrid';
-import TileSplit from '../../../components/TileSplit';
-import { useDevice } from '../../../hooks/useDevice';
-import { useDevices } from '../../../hooks/useDevices';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileItemGrid from '../../../components/tile/TileItemGrid';
+import TileSplit from '../../../components/tile/TileSplit';
+import useDevice from '../../../hooks/useDevice';
+import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
-import { getUnavailableTextKey } from '../../access/accessStates';
+import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import definition from '../definition';
-import { describeTarget } from '../describeTarget';
 import { pressScene } from '../pressScene';
-import { getSceneTargets, isSceneActive } from '../sceneState';
+import { describeTarget } from '../utils/describeTarget';
+import { getSceneTargets, isSceneActive } from '../utils/sceneState';
 import SceneSummary from './SceneSummary';
 
 export default function SceneTile({ tile }) {

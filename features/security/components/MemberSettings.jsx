@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import { pickDevice } from '../../../components/pickDevice';
-import SwitchRow from '../../../components/SwitchRow';
-import { useDevices } from '../../../hooks/useDevices';
+import Button from '../../../components/controls/Button';
+import IconButton from '../../../components/controls/IconButton';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import SwitchRow from '../../../components/list/SwitchRow';
+import { pickDevice } from '../../../components/overlay/pickDevice';
+import useDevices from '../../../hooks/useDevices';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
-import { canBeMember, getMemberIcon } from '../securityState';
-import useMembers from '../useMembers';
+import useMembers from '../hooks/useMembers';
+import { canBeMember, getMemberIcon } from '../utils/securityState';
 
 export default function MemberSettings({ tile, onChange }) {
     const snapshots = useDevices(tile.accessoryIds);

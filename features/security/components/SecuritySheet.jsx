@@ -1,11 +1,11 @@
-import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
-import { useDevices } from '../../../hooks/useDevices';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
+import useDevices from '../../../hooks/useDevices';
 import { getText } from '../../../utils/i18n';
-import { getSecurityState } from '../securityState';
-import useMembers from '../useMembers';
+import useMembers from '../hooks/useMembers';
+import { getSecurityState } from '../utils/securityState';
 
 export default function SecuritySheet({ memberIds, title, onClose }) {
     const snapshots = useDevices(memberIds);

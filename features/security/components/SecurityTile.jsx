@@ -1,15 +1,15 @@
-import TileFrame from '../../../components/TileFrame';
-import TileItemGrid from '../../../components/TileItemGrid';
-import TileSplit from '../../../components/TileSplit';
-import TileSummary from '../../../components/TileSummary';
-import { useDevices } from '../../../hooks/useDevices';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileItemGrid from '../../../components/tile/TileItemGrid';
+import TileSplit from '../../../components/tile/TileSplit';
+import TileSummary from '../../../components/tile/TileSummary';
+import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { getUnavailableTextKey } from '../../access/accessStates';
-import { getStateAppearance } from '../../access/stateAppearance';
+import { getUnavailableTextKey } from '../../access/utils/accessStates';
+import { getStateAppearance } from '../../access/utils/stateAppearance';
+import useMembers from '../hooks/useMembers';
 import { openSecuritySheet } from '../openSecuritySheet';
-import { getSecurityState } from '../securityState';
-import useMembers from '../useMembers';
+import { getSecurityState } from '../utils/securityState';
 
 export default function SecurityTile({ tile }) {
     const snapshots = useDevices(tile.accessoryIds);

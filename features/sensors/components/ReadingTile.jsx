@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import TileFrame from '../../../components/TileFrame';
-import TileStats from '../../../components/TileStats';
-import TileSummary from '../../../components/TileSummary';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileStats from '../../../components/tile/TileStats';
+import TileSummary from '../../../components/tile/TileSummary';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';

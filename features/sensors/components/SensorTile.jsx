@@ -1,6 +1,6 @@
-import { useDevice } from '../../../hooks/useDevice';
+import useDevice from '../../../hooks/useDevice';
 import definition from '../definition';
-import { readSensor } from '../sensorReading';
+import { readSensor } from '../utils/sensorReading';
 import ReadingTile from './ReadingTile';
 
 export default function SensorTile({ tile }) {

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import Logo from '../../../components/Logo';
 import { getText } from '../../../utils/i18n';
 import CrashReportSettings from '../../crashReports/components/CrashReportSettings';

@@ -1,5 +1,5 @@
-import ColorSwatches from '../../../components/ColorSwatches';
-import ListSection from '../../../components/ListSection';
+import ColorSwatches from '../../../components/controls/ColorSwatches';
+import ListSection from '../../../components/list/ListSection';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import LayoutSettings from '../../dashboard/components/LayoutSettings';

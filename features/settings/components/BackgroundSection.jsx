@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
+import ListSection from '../../../components/list/ListSection';
 import { BACKGROUND_PRESETS } from '../../../constants/colors';
 import { useServices } from '../../../services/ServicesContext';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';

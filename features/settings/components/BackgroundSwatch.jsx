@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Touchable from '../../../components/controls/Touchable';
 import IconChip from '../../../components/IconChip';
-import Touchable from '../../../components/Touchable';
 import { BACKGROUND_PRESETS } from '../../../constants/colors';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';

@@ -1,5 +1,5 @@
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
+import ListSection from '../../../components/list/ListSection';
 import { useHomeStore } from '../../../stores/homeStore';
 import { getText } from '../../../utils/i18n';
 import AlertSettings from '../../alerts/components/AlertSettings';

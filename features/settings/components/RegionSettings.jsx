@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import { useServices } from '../../../services/ServicesContext';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
 import { reportError } from '../../../utils/errorReporting';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import Background from '../../../components/Background';
+import Background from '../../../components/screen/Background';
+import useUnattended from '../../pin/hooks/useUnattended';
 import { usePinStore } from '../../pin/pinStorage';
 import { lockOpenSheets } from '../../pin/protectedSheets';
 import { requirePin } from '../../pin/requirePin';
-import useUnattended from '../../pin/useUnattended';
 
 async function lockSettings() {
     if (!(await lockOpenSheets('settings'))) {

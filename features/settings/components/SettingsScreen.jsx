@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Screen from '../../../components/Screen';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import Screen from '../../../components/screen/Screen';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { getText } from '../../../utils/i18n';
 import { findSection, SECTION_GROUPS } from '../settingsSections';

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
+import IconButton from '../../../components/controls/IconButton';
+import Touchable from '../../../components/controls/Touchable';
 import Icon from '../../../components/Icon';
-import IconButton from '../../../components/IconButton';
-import Touchable from '../../../components/Touchable';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';

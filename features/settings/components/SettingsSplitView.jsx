@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
-import Background from '../../../components/Background';
+import Background from '../../../components/screen/Background';
 import { MAX_CONTENT_WIDTH } from '../../../constants/metrics';
 import { getText } from '../../../utils/i18n';
 import SettingsSidebar from './SettingsSidebar';

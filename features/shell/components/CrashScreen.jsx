@@ -1,6 +1,6 @@
-import Background from '../../../components/Background';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Background from '../../../components/screen/Background';
 import { getText } from '../../../utils/i18n';
 
 export default function CrashScreen({ onRetry }) {

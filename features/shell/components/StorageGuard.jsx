@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Notice from '../../../components/Notice';
+import Notice from '../../../components/feedback/Notice';
 import { CONTROL_RADIUS, MAX_CONTENT_WIDTH } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { saveAllStores } from '../../../stores/createPersistedStore';

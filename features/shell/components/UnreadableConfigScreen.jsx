@@ -1,7 +1,7 @@
-import Background from '../../../components/Background';
-import Button from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/feedback/EmptyState';
+import { confirmAction } from '../../../components/overlay/confirmAction';
+import Background from '../../../components/screen/Background';
 import { useConfigStore } from '../../../stores/configStore';
 import { loadStore, resetStore } from '../../../stores/createPersistedStore';
 import { showToast } from '../../../stores/toastStore';

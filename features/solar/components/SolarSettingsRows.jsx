@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import SegmentedControl from '../../../components/SegmentedControl';
-import TextField from '../../../components/TextField';
-import { useDevice } from '../../../hooks/useDevice';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import TextField from '../../../components/controls/TextField';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { formatScale, MAX_SCALE, MIN_SCALE, parseScale } from '../solarScale';
-import { describeSolar, SOLAR_ROLES, SOLAR_UNITS } from '../solarValue';
+import { formatScale, MAX_SCALE, MIN_SCALE, parseScale } from '../utils/solarScale';
+import { describeSolar, SOLAR_ROLES, SOLAR_UNITS } from '../utils/solarValue';
 
 export default function SolarSettingsRows({ tile, onChange }) {
     const theme = useTheme();

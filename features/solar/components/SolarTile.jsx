@@ -1,10 +1,10 @@
-import TileFrame from '../../../components/TileFrame';
-import { useDevice } from '../../../hooks/useDevice';
+import TileFrame from '../../../components/tile/TileFrame';
+import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
 import ChartTileContent from '../../history/components/ChartTileContent';
 import { openHistoryPanel } from '../../history/openHistoryPanel';
-import { describeSolar, getSolarAppearance, getSolarQuantity } from '../solarValue';
+import { describeSolar, getSolarAppearance, getSolarQuantity } from '../utils/solarValue';
 
 export default function SolarTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);

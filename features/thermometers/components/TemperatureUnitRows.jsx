@@ -1,5 +1,5 @@
-import ListSection from '../../../components/ListSection';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import ListSection from '../../../components/list/ListSection';
 import { getText } from '../../../utils/i18n';
 
 export default function TemperatureUnitRows({ tile, onChange }) {

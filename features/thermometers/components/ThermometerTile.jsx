@@ -1,8 +1,8 @@
-import { useDevice } from '../../../hooks/useDevice';
+import useDevice from '../../../hooks/useDevice';
 import ReadingTile from '../../sensors/components/ReadingTile';
 import definition from '../definition';
-import { readThermometer } from '../thermometerReading';
-import useTemperatureUnit from '../useTemperatureUnit';
+import useTemperatureUnit from '../hooks/useTemperatureUnit';
+import { readThermometer } from '../utils/thermometerReading';
 
 export default function ThermometerTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);

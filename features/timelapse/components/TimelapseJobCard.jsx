@@ -1,9 +1,9 @@
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import { confirmAction } from '../../../components/confirmAction';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import ProgressBar from '../../../components/ProgressBar';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
+import ProgressBar from '../../../components/feedback/ProgressBar';
+import ListSection from '../../../components/list/ListSection';
+import { confirmAction } from '../../../components/overlay/confirmAction';
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
@@ -11,7 +11,7 @@ import { formatDate, formatNumber, formatTime } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { exportTimelapse } from '../exportTimelapse';
 import { deleteTimelapse, stopTimelapse } from '../timelapseJobs';
-import { getEndTime } from '../timelapseRules';
+import { getEndTime } from '../utils/timelapseRules';
 
 export default function TimelapseJobCard({ job }) {
     const services = useServices();

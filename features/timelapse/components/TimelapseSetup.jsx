@@ -1,17 +1,17 @@
 import { useEffect, useState } from 'react';
 
-import Button from '../../../components/Button';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import Slider from '../../../components/Slider';
+import Button from '../../../components/controls/Button';
+import Slider from '../../../components/controls/Slider';
+import Notice from '../../../components/feedback/Notice';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 import { requirePremium } from '../../premium/requirePremium';
 import { runTimelapse } from '../timelapseJobs';
-import { DURATION_CHOICES_MIN, estimateTimelapse, MAX_INTERVAL_SEC } from '../timelapseRules';
-import { formatByteCount, formatDuration } from '../timelapseText';
+import { DURATION_CHOICES_MIN, estimateTimelapse, MAX_INTERVAL_SEC } from '../utils/timelapseRules';
+import { formatByteCount, formatDuration } from '../utils/timelapseText';
 
 export default function TimelapseSetup({ cameraId }) {
     const services = useServices();

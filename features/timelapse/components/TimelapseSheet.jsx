@@ -1,4 +1,4 @@
-import Sheet from '../../../components/Sheet';
+import Sheet from '../../../components/overlay/Sheet';
 import { getText } from '../../../utils/i18n';
 import { useIsRecording } from '../timelapseStore';
 import TimelapseJobList from './TimelapseJobList';

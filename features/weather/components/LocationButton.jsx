@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/controls/Button';
+import Notice from '../../../components/feedback/Notice';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';

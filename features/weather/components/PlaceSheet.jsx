@@ -3,10 +3,10 @@ import round from 'lodash/round';
 import { useState } from 'react';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
-import TextField from '../../../components/TextField';
+import Button from '../../../components/controls/Button';
+import TextField from '../../../components/controls/TextField';
+import Notice from '../../../components/feedback/Notice';
+import Sheet from '../../../components/overlay/Sheet';
 import { updateSettings } from '../../../stores/configStore';
 import { getLanguage, getText } from '../../../utils/i18n';
 import useCoordinates from '../hooks/useCoordinates';

@@ -1,5 +1,5 @@
 import AppText from '../../../components/AppText';
-import TileSections from '../../../components/TileSections';
+import TileSections from '../../../components/tile/TileSections';
 import useTile from '../../../hooks/useTile';
 import { getWeatherLayout } from '../utils/weatherLayout';
 import { formatUpdateTime } from '../utils/weatherText';

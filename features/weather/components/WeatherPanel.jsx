@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
-import ListSection from '../../../components/ListSection';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/controls/Touchable';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Notice from '../../../components/feedback/Notice';
+import ListSection from '../../../components/list/ListSection';
+import Sheet from '../../../components/overlay/Sheet';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';

@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/list/ListRow';
+import ListSection from '../../../components/list/ListSection';
 import useTheme from '../../../hooks/useTheme';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';

@@ -1,5 +1,5 @@
-import TileFrame from '../../../components/TileFrame';
-import TileStatus from '../../../components/TileStatus';
+import TileFrame from '../../../components/tile/TileFrame';
+import TileStatus from '../../../components/tile/TileStatus';
 import { useConfigStore } from '../../../stores/configStore';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';

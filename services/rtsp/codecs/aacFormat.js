@@ -29,17 +29,23 @@ function parseAudioSpecificConfig(bytes, bitOffset) {
 
 export function buildLowComplexityConfig(sampleRate, channelCount) {
     const rateIndex = SAMPLE_RATES.indexOf(sampleRate);
-    if (rateIndex === -1) return null;
+    if (rateIndex === -1) {
+        return null;
+    }
     const bits = (LOW_COMPLEXITY_OBJECT_TYPE << 11) | (rateIndex << 7) | ((channelCount & 0x0f) << 3);
     return Uint8Array.of(bits >> 8, bits & 0xff);
 }
 
 /** Reads an MPEG4-GENERIC format (RFC 3640), or returns null. Its config outranks the rtpmap, which is often wrong. */
 export function readAacFormat({ parameters, clockRate, channelCount }) {
-    if (parameters.mode && !/^aac/i.test(parameters.mode)) return null;
+    if (parameters.mode && !/^aac/i.test(parameters.mode)) {
+        return null;
+    }
     const audioSpecificConfig = decodeConfig(parameters.config) ?? buildLowComplexityConfig(clockRate, channelCount);
     const config = audioSpecificConfig && parseAudioSpecificConfig(audioSpecificConfig, 0);
-    if (!config?.sampleRate || UNSUPPORTED_OBJECT_TYPES.includes(config.objectType)) return null;
+    if (!config?.sampleRate || UNSUPPORTED_OBJECT_TYPES.includes(config.objectType)) {
+        return null;
+    }
     const sizeBits = parseFieldLength(parameters.sizelength, 0);
     return {
         codec: 'aac',
@@ -58,9 +64,13 @@ export function readAacFormat({ parameters, clockRate, channelCount }) {
 /** Reads an MP4A-LATM format (RFC 6416) whose StreamMuxConfig is in the SDP, or returns null. */
 export function readLatmFormat({ parameters }) {
     const streamMuxConfig = decodeConfig(parameters.config);
-    if (!streamMuxConfig || parameters.cpresent === '1') return null;
+    if (!streamMuxConfig || parameters.cpresent === '1') {
+        return null;
+    }
     const { objectType, sampleRate, channelCount } = parseAudioSpecificConfig(streamMuxConfig, STREAM_MUX_PREFIX_BITS);
     const audioSpecificConfig = buildLowComplexityConfig(sampleRate, channelCount);
-    if (!LOW_COMPLEXITY_CORE_TYPES.includes(objectType) || !audioSpecificConfig || channelCount === 0) return null;
+    if (!LOW_COMPLEXITY_CORE_TYPES.includes(objectType) || !audioSpecificConfig || channelCount === 0) {
+        return null;
+    }
     return { codec: 'aac', sampleRate, channelCount, audioSpecificConfig, isLatm: true };
 }

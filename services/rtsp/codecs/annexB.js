@@ -5,8 +5,12 @@ export function splitAnnexB(bytes) {
 
     function addNalUnit(paddedEnd) {
         let end = paddedEnd;
-        while (end > start && bytes[end - 1] === 0) end -= 1;
-        if (end > start) nalUnits.push(bytes.subarray(start, end));
+        while (end > start && bytes[end - 1] === 0) {
+            end -= 1;
+        }
+        if (end > start) {
+            nalUnits.push(bytes.subarray(start, end));
+        }
     }
 
     for (let index = bytes.indexOf(1, 2); index !== -1; index = bytes.indexOf(1, index + 1)) {

@@ -29,15 +29,21 @@ function createAacDepacketizer({ headerLayout }, onFrame) {
     function readPayload(bytes, start, end, _timestamp, hasMarker) {
         const headerBitCount = (bytes[start] << 8) | bytes[start + 1];
         const dataStart = start + 2 + Math.ceil(headerBitCount / 8);
-        if (dataStart >= end) return;
+        if (dataStart >= end) {
+            return;
+        }
         const sizes = readFrameSizes(bytes.subarray(start + 2, dataStart), headerBitCount, headerLayout);
         const data = concatBytes(fragment, bytes.subarray(dataStart, end));
         fragment = sizes[0] > data.length && !hasMarker ? data : NO_BYTES;
         let offset = 0;
         for (const size of sizes) {
-            if (offset + size > data.length) return;
+            if (offset + size > data.length) {
+                return;
+            }
             const frame = removeAdtsHeader(data.slice(offset, offset + size));
-            if (frame.length > 0) onFrame(frame);
+            if (frame.length > 0) {
+                onFrame(frame);
+            }
             offset += size;
         }
     }
@@ -55,8 +61,12 @@ function createLatmDepacketizer(onFrame) {
             const lastLengthIndex = data.findIndex((byte) => byte !== 255);
             const size = 255 * lastLengthIndex + data[lastLengthIndex];
             const frameEnd = lastLengthIndex + 1 + size;
-            if (lastLengthIndex === -1 || frameEnd > data.length) break;
-            if (size > 0) onFrame(data.slice(frameEnd - size, frameEnd));
+            if (lastLengthIndex === -1 || frameEnd > data.length) {
+                break;
+            }
+            if (size > 0) {
+                onFrame(data.slice(frameEnd - size, frameEnd));
+            }
             data = data.subarray(frameEnd);
         }
         fragment = hasMarker || data.length > MAX_LATM_ELEMENT_BYTES ? NO_BYTES : data;
@@ -67,7 +77,11 @@ function createLatmDepacketizer(onFrame) {
 
 /** Turns RTP payloads into raw AAC frames or runs of G.711 samples. */
 export function createAudioDepacketizer(track, onFrame) {
-    if (track.isLatm) return createLatmDepacketizer(onFrame);
-    if (track.codec === 'aac') return createAacDepacketizer(track, onFrame);
+    if (track.isLatm) {
+        return createLatmDepacketizer(onFrame);
+    }
+    if (track.codec === 'aac') {
+        return createAacDepacketizer(track, onFrame);
+    }
     return { readPayload: (bytes, start, end) => onFrame(bytes.slice(start, end)), handleLoss: noop };
 }

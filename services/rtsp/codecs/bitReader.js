@@ -14,7 +14,9 @@ export function createBitReader(bytes, startBitOffset = 0) {
 
     function readExpGolomb() {
         let zeroCount = 0;
-        while (zeroCount < MAX_EXP_GOLOMB_PREFIX_BITS && readBits(1) === 0) zeroCount += 1;
+        while (zeroCount < MAX_EXP_GOLOMB_PREFIX_BITS && readBits(1) === 0) {
+            zeroCount += 1;
+        }
         return (1 << zeroCount) - 1 + readBits(zeroCount);
     }
 

@@ -55,7 +55,9 @@ export function createFrameAssembler(syntax, track, onFrame) {
         hasSeenKeyframeSlice ||= hasKeyframeSlice;
         const isKeyframe = hasSeenKeyframeSlice ? hasKeyframeSlice : syntax.isRecoveryPoint(nalUnits);
         const parameterSets = store.getParameterSets();
-        if (!parameterSets || (needsKeyframe && !isKeyframe)) return;
+        if (!parameterSets || (needsKeyframe && !isKeyframe)) {
+            return;
+        }
         needsKeyframe = false;
         // A decoder is configured only at a keyframe, so a PPS between keyframes stays in the frame.
         const decodedNalUnits = nalUnits.filter((nalUnit) => {
@@ -74,13 +76,17 @@ export function createFrameAssembler(syntax, track, onFrame) {
 
     /** NAL units without a slice carry over, since cameras give parameter sets their own marker or timestamp. */
     function endFrame() {
-        if (firstSliceType === null) return;
+        if (firstSliceType === null) {
+            return;
+        }
         emitFrame();
         clearFrame();
     }
 
     function handleMarker() {
-        if (!trustsMarker || firstSliceType === null) return;
+        if (!trustsMarker || firstSliceType === null) {
+            return;
+        }
         endFrame();
         wasEndedByMarker = true;
     }
@@ -91,10 +97,14 @@ export function createFrameAssembler(syntax, track, onFrame) {
     }
 
     function appendNalUnit(nalUnit) {
-        if (nalUnit.length <= headerLength) return;
+        if (nalUnit.length <= headerLength) {
+            return;
+        }
         const type = getType(nalUnit[0]);
         if (!isSlice(type)) {
-            if (type === syntax.parameterSetTypes[0]) endFrame();
+            if (type === syntax.parameterSetTypes[0]) {
+                endFrame();
+            }
             store.addNalUnit(nalUnit);
         } else if (nalUnit[headerLength] & 0x80) {
             // In both codecs, the first bit after the header is set in a picture's first slice only.
@@ -102,12 +112,16 @@ export function createFrameAssembler(syntax, track, onFrame) {
             firstSliceType = type;
         } else if (firstSliceType === null) {
             // The picture's first slice is gone: it was lost, or the camera sets the marker on every slice.
-            if (wasEndedByMarker) trustsMarker = false;
+            if (wasEndedByMarker) {
+                trustsMarker = false;
+            }
             handleLoss();
             return;
         }
         byteCount += nalUnit.length;
-        if (nalUnits.push(nalUnit) > MAX_FRAME_NAL_UNITS || byteCount > MAX_FRAME_BYTES) throw createFrameSizeError();
+        if (nalUnits.push(nalUnit) > MAX_FRAME_NAL_UNITS || byteCount > MAX_FRAME_BYTES) {
+            throw createFrameSizeError();
+        }
     }
 
     /**

@@ -13,9 +13,13 @@ export function createParameterSetStore(syntax, sdpNalUnits) {
     function storeNalUnit(table, nalUnit) {
         const type = syntax.getType(nalUnit[0]);
         const setsById = table.get(type);
-        if (!setsById || nalUnit.length > MAX_SET_BYTES) return;
+        if (!setsById || nalUnit.length > MAX_SET_BYTES) {
+            return;
+        }
         const id = syntax.getParameterSetId(nalUnit, type);
-        if (id > MAX_SET_ID || isEqual(setsById.get(id), nalUnit)) return;
+        if (id > MAX_SET_ID || isEqual(setsById.get(id), nalUnit)) {
+            return;
+        }
         setsById.set(id, nalUnit.slice());
         cachedList = null;
     }

@@ -22,7 +22,9 @@ export function createVideoDepacketizer(track, onFrame) {
     }
 
     function growFragmentBuffer(byteCount) {
-        if (byteCount > MAX_FRAME_BYTES) throw createFrameSizeError();
+        if (byteCount > MAX_FRAME_BYTES) {
+            throw createFrameSizeError();
+        }
         const largerBuffer = new Uint8Array(Math.min(2 * byteCount, MAX_FRAME_BYTES));
         largerBuffer.set(fragmentBuffer);
         fragmentBuffer = largerBuffer;
@@ -32,7 +34,9 @@ export function createVideoDepacketizer(track, onFrame) {
         const dataStart = start + headerLength + 1;
         const fragmentHeader = bytes[dataStart - 1];
         if (fragmentHeader & FRAGMENT_START_FLAG) {
-            if (fragmentByteCount > 0) handleLoss();
+            if (fragmentByteCount > 0) {
+                handleLoss();
+            }
             fragmentBuffer.set(bytes.subarray(start, start + headerLength));
             fragmentBuffer[0] = syntax.restoreFirstByte(bytes[start], fragmentHeader);
             fragmentByteCount = headerLength;
@@ -43,13 +47,17 @@ export function createVideoDepacketizer(track, onFrame) {
         }
 
         const byteCount = fragmentByteCount + end - dataStart;
-        if (byteCount > fragmentBuffer.length) growFragmentBuffer(byteCount);
+        if (byteCount > fragmentBuffer.length) {
+            growFragmentBuffer(byteCount);
+        }
         fragmentBuffer.set(bytes.subarray(dataStart, end), fragmentByteCount);
         fragmentByteCount = byteCount;
         if (fragmentHeader & FRAGMENT_END_FLAG) {
             fragmentByteCount = 0;
             assembler.addNalUnit(fragmentBuffer.slice(0, byteCount));
-            if (hasMarker) assembler.handleMarker();
+            if (hasMarker) {
+                assembler.handleMarker();
+            }
         }
     }
 
@@ -57,15 +65,20 @@ export function createVideoDepacketizer(track, onFrame) {
         let offset = start + headerLength;
         while (offset + 2 < end) {
             const nalUnitEnd = offset + 2 + ((bytes[offset] << 8) | bytes[offset + 1]);
-            if (nalUnitEnd > end) handleLoss();
-            else assembler.addNalUnit(bytes.slice(offset + 2, nalUnitEnd));
+            if (nalUnitEnd > end) {
+                handleLoss();
+            } else {
+                assembler.addNalUnit(bytes.slice(offset + 2, nalUnitEnd));
+            }
             offset = nalUnitEnd;
         }
     }
 
     function readPayload(bytes, start, end, timestamp, hasMarker) {
         // A new timestamp ends the frame of a camera that sets no marker.
-        if (timestamp !== lastTimestamp && fragmentByteCount === 0) assembler.endFrame();
+        if (timestamp !== lastTimestamp && fragmentByteCount === 0) {
+            assembler.endFrame();
+        }
         lastTimestamp = timestamp;
 
         const type = getType(bytes[start]);
@@ -73,10 +86,17 @@ export function createVideoDepacketizer(track, onFrame) {
             readFragment(bytes, start, end, hasMarker);
             return;
         }
-        if (fragmentByteCount > 0) handleLoss();
-        if (type === aggregationType) readAggregation(bytes, start, end);
-        else assembler.addNalUnit(bytes.slice(start, end));
-        if (hasMarker) assembler.handleMarker();
+        if (fragmentByteCount > 0) {
+            handleLoss();
+        }
+        if (type === aggregationType) {
+            readAggregation(bytes, start, end);
+        } else {
+            assembler.addNalUnit(bytes.slice(start, end));
+        }
+        if (hasMarker) {
+            assembler.handleMarker();
+        }
     }
 
     return { readPayload, handleLoss };

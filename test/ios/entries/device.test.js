@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/order -- It registers the native modules that the other imports require.
 import { native } from './support/nativeModules';
 
 import { act, screen } from '@testing-library/react-native';

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDevice } from '../../../hooks/useDevice';
-import { useDevices } from '../../../hooks/useDevices';
+import useDevice from '../../../hooks/useDevice';
+import useDevices from '../../../hooks/useDevices';
 import { startTestHome } from '../../support/startTestHome';
 
 let testHome;

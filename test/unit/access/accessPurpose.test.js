@@ -1,5 +1,5 @@
-import { getAccessPurpose } from '../../../features/access/accessPurpose';
-import { ALARM_STATES } from '../../../features/access/accessStates';
+import { getAccessPurpose } from '../../../features/access/utils/accessPurpose';
+import { ALARM_STATES } from '../../../features/access/utils/accessStates';
 import { buildSnapshot } from '../../support/homeFixtures';
 
 const createAlarmAction = (mode) => ({ characteristic: 'targetAlarmState', value: ALARM_STATES[mode] });

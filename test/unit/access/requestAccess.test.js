@@ -1,7 +1,7 @@
-import { ALARM_STATES } from '../../../features/access/accessStates';
+import { ALARM_STATES } from '../../../features/access/utils/accessStates';
 import { disarmAlarm, setAlarmMode } from '../../../features/alarm/alarmCommands';
 import { openDoor, performLockAction } from '../../../features/locks/lockCommands';
-import { listLockActions } from '../../../features/locks/lockState';
+import { listLockActions } from '../../../features/locks/utils/lockState';
 import { requirePin } from '../../../features/pin/requirePin';
 import { activateScene } from '../../../features/scenes/activateScene';
 import { getSnapshot, watchDevice } from '../../../stores/deviceStore';

@@ -1,6 +1,6 @@
 import { describeHomeDump } from '../../../dev/commands/describeHomeDump';
-import { listAlarmModes } from '../../../features/alarm/alarmState';
 import definition from '../../../features/alarm/definition';
+import { listAlarmModes } from '../../../features/alarm/utils/alarmState';
 import { defineAccessory, defineReadOnly, defineService, defineWritable, loadDump } from '../../support/hapDumps';
 import { buildSnapshot } from '../../support/homeFixtures';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAY_PERIOD_RATIO, getClockLayout, splitTime } from '../../../features/clock/clockLayout';
+import { DAY_PERIOD_RATIO, getClockLayout, splitTime } from '../../../features/clock/utils/clockLayout';
 import { estimateTextWidth } from '../../../utils/textFit';
 import { contentBoxArbitrary } from '../../support/tileFrames';
 

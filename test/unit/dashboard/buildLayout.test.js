@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 
 import { buildLayout } from '../../../features/dashboard/autoLayout/buildLayout';
 import { countRows, getArea } from '../../../features/dashboard/layout/gridPlacement';
-import { findLockedTileIds } from '../../../features/premium/gate';
+import { findLockedTileIds } from '../../../features/premium/utils/gate';
 import { listTiles } from '../../../stores/configQueries';
 import { createEmptyConfig } from '../../../stores/configSchema';
 import { useHomeStore } from '../../../stores/homeStore';

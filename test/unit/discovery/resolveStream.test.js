@@ -140,7 +140,9 @@ describe('by probing', () => {
 
     test('fault 12: ends when the camera drops the connection after a login', async () => {
         const interceptRequest = (request, socket) => {
-            if (!request.headers.authorization) return challengeEveryPath(request);
+            if (!request.headers.authorization) {
+                return challengeEveryPath(request);
+            }
             socket.destroy();
             return null;
         };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DEFAULT_NIGHT_HOURS, getClockOffset, isNightTime } from '../../../features/display/nightHours';
+import { DEFAULT_NIGHT_HOURS, getClockOffset, isNightTime } from '../../../features/display/utils/nightHours';
 
 const createTime = (hour, minute) => new Date(2027, 0, 8, hour, minute).getTime();
 const minuteOfDay = fc.integer({ min: 0, max: 1439 });

@@ -10,7 +10,7 @@ import {
     nudgePin,
     relinkPin,
     removePin,
-} from '../../../features/floorPlan/pinLayout';
+} from '../../../features/floorPlan/utils/pinLayout';
 
 const RIGHT = { x: 1, y: 0 };
 const createPin = (xPct, yPct) => ({ accessoryId: `${xPct},${yPct}`, xPct, yPct });

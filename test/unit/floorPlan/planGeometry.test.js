@@ -6,7 +6,7 @@ import {
     fitImage,
     getMarkerSize,
     getPinCenters,
-} from '../../../features/floorPlan/planGeometry';
+} from '../../../features/floorPlan/utils/planGeometry';
 
 const sideArbitrary = fc.integer({ min: 80, max: 1400 });
 const boxArbitrary = fc.record({ width: sideArbitrary, height: sideArbitrary });

@@ -6,7 +6,7 @@ import {
     getLockState,
     listLockActions,
     UNLOCK_ACTION,
-} from '../../../features/locks/lockState';
+} from '../../../features/locks/utils/lockState';
 import { defineAccessory, defineReadOnly, defineService, defineWritable } from '../../support/hapDumps';
 import { buildDevice, buildSnapshot } from '../../support/homeFixtures';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
-import { getMusicLayout, getShelfLayout } from '../../../features/music/musicLayout';
+import { getMusicLayout, getShelfLayout } from '../../../features/music/utils/musicLayout';
 import { contentBoxArbitrary, listMisplacedFrames } from '../../support/tileFrames';
 
 test('sections stay inside the tile and apart', () => {

@@ -29,7 +29,9 @@ function openSession(respond) {
 
 test("fault 7: advances the camera's time on the monotonic clock", async () => {
     const respond = jest.fn((request) => {
-        if (request.includes('GetSystemDateAndTime')) return buildTimeResponse(Date.UTC(2000, 0, 1));
+        if (request.includes('GetSystemDateAndTime')) {
+            return buildTimeResponse(Date.UTC(2000, 0, 1));
+        }
         return request.includes('UsernameToken') ? buildEnvelope('') : buildFault('ter:NotAuthorized');
     });
     const session = await openSession(respond);

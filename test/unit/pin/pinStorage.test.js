@@ -1,4 +1,3 @@
-import { getLockoutMs } from '../../../features/pin/pinRules';
 import {
     PIN_KEYCHAIN_KEY,
     readPinStatus,
@@ -7,6 +6,7 @@ import {
     startPin,
     verifyPin,
 } from '../../../features/pin/pinStorage';
+import { getLockoutMs } from '../../../features/pin/utils/pinRules';
 
 const PIN = '048261';
 const WRONG_PIN = '111111';

@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import { canAddTile, canUse, findLockedTileIds } from '../../../features/premium/gate';
+import { canAddTile, canUse, findLockedTileIds } from '../../../features/premium/utils/gate';
 import { createTile } from '../../../features/tileDefinitions';
 
 const buildTiles = (kind, count) =>

@@ -134,8 +134,11 @@ describe('destinations', () => {
         const RecordingSocket = jest.fn(() => ({ connect: dial, send: dial, close() {} }));
         const sockets = { TcpSocket: RecordingSocket, UdpSocket: RecordingSocket };
         const webSocket = await (await startRelay({ sockets, isLoopbackOnly })).openSocket({ protocol });
-        if (protocol === 'tcp') await callMethod(webSocket, 'connect', { host, port: 554 });
-        else await callMethod(webSocket, 'send', BYTES, host, 554);
+        if (protocol === 'tcp') {
+            await callMethod(webSocket, 'connect', { host, port: 554 });
+        } else {
+            await callMethod(webSocket, 'send', BYTES, host, 554);
+        }
         return dial.mock.calls.length > 0;
     }
 

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
-import { describeTarget } from '../../../features/scenes/describeTarget';
-import { isSceneActive } from '../../../features/scenes/sceneState';
+import { describeTarget } from '../../../features/scenes/utils/describeTarget';
+import { isSceneActive } from '../../../features/scenes/utils/sceneState';
 import { buildDevice, buildSnapshot } from '../../support/homeFixtures';
 
 function checkScene(targetValues, values, { characteristics, status } = {}) {

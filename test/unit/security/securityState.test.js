@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { describeHomeDump } from '../../../dev/commands/describeHomeDump';
-import { getMemberState, getSecurityState } from '../../../features/security/securityState';
+import { getMemberState, getSecurityState } from '../../../features/security/utils/securityState';
 import { defineAccessory, defineReadOnly, defineService } from '../../support/hapDumps';
 import { buildSnapshot } from '../../support/homeFixtures';
 

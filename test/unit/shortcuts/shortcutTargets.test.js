@@ -1,4 +1,4 @@
-import { findTarget, listCameraTargets } from '../../../features/shortcuts/shortcutTargets';
+import { findTarget, listCameraTargets } from '../../../features/shortcuts/utils/shortcutTargets';
 
 const createCamera = (id, name, roomName) => ({ id, name, roomName, type: 'camera' });
 

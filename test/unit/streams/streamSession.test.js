@@ -13,7 +13,9 @@ describe('negotiation', () => {
 
     test('the camera may choose other interleaved channels', async () => {
         const interceptRequest = interceptMethod('SETUP', ({ url, headers }) => {
-            if (url.endsWith('video')) headers.transport = 'RTP/AVP/TCP;unicast;interleaved=6-7';
+            if (url.endsWith('video')) {
+                headers.transport = 'RTP/AVP/TCP;unicast;interleaved=6-7';
+            }
         });
         expect(getStatus(await createTestCameraStream({ interceptRequest }).openStream())).toBe('live');
     });
@@ -33,7 +35,9 @@ describe('a camera that refuses TCP', () => {
 
     async function openUdpStream({ refuseTcp = () => ({ statusCode: 461 }), url = CAMERA_URL } = {}) {
         function interceptRequest({ method, headers }, socket) {
-            if (method === 'DESCRIBE') return undefined;
+            if (method === 'DESCRIBE') {
+                return undefined;
+            }
             return headers.transport?.includes('TCP') ? refuseTcp(socket) : UDP_ANSWER;
         }
         const context = createTestCameraStream({ interceptRequest });

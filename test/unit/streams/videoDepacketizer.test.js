@@ -27,7 +27,9 @@ function depacketize(payloadGroups, { codec = 'h264', parameterSets = UNITS[code
     payloadGroups.forEach((payloads, timestamp) =>
         payloads.forEach((payload, index) => {
             sequenceNumber += 1;
-            if (payload === LOST) return;
+            if (payload === LOST) {
+                return;
+            }
             const isLast = index === payloads.length - 1;
             const packet = buildRtpPacket({ payload, sequenceNumber, timestamp, hasMarker: hasMarker ?? isLast });
             readPacket(packet, 0, packet.length);

@@ -1,7 +1,7 @@
 import { exportTimelapse } from '../../../features/timelapse/exportTimelapse';
 import { runTimelapse, startTimelapseRecovery, stopTimelapse } from '../../../features/timelapse/timelapseJobs';
-import { estimateTimelapse } from '../../../features/timelapse/timelapseRules';
 import { useTimelapseStore } from '../../../features/timelapse/timelapseStore';
+import { estimateTimelapse } from '../../../features/timelapse/utils/timelapseRules';
 import { useConfigStore } from '../../../stores/configStore';
 
 jest.mock('../../../stores/toastStore', () => ({ showToast: jest.fn() }));

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CARD_RADIUS } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
-import { canAddTile } from '../../../premium/gate';
+import { canAddTile } from '../../../premium/utils/gate';
 import TileContent from '../../components/TileContent';
 import { findPlacement } from '../../layout/geometry';
 import { useUsage } from '../../premiumAccess';

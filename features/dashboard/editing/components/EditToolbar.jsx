@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import Button from '../../../../components/Button';
-import IconButton from '../../../../components/IconButton';
+import Button from '../../../../components/controls/Button';
+import IconButton from '../../../../components/controls/IconButton';
 import { usePageStore } from '../../../../stores/pageStore';
 import { getText } from '../../../../utils/i18n';
 import { openTilePicker } from '../../openSheets';
 import { addPage, cancelEditing, deletePage } from '../editActions';
 import { commitDraft, undoEdit, useEditStore } from '../editStore';
-import useEditModeLock from '../useEditModeLock';
+import useEditModeLock from '../hooks/useEditModeLock';
 
 /** The contents of the header in Edit mode. A phone has its page buttons in the scrolling grid. */
 export default function EditToolbar({ isPhone }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import Button from '../../../../components/Button';
+import Button from '../../../../components/controls/Button';
 import { MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import { getText } from '../../../../utils/i18n';
 import { GRID_MARGINS, PAGE_BAR_HEIGHT } from '../../layout/geometry';

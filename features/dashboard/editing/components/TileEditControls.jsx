@@ -2,8 +2,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
+import Touchable from '../../../../components/controls/Touchable';
 import Icon from '../../../../components/Icon';
-import Touchable from '../../../../components/Touchable';
 import { CARD_RADIUS, MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
 import { getText } from '../../../../utils/i18n';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../../components/AppText';
+import Touchable from '../../../../components/controls/Touchable';
 import Icon from '../../../../components/Icon';
-import Touchable from '../../../../components/Touchable';
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
 

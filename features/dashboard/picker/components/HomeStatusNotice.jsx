@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Notice from '../../../../components/Notice';
+import Notice from '../../../../components/feedback/Notice';
 import { useServices } from '../../../../services/ServicesContext';
 import { requestHomeAccess, useHomeStore } from '../../../../stores/homeStore';
 import { getText } from '../../../../utils/i18n';

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from '../../../../components/Button';
-import EmptyState from '../../../../components/EmptyState';
+import Button from '../../../../components/controls/Button';
+import EmptyState from '../../../../components/feedback/EmptyState';
 import { getText } from '../../../../utils/i18n';
 import { getTileDefinition } from '../../../tileDefinitions';
 import HomeStatusNotice from './HomeStatusNotice';

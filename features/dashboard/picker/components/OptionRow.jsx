@@ -1,5 +1,5 @@
 import Icon from '../../../../components/Icon';
-import ListRow from '../../../../components/ListRow';
+import ListRow from '../../../../components/list/ListRow';
 import useTheme from '../../../../hooks/useTheme';
 import { getText } from '../../../../utils/i18n';
 

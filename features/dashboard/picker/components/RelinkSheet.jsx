@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Sheet from '../../../../components/Sheet';
+import SearchField from '../../../../components/controls/SearchField';
+import Sheet from '../../../../components/overlay/Sheet';
 import useFormFactor from '../../../../hooks/useFormFactor';
 import { findLayout, listTiles } from '../../../../stores/configQueries';
 import { useConfigStore } from '../../../../stores/configStore';
@@ -13,7 +14,6 @@ import { findTile, updateTile } from '../../layout/layoutEdits';
 import { saveLayout } from '../../saveLayouts';
 import { getEmptyReason, listSourceOptions, omitPlacedOptions, searchOptions, sortByRoom } from '../pickerOptions';
 import OptionList from './OptionList';
-import SearchField from './SearchField';
 
 /** Points a "Not found" `tile`, and its copy in a separate layout, at another device. */
 export default function RelinkSheet({ tile, onClose }) {

@@ -1,14 +1,15 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../../components/Button';
-import Sheet from '../../../../components/Sheet';
+import Button from '../../../../components/controls/Button';
+import SearchField from '../../../../components/controls/SearchField';
+import Sheet from '../../../../components/overlay/Sheet';
 import useFormFactor from '../../../../hooks/useFormFactor';
 import { useServices } from '../../../../services/ServicesContext';
 import { listTiles } from '../../../../stores/configQueries';
 import { resolveDeviceId, useHomeStore } from '../../../../stores/homeStore';
 import { getText } from '../../../../utils/i18n';
-import { canUse } from '../../../premium/gate';
+import { canUse } from '../../../premium/utils/gate';
 import { tileDefinitions } from '../../../tileDefinitions';
 import { useEditStore } from '../../editing/editStore';
 import { requirePremiumForKind, useUsage } from '../../premiumAccess';
@@ -24,7 +25,6 @@ import {
 } from '../pickerOptions';
 import CategoryTabs from './CategoryTabs';
 import OptionList from './OptionList';
-import SearchField from './SearchField';
 
 /** Adds tiles to the draft, and stays open so that several can be added in a row. A search covers every category. */
 export default function TilePickerSheet({ onClose }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../../../../components/IconButton';
+import IconButton from '../../../../components/controls/IconButton';
 import useTheme from '../../../../hooks/useTheme';
 import { getText } from '../../../../utils/i18n';
 

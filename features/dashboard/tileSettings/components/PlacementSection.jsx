@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import ListSection from '../../../../components/ListSection';
+import ListSection from '../../../../components/list/ListSection';
 import useFormFactor from '../../../../hooks/useFormFactor';
 import { showToast } from '../../../../stores/toastStore';
 import { getText } from '../../../../utils/i18n';

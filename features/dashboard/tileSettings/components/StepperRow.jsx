@@ -1,5 +1,5 @@
-import IconButton from '../../../../components/IconButton';
-import ListRow from '../../../../components/ListRow';
+import IconButton from '../../../../components/controls/IconButton';
+import ListRow from '../../../../components/list/ListRow';
 import { formatNumber } from '../../../../utils/format';
 import { getText } from '../../../../utils/i18n';
 

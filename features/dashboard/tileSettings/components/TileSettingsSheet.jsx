@@ -1,14 +1,14 @@
 import { Suspense } from 'react';
 
-import Button from '../../../../components/Button';
-import ColorSwatches from '../../../../components/ColorSwatches';
-import ListSection from '../../../../components/ListSection';
-import Notice from '../../../../components/Notice';
-import Sheet from '../../../../components/Sheet';
-import TextField from '../../../../components/TextField';
+import Button from '../../../../components/controls/Button';
+import ColorSwatches from '../../../../components/controls/ColorSwatches';
+import TextField from '../../../../components/controls/TextField';
+import Notice from '../../../../components/feedback/Notice';
+import ListSection from '../../../../components/list/ListSection';
+import Sheet from '../../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../../constants/metrics';
 import { getText } from '../../../../utils/i18n';
-import { canAddTile } from '../../../premium/gate';
+import { canAddTile } from '../../../premium/utils/gate';
 import { deleteTile } from '../../editing/editActions';
 import { applyEdit, getDraft, useEditStore } from '../../editing/editStore';
 import useDefaultTitle from '../../hooks/useDefaultTitle';

@@ -39,7 +39,9 @@ export function createInMemoryCamera({ stream, ...settings } = {}) {
 
         async connect(options) {
             network.connections.push(options);
-            if (network.connectError) throw Object.assign(new Error('Cannot connect'), { code: network.connectError });
+            if (network.connectError) {
+                throw Object.assign(new Error('Cannot connect'), { code: network.connectError });
+            }
             camera.acceptConnection(this.cameraSocket);
             return { certificateFingerprint: options.useTls ? network.certificateFingerprint : null };
         }
@@ -50,7 +52,9 @@ export function createInMemoryCamera({ stream, ...settings } = {}) {
 
         async write(bytes) {
             network.writes.push(bytes);
-            if (this.isOpen) this.cameraSocket.emit('data', bytes);
+            if (this.isOpen) {
+                this.cameraSocket.emit('data', bytes);
+            }
         }
 
         close() {

@@ -10,7 +10,9 @@ export const getStatus = (stream) => stream.getState().status;
 const openedStreams = [];
 
 afterEach(() => {
-    if (openedStreams.length === 0) return;
+    if (openedStreams.length === 0) {
+        return;
+    }
     openedStreams.splice(0).forEach((stream) => stream.close());
     jest.advanceTimersByTime(0);
 });

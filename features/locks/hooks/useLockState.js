@@ -1,0 +1,6 @@
+import { usePendingCommand } from '../../access/sendAccessCommand';
+import { getLockState } from '../utils/lockState';
+
+export default function useLockState(snapshot) {
+    return getLockState(snapshot, usePendingCommand(snapshot).pendingValue);
+}
