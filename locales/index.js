@@ -1,4 +1,7 @@
 export { default as english } from './en.json';
 
 /** Only the device's language is loaded. */
-export const translationLoaders = {};
+export const translationLoaders = {
+    de: () => import('./de.json'),
+    ja: () => import('./ja.json'),
+};
