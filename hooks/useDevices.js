@@ -1,13 +1,13 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { getSnapshot, watchDevice } from '../stores/deviceStore';
+import { combineStopFunctions } from '../utils/combineStopFunctions';
 
 function createSnapshotListStore(ids) {
     let snapshots = [];
     return {
         subscribe(onChange) {
-            const unsubscribeFunctions = ids.map((id) => watchDevice(id, onChange));
-            return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+            return combineStopFunctions(ids.map((id) => watchDevice(id, onChange)));
         },
         getSnapshots() {
             const nextSnapshots = ids.map((id) => getSnapshot(id));

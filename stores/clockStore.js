@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../constants/time';
+
 
 /** `now` is the time of the latest tick in epoch milliseconds. The app has this one clock. */
 export const useClockStore = create(() => ({ now: Date.now() }));

@@ -26,7 +26,7 @@ function findPageViolation(page, { columnCount, rowCount }) {
     return null;
 }
 
-function hasDuplicateId(records) {
+export function hasDuplicateId(records) {
     return new Set(records.map((record) => record.id)).size < records.length;
 }
 

@@ -1,11 +1,23 @@
 import { AppState } from 'react-native';
 
-/** Calls `listener` each time the app becomes active. Returns an unsubscribe function. */
-export function subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') {
+/** Calls `listener(state)` with 'active', 'inactive' or 'background' on each change. Returns an unsubscribe function. */
+export function subscribeToAppState(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+}
+
+function subscribeToTransition(targetState, listener) {
+    return subscribeToAppState((state) => {
+        if (state === targetState) {
             listener();
         }
     });
-    return () => subscription.remove();
+}
+
+export function subscribeToForeground(listener) {
+    return subscribeToTransition('active', listener);
+}
+
+export function subscribeToBackground(listener) {
+    return subscribeToTransition('background', listener);
 }

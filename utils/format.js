@@ -47,3 +47,6 @@ export function formatTime(date) {
         : { hour: 'numeric', hourCycle: 'h12' };
     return formatDate(date, { ...hourOptions, minute: '2-digit' });
 }
+
+export function formatFullDay(date) {
+ return formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' }); }

@@ -1,10 +1,8 @@
 import { focusManager, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
-focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
-    return () => subscription.remove();
-});
+import { subscribeToAppState } from './appState';
+
+focusManager.setEventListener((setFocused) => subscribeToAppState((state) => setFocused(state === 'active')));
 
 /** Queries run without a network too, because they also read the device's own data and stored caches. */
 export const queryClient = new QueryClient({

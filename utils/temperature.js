@@ -12,3 +12,8 @@ export function convertToCelsius(degrees, unit) {
 export function formatTemperature(celsius, unit) {
     return `${formatNumber(convertFromCelsius(celsius, unit), 1)} °${unit}`;
 }
+
+/** Formats `celsius` in `unit` without the unit's letter, such as "21°". */
+export function formatDegrees(celsius, unit, fractionDigits = 0) {
+    return `${formatNumber(convertFromCelsius(celsius, unit), fractionDigits)}°`;
+}

@@ -1,12 +1,13 @@
 import { getText } from '../../utils/i18n';
 import Notice from './Notice';
+import { isResponding } from '../../utils/deviceStatus';
 
 /** Says in a device's panel what TileFrame says on its tile: not found, no response, a failed write or a wait. */
 export default function DeviceNotice({ snapshots }) {
     const statuses = snapshots.map((snapshot) => snapshot.status);
     const error = snapshots.find((snapshot) => snapshot.error)?.error;
 
-    if (statuses.every((status) => status === 'notFound' || status === 'unreachable')) {
+    if (!snapshots.some(isResponding)) {
         const messageKey = statuses.includes('unreachable') ? 'status.noResponse' : 'status.notFound';
         return <Notice severity="error" message={getText(messageKey)} />;
     }

@@ -1,33 +1,16 @@
 import { getSnapshot, sendCommand, watchDevice } from '../../stores/deviceStore';
 import { resolveDeviceId } from '../../stores/homeStore';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { requestAccess, useAccessRequestStore } from './requestAccess';
-import { getConfirmingCharacteristic } from './utils/accessStates';
+import { requestAccess } from './requestAccess';
+import { isActionConfirmed } from './utils/accessStates';
+import { waitUntil } from '../../utils/waitUntil';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
 
-function isConfirmed({ values }, { characteristic, value }) {
-    return values[getConfirmingCharacteristic(characteristic)] === value;
-}
 
 function waitForConfirmation(action) {
-    return new Promise((resolve) => {
-        const timer = setTimeout(stopWaiting, CONFIRMATION_TIMEOUT_MS);
-        const unsubscribe = watchDevice(action.deviceId, checkSnapshot);
-        checkSnapshot(getSnapshot(action.deviceId));
-
-        function checkSnapshot(snapshot) {
-            if (isConfirmed(snapshot, action)) {
-                stopWaiting();
-            }
-        }
-
-        function stopWaiting() {
-            clearTimeout(timer);
-            unsubscribe();
-            resolve();
-        }
-    });
+    return waitUntil(() => isActionConfirmed(getSnapshot(action.deviceId), action), {
+subscribe: (listener) => watchDevice(action.deviceId, listener), timeoutMs: CONFIRMATION_TIMEOUT_MS });
 }
 
 /**
@@ -52,13 +35,3 @@ export async function sendAccessCommand(storedId, { characteristic, value }, can
     return isAccepted;
 }
 
-/** Returns whether a command `isSending`, its `characteristic`, and the `pendingValue` that is not confirmed yet. */
-export function usePendingCommand(snapshot) {
-    const request = useAccessRequestStore((requests) => requests[snapshot.device?.id]);
-    const action = request?.actions[0];
-    return {
-        isSending: request?.isSending ?? false,
-        characteristic: action?.characteristic,
-        pendingValue: action && !snapshot.error && !isConfirmed(snapshot, action) ? action.value : undefined,
-    };
-}

@@ -5,6 +5,7 @@ import { getSnapshot, watchDevice } from '../../stores/deviceStore';
 import { useHomeStore } from '../../stores/homeStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
 import { listAlerts, listMonitoredDevices } from './utils/hazards';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 /** Every hazard that is tripped now. A dismissed alert stays here until it clears, so that it is not raised again. */
 export const useAlertStore = create(() => ({ alerts: [] }));
@@ -28,7 +29,7 @@ function watchDevices(deviceIds) {
 
     const unsubscribeFunctions = deviceIds.map((deviceId) => watchDevice(deviceId, updateAlerts));
     updateAlerts();
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    return combineStopFunctions(unsubscribeFunctions);
 }
 
 /** Keeps the store in step with every hazard sensor of the home, with or without a tile. Returns a stop function. */

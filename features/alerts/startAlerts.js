@@ -3,6 +3,7 @@ import { closeOverlay, openOverlay } from '../../stores/overlayStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
 import { selectShownAlerts, startHazardMonitor, useAlertStore } from './alertStore';
 import AlertScreen from './components/AlertScreen';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 function updateAlertScreen(shownAlerts) {
     if (shownAlerts.length === 0) {
@@ -15,9 +16,8 @@ function updateAlertScreen(shownAlerts) {
 
 /** Wakes the panel and covers it while any alert is neither cleared nor dismissed. Returns a stop function. */
 export function startAlerts() {
-    const stopFunctions = [
+    return combineStopFunctions([
         startHazardMonitor(),
         startStoreEffect([useAlertStore], selectShownAlerts, updateAlertScreen),
-    ];
-    return () => stopFunctions.forEach((stop) => stop());
+    ]);
 }

@@ -1,6 +1,7 @@
 import { useConfigStore } from '../../stores/configStore';
 import { subscribeToForeground } from '../../utils/appState';
 import { updateCamera } from './cameraRecords';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 const NETWORK_FAILURES = ['unreachable', 'localNetworkDenied'];
 
@@ -15,7 +16,7 @@ function openBackgroundHandle(cameraStream, camera) {
         }
     });
     return {
-        retryAfterNetworkFailure: () => NETWORK_FAILURES.includes(handle.getState().status) && handle.retry(),
+        retryAfterNetworkFailure() { if (NETWORK_FAILURES.includes(handle.getState().status)) { handle.retry(); } },
         close() {
             unsubscribe();
             handle.close();
@@ -39,11 +40,10 @@ export function startCameraConnections({ cameraStream, network }) {
     const retryCameras = () => handles.forEach((handle) => handle.retryAfterNetworkFailure());
 
     replaceHandles(useConfigStore.getState().cameras);
-    const stopFunctions = [
-        useConfigStore.subscribe(({ cameras }, previous) => cameras !== previous.cameras && replaceHandles(cameras)),
+    return combineStopFunctions([
+        useConfigStore.subscribe(({ cameras }, previous) => { if (cameras !== previous.cameras) { replaceHandles(cameras); } }),
         network.onReconnect(retryCameras),
         subscribeToForeground(retryCameras),
         () => replaceHandles([]),
-    ];
-    return () => stopFunctions.forEach((stop) => stop());
+    ]);
 }

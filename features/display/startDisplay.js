@@ -9,21 +9,13 @@ import { reportError } from '../../utils/errorReporting';
 import { createBrightnessController } from './createBrightnessController';
 import { getDimTimeoutSec, shouldKeepAwake } from './utils/dimTimeout';
 import { startCameraWake, startSensorWake } from './wakeSources';
+import { subscribeToAppState } from '../../utils/appState';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 function watchEnvironment(environmentStore) {
-    const subscriptions = [
-        AppState.addEventListener('change', (state) => {
-            const isAppActive = state === 'active';
-            environmentStore.setState({ isAppActive });
-            if (!isAppActive) {
-                wakePanel();
-            }
-        }),
-        Dimensions.addEventListener('change', (dimensions) => {
-            environmentStore.setState({ formFactor: getFormFactor(dimensions.window) });
-        }),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    const unsubscribeFromAppState = subscribeToAppState((state) => { const isAppActive = state === 'active'; environmentStore.setState({ isAppActive }); if (!isAppActive) { wakePanel(); } });
+const dimensionsSubscription = Dimensions.addEventListener('change', (dimensions) => { environmentStore.setState({ formFactor: getFormFactor(dimensions.window) }); });
+return combineStopFunctions([unsubscribeFromAppState, () => dimensionsSubscription.remove()]);
 }
 
 function startDimTimer(environmentStore) {
@@ -63,13 +55,12 @@ export function startDisplay({ display, presence }) {
         isAppActive: AppState.currentState !== 'background',
         formFactor: getFormFactor(Dimensions.get('window')),
     }));
-    const stopFunctions = [
+    return combineStopFunctions([
         watchEnvironment(environmentStore),
         startDimTimer(environmentStore),
         startBrightnessSync(environmentStore, display),
         startScreenSync(environmentStore, display),
         startCameraWake(presence),
         startSensorWake(),
-    ];
-    return () => stopFunctions.forEach((stop) => stop());
+    ]);
 }

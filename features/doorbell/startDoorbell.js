@@ -2,6 +2,7 @@ import { wakePanel } from '../../stores/displayStore';
 import { openOverlay, useOverlayStore } from '../../stores/overlayStore';
 import { createLazyComponent } from '../../utils/lazyComponent';
 import { useDoorbellStore } from './doorbellStore';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 const DoorbellOverlay = createLazyComponent(() => import('./components/DoorbellOverlay'));
 
@@ -18,6 +19,5 @@ function showRing({ deviceId = null }) {
 
 /** Shows each ring from HomeSystem or Notifier, on every tier. */
 export function startDoorbell({ home, notifier }) {
-    const unsubscribeFunctions = [home, notifier].filter(Boolean).map((source) => source.onRing(showRing));
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    return combineStopFunctions([home, notifier].filter(Boolean).map((source) => source.onRing(showRing)));
 }

@@ -1,10 +1,9 @@
 import { findTileConfig } from '../../stores/findTileConfig';
-import { formatNumber } from '../../utils/format';
 import { getText } from '../../utils/i18n';
-import { convertFromCelsius } from '../../utils/temperature';
-import { getUnavailableTextKey } from '../access/utils/accessStates';
+import { formatDegrees } from '../../utils/temperature';
 import { getSceneTargets } from '../scenes/utils/sceneState';
 import { findPinKind } from './pinViews';
+import { getUnavailableTextKey, isResponding } from '../../utils/deviceStatus';
 
 const TEMPERATURE_KINDS = ['thermostat', 'thermometer'];
 const UNAVAILABLE_ICONS = { unreachable: 'access-point-off', notFound: 'link-variant-off' };
@@ -32,7 +31,7 @@ export function describePin({ snapshot, memberSnapshots = [], settings }) {
 
 function getPinAppearance({ snapshot, memberSnapshots, theme, settings }) {
     const pinKind = findPinKind(snapshot.device);
-    if (getUnavailableTextKey(snapshot) || !pinKind) {
+    if (!isResponding(snapshot) || !pinKind) {
         return { icon: UNAVAILABLE_ICONS[snapshot.status] ?? 'dots-horizontal', isActive: false };
     }
     if (snapshot.error) {
@@ -42,7 +41,7 @@ function getPinAppearance({ snapshot, memberSnapshots, theme, settings }) {
     const hasReading = TEMPERATURE_KINDS.includes(pinKind.definition.kind) && currentTemperature !== undefined;
     return {
         ...pinKind.views.getPinAppearance(snapshot, theme, memberSnapshots),
-        reading: hasReading ? `${formatNumber(convertFromCelsius(currentTemperature, settings.tempUnit))}°` : undefined,
+        reading: hasReading ? formatDegrees(currentTemperature, settings.tempUnit) : undefined,
     };
 }
 

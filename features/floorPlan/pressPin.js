@@ -3,15 +3,15 @@ import { getSnapshot } from '../../stores/deviceStore';
 import { showToast } from '../../stores/toastStore';
 import { getText } from '../../utils/i18n';
 import { getDeviceName } from '../access/hooks/useDeviceName';
-import { getUnavailableTextKey } from '../access/utils/accessStates';
 import { describePin } from './pinState';
 import { findPinKind } from './pinViews';
+import { isResponding } from '../../utils/deviceStatus';
 
 /** Controls the pin's device. Where it cannot be controlled, shows its name and state instead. */
 export function pressPin({ accessoryId }) {
     const snapshot = getSnapshot(accessoryId);
     const pressDevice = findPinKind(snapshot.device)?.views.pressDevice;
-    if (pressDevice && !getUnavailableTextKey(snapshot)) {
+    if (pressDevice && isResponding(snapshot)) {
         pressDevice(snapshot);
     } else {
         const { references, settings } = useConfigStore.getState();

@@ -3,6 +3,7 @@ import { connectDeviceStore, discardQueuedWrites } from '../../stores/deviceStor
 import { INITIAL_HOME_STATE, setAccessRequestHandler, updateHomeState, useHomeStore } from '../../stores/homeStore';
 import { createHomeLoader } from './createHomeLoader';
 import { startReferenceSync } from './startReferenceSync';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 /** Connects the stores to `home` until the returned function is called. `appState` is React Native's AppState. */
 export function connectHome({ home, network, appState }) {
@@ -52,5 +53,5 @@ export function connectHome({ home, network, appState }) {
         home.unloadHome,
     ];
     reloadHome();
-    return () => stopFunctions.forEach((stop) => stop());
+    return combineStopFunctions(stopFunctions);
 }

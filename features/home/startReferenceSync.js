@@ -4,6 +4,7 @@ import { createReference } from '../../services/home/deviceReferences';
 import { listAccessoryIds } from '../../stores/configQueries';
 import { updateConfig, useConfigStore } from '../../stores/configStore';
 import { findDevice, isLooseMatch, useHomeStore } from '../../stores/homeStore';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 /** Keeps `config.references` equal to the names of the devices that the configuration uses. */
 export function startReferenceSync() {
@@ -42,10 +43,5 @@ export function startReferenceSync() {
         }
     }
 
-    const unsubscribeFromHome = useHomeStore.subscribe(updateReferences);
-    const unsubscribeFromConfig = useConfigStore.subscribe(updateReferences);
-    return () => {
-        unsubscribeFromHome();
-        unsubscribeFromConfig();
-    };
+    return combineStopFunctions([useHomeStore.subscribe(updateReferences), useConfigStore.subscribe(updateReferences)]);
 }

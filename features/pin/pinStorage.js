@@ -1,11 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 import { createId } from '../../utils/createId';
 import { getLockoutMs, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from './utils/pinRules';
+import { hashText } from '../../utils/encoding';
 
 export const PIN_KEYCHAIN_KEY = 'sconce.pin';
 
@@ -25,7 +24,7 @@ export const usePinStore = create(() => ({ isPinSet: false }));
 const enqueue = pLimit(1);
 let keychain = null;
 
-const hashPin = (pin, salt) => bytesToHex(sha256(utf8ToBytes(`${salt}:${pin}`)));
+const hashPin = (pin, salt) => hashText(`${salt}:${pin}`);
 
 async function writeRecord(record) {
     await keychain.setSecret(PIN_KEYCHAIN_KEY, JSON.stringify(recordSchema.parse(record)));

@@ -1,17 +1,13 @@
-import { AppState } from 'react-native';
 
 import { startIdleTimer, useDisplayStore } from '../../stores/displayStore';
+import { MINUTE_MS } from '../../constants/time';
+import { subscribeToBackground } from '../../utils/appState';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
-const IDLE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 /** Calls `onUnattended` after a minute without a touch, on dimming and on leaving the app. Returns a stop function. */
 export function watchUnattended(onUnattended) {
-    const stopIdleTimer = startIdleTimer(IDLE_TIMEOUT_MS, onUnattended);
-    const unsubscribeFromDisplay = useDisplayStore.subscribe(({ isDimmed }) => isDimmed && onUnattended());
-    const subscription = AppState.addEventListener('change', (state) => state === 'background' && onUnattended());
-    return () => {
-        stopIdleTimer();
-        unsubscribeFromDisplay();
-        subscription.remove();
-    };
+    return combineStopFunctions([
+startIdleTimer(IDLE_TIMEOUT_MS, onUnattended), useDisplayStore.subscribe(({ isDimmed }) => { if (isDimmed) { onUnattended(); } }), subscribeToBackground(onUnattended)]);
 }

@@ -4,8 +4,10 @@ import pTimeout from 'p-timeout';
 import { useClockStore } from '../../stores/clockStore';
 import { subscribeToForeground } from '../../utils/appState';
 import { entitlementSchema, FREE_ENTITLEMENT, useEntitlementStore } from './entitlementStore';
+import { HOUR_MS } from '../../constants/time';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
-const CHECK_INTERVAL_MS = 60 * 60 * 1000;
+const CHECK_INTERVAL_MS = HOUR_MS;
 const CHECK_TIMEOUT_MS = 10_000;
 
 function hasExpired({ premium, expiresAt }) {
@@ -56,5 +58,5 @@ export function startEntitlementSync({ billing, network }) {
             }
         }),
     ];
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    return combineStopFunctions(unsubscribeFunctions);
 }

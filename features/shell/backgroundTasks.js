@@ -13,6 +13,7 @@ import { startEntitlementSync } from '../premium/startEntitlementSync';
 import { startShortcuts } from '../shortcuts/startShortcuts';
 import { startTimelapseRecovery } from '../timelapse/timelapseJobs';
 import { startClock } from './startClock';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 const PRELOAD_DELAY_MS = 1000;
 
@@ -41,6 +42,5 @@ const TASKS = [
 
 /** Starts the work that runs whichever screen is shown. Returns a stop function. */
 export function startBackgroundTasks(services) {
-    const stopFunctions = TASKS.map((startTask) => startTask(services));
-    return () => stopFunctions.forEach((stopTask) => stopTask?.());
+    return combineStopFunctions(TASKS.map((startTask) => startTask(services)));
 }

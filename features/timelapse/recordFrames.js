@@ -2,6 +2,7 @@ import { useConfigStore } from '../../stores/configStore';
 import { findCamera } from '../cameras/cameraRecords';
 import { findJob, updateJob, useTimelapseStore } from './timelapseStore';
 import { FRAME_MAX_DIMENSION, getEndTime, getFrameDirectory, getFramePath } from './utils/timelapseRules';
+import { waitUntil } from '../../utils/waitUntil';
 
 const isRecording = (job) => findJob(job.id)?.state === 'recording';
 
@@ -12,18 +13,8 @@ function waitForNextFrame(job) {
     // Rounding keeps a timer that fires slightly early from capturing one interval twice.
     const delayMs = (Math.round(elapsedMs / intervalMs) + 1) * intervalMs - elapsedMs;
 
-    return new Promise((resolve) => {
-        const timer = setTimeout(
-            finishWait,
-            isRecording(job) ? Math.min(delayMs, getEndTime(job) - Date.now() + 1) : 0,
-        );
-        const unsubscribe = useTimelapseStore.subscribe(() => !isRecording(job) && finishWait());
-        function finishWait() {
-            clearTimeout(timer);
-            unsubscribe();
-            resolve();
-        }
-    });
+    return waitUntil(() => !isRecording(job), {
+subscribe: useTimelapseStore.subscribe, timeoutMs: Math.min(delayMs, getEndTime(job) - Date.now() + 1) });
 }
 
 /**

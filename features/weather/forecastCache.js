@@ -4,10 +4,10 @@ import random from 'lodash/random';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createPersistedStore, waitForStores } from '../../stores/createPersistedStore';
 
-const MAX_DELAY_MS = 24 * HOUR_MS;
+const MAX_DELAY_MS = DAY_MS;
 /** Longer than the 25 hours of the day on which daylight saving time ends. */
 const HISTORY_MS = 26 * HOUR_MS;
 /** The delay after each outcome starts at `minMs` and doubles up to `maxMs` while that outcome repeats. */

@@ -1,3 +1,5 @@
+import { CODEC_NAMES } from './codecNames';
+
 /**
  * Plays audio frames. The native player exists only while the sound is on.
  * @param {object} native
@@ -26,7 +28,7 @@ export function createAudioPlayback(native, onUnsupported) {
             player.play(frame);
         } catch {
             hasFailed = true;
-            onUnsupported(codec === 'aac' ? 'AAC' : 'G.711');
+            onUnsupported(codec === 'aac' ? CODEC_NAMES.aac : CODEC_NAMES.g711);
         }
     }
 

@@ -2,10 +2,11 @@ import ipaddr from 'ipaddr.js';
 import maxBy from 'lodash/maxBy';
 
 import { getEndpointKey, PASSWORD_PLACEHOLDER } from '../rtsp/rtspUrl';
+import { MAX_PORT } from '../../constants/network';
+import { decodePercentEncoding } from '../../utils/encoding';
 
 export const MAX_ADDRESS_LENGTH = 2048;
 
-const MAX_PORT = 65535;
 const SCHEME_PATTERN = /^(rtsps?) *: *\/\/ */i;
 const AUTHORITY_AND_PATH_PATTERN = /^([^/?]*)(.*)$/;
 const ZERO_WIDTH_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
@@ -19,14 +20,6 @@ const PASSWORD_PARAMETER_PATTERN =
 // The login of a source URL that a proxy takes in its query.
 const NESTED_LOGIN_PATTERN = /(=\w+:\/\/[^:/@]*:)([^/]*)(?=@)/g;
 
-/** Percent-decodes `text`. Text that is not valid percent-encoding, such as "100%", is literal. */
-function decodeCredential(text) {
-    try {
-        return decodeURIComponent(text);
-    } catch {
-        return text;
-    }
-}
 
 function normalizeHost(text) {
     if (text.includes(':')) {
@@ -105,7 +98,7 @@ function extractPathPasswords(path) {
         if (value === '' || value === PASSWORD_PLACEHOLDER) {
             return value;
         }
-        passwords.push(decodeCredential(value));
+        passwords.push(decodePercentEncoding(value));
         return PASSWORD_PLACEHOLDER;
     }
     const maskedPath = path
@@ -157,7 +150,7 @@ export function parseCameraAddress(input) {
 
     const [, loginUsername, loginPassword] = /^([^:]*):?(.*)$/.exec(login);
     const { maskedPath, passwords } = extractPathPasswords(path);
-    const [password = '', otherPassword] = new Set([decodeCredential(loginPassword), ...passwords].filter(Boolean));
+    const [password = '', otherPassword] = new Set([decodePercentEncoding(loginPassword), ...passwords].filter(Boolean));
     if (otherPassword) {
         return { error: 'conflictingPasswords' };
     }
@@ -167,7 +160,7 @@ export function parseCameraAddress(input) {
         return { error: 'tooLong' };
     }
     const username = loginUsername || (USERNAME_PARAMETER_PATTERN.exec(maskedPath)?.[1] ?? '');
-    return { url, username: decodeCredential(username), password };
+    return { url, username: decodePercentEncoding(username), password };
 }
 
 /** Returns a string that identifies the scheme, host and port of an address, or null for an invalid address. */

@@ -1,6 +1,8 @@
+import { HOUR_MS } from '../../constants/time';
+
 export const RECONNECT_DELAY_MS = 500;
 export const RETRY_DELAY_MS = 30_000;
-export const LOGIN_RETRY_DELAY_MS = 60 * 60_000;
+export const LOGIN_RETRY_DELAY_MS = HOUR_MS;
 export const MAX_QUICK_RECONNECTS = 3;
 
 const STABLE_STREAM_MS = 15_000;

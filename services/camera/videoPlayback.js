@@ -1,12 +1,12 @@
 import { STALL_TIMEOUT_MS } from '../rtsp/playStream';
 import { RtspError } from '../rtsp/RtspError';
 import { createWatchdog } from '../rtsp/watchdog';
+import { CODEC_NAMES } from './codecNames';
 
 export const MAX_BUFFERED_FRAMES = 300;
 export const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 export const DECODE_TIMEOUT_MS = 8000;
 
-const CODEC_NAMES = { h264: 'H.264', h265: 'H.265' };
 
 /**
  * Feeds a native decoder, and buffers the frames since the last keyframe so that decoding can resume at once.

@@ -2,6 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { OnvifError } from '../onvif/OnvifError';
 import { DISCOVERY_PORT, formatProbe, MULTICAST_ADDRESS, PROBE_TYPES, readProbeMatches } from '../onvif/wsDiscovery';
+import { decodeUtf8 } from '../../utils/encoding';
 
 /** WS-Discovery lets a device delay its answer by up to 500 ms. */
 const RESPONSE_TIMEOUT_MS = 1000;
@@ -11,7 +12,7 @@ const PROBE_REPEAT_DELAY_MS = 400;
 /** Anything on the network can send a datagram, so one that is not SOAP is no failure of the search. */
 function readDevices({ data, host }) {
     try {
-        return readProbeMatches(new TextDecoder().decode(data), host);
+        return readProbeMatches(decodeUtf8(data), host);
     } catch (error) {
         if (error instanceof OnvifError) {
             return [];

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { withSocket } from '../withSocket';
 import { findVideoStream, listUsualUrls, RTSP_PORTS } from './streamCandidates';
+import { LOCAL_NETWORK_DENIED } from '../../constants/network';
 
 /** A /24 takes one round. Each host has one socket open at a time. */
 const MAX_CONCURRENT_HOSTS = 256;
@@ -18,7 +19,7 @@ async function checkPort(native, { host, port, signal }) {
         );
         return 'open';
     } catch (error) {
-        if (error.code === 'ERR_LOCAL_NETWORK_DENIED') {
+        if (error.code === LOCAL_NETWORK_DENIED) {
             throw error;
         }
         return error.code === 'ERR_CONNECTION_FAILED' ? 'closed' : 'silent';

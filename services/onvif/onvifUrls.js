@@ -1,6 +1,6 @@
 import { parseCameraAddress } from '../camera/cameraAddress';
+import { MAX_PORT } from '../../constants/network';
 
-const MAX_PORT = 65535;
 const SERVICE_URL_PATTERN = /^(https?):\/\/(?:[^/@\s]*@)?(\[[^\]\s]*\]|[^:/?\s]*)(?::(\d{1,5}))?(\/[!-~]*)?$/i;
 const STREAM_HOST_PATTERN = /^(rtsps?:\/\/)(?:\[[^\]]*\]|[^:/?]*)/;
 

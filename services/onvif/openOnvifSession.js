@@ -5,6 +5,7 @@ import { DEVICE_REQUESTS } from './onvifRequests';
 import { readFault, readSystemTime } from './onvifResponses';
 import { postSoapRequest } from './postSoapRequest';
 import { formatEnvelope, formatSecurityHeader, parseEnvelope } from './soapEnvelope';
+import { LOGIN_STATUS_CODES } from '../../constants/network';
 
 const CLOCK_REQUEST_TIMEOUT_MS = 2500;
 const REQUEST_TIMEOUT_MS = 5000;
@@ -13,7 +14,6 @@ const CLOCK_TOLERANCE_MS = 3000;
 /** Allows for one request that the camera does not implement. */
 const MAX_UNCONFIRMED_LOGIN_COUNT = 2;
 const NONCE_BYTE_COUNT = 16;
-const LOGIN_STATUS_CODES = [401, 403];
 
 const createRefusal = ({ operation }) => ({ error: new OnvifError('loginRefused', `${operation} was not authorized`) });
 const findChallenge = (response) => selectChallenge(listHeaderValues(response, 'www-authenticate'));

@@ -1,15 +1,14 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { findHeadEnd, getHeaderValue, parseMessageHead } from '../rtsp/messageHead';
+import { findHeadEnd, findLineEnd, getHeaderValue, parseMessageHead } from '../rtsp/messageHead';
 import { OnvifError } from './OnvifError';
+import { decodeUtf8 } from '../../utils/encoding';
 
 /** The profiles of a 64-channel recorder fit. */
 export const MAX_RESPONSE_BYTES = 4 * 1024 * 1024;
 
 const MAX_HEAD_BYTES = 32 * 1024;
-const LINE_FEED = 0x0a;
 
-const decodeText = (bytes) => new TextDecoder().decode(bytes);
 
 function assertWithinLimit(byteCount, limit, partName) {
     if (byteCount > limit) {
@@ -17,10 +16,6 @@ function assertWithinLimit(byteCount, limit, partName) {
     }
 }
 
-function findLineEnd(bytes) {
-    const index = bytes.indexOf(LINE_FEED);
-    return index === -1 ? -1 : index + 1;
-}
 
 function createResponseReader(socket) {
     const bodyDecoder = new TextDecoder();
@@ -56,7 +51,7 @@ function createResponseReader(socket) {
             assertWithinLimit(pendingBytes.length, MAX_HEAD_BYTES, 'head');
             await requireMore();
         }
-        return decodeText(takeBytes(findEnd(pendingBytes)));
+        return decodeUtf8(takeBytes(findEnd(pendingBytes)));
     }
 
     /** Reads `byteCount` bytes of the body; Infinity reads until the connection closes. */

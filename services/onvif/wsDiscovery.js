@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { parseServiceUrl } from './onvifUrls';
 import { findElements, findText, formatEnvelope, parseEnvelope } from './soapEnvelope';
+import { decodePercentEncoding } from '../../utils/encoding';
 
 export const MULTICAST_ADDRESS = '239.255.255.250';
 export const DISCOVERY_PORT = 3702;
@@ -37,12 +38,7 @@ export function formatProbe(type, getRandomBytes) {
 function readScope(scopes, category) {
     const prefix = `onvif://www.onvif.org/${category}/`;
     const value = scopes.find((scope) => scope.toLowerCase().startsWith(prefix))?.slice(prefix.length) ?? '';
-    try {
-        return decodeURIComponent(value);
-    } catch {
-        // Some cameras leave a "%" in their name unescaped.
-        return value;
-    }
+    return decodePercentEncoding(value);
 }
 
 /** Joins the name and hardware scopes, since many cameras give only their brand as the name. */

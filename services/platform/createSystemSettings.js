@@ -1,5 +1,7 @@
 import * as Linking from 'expo-linking';
 
+import { reportError } from '../../utils/errorReporting';
+
 export function createSystemSettings() {
-    return { openAppSettings: () => Linking.openSettings() };
+    return { openAppSettings: () => Linking.openSettings().catch(reportError) };
 }

@@ -1,3 +1,5 @@
+import { LOCAL_NETWORK_DENIED, LOGIN_STATUS_CODES } from '../../constants/network';
+
 /** A stream failure. `message` never contains a URL, a login or text sent by the camera. */
 export class RtspError extends Error {
     /**
@@ -14,7 +16,6 @@ export class RtspError extends Error {
     }
 }
 
-const LOGIN_STATUS_CODES = [401, 403];
 const BUSY_STATUS_CODES = [429, 453, 503];
 
 function getFailureStatus(method, statusCode) {
@@ -45,7 +46,7 @@ export function convertToRtspError(error) {
         return error;
     }
     return new RtspError(
-        error.code === 'ERR_LOCAL_NETWORK_DENIED' ? 'localNetworkDenied' : 'unreachable',
+        error.code === LOCAL_NETWORK_DENIED ? 'localNetworkDenied' : 'unreachable',
         error.message,
     );
 }

@@ -1,5 +1,8 @@
+import pTimeout from 'p-timeout';
+
 import { CONNECT_TIMEOUT_MS, createRtspClient } from './rtspClient';
 import { convertToRtspError, RtspError } from './RtspError';
+import { withSocket } from '../withSocket';
 
 /**
  * Sends DESCRIBE and closes the connection. Never rejects; an abort or a timeout gives 'unreachable'.
@@ -11,26 +14,11 @@ import { convertToRtspError, RtspError } from './RtspError';
  */
 export async function describeStream(platform, { signal, timeoutMs = CONNECT_TIMEOUT_MS, ...target }) {
     const client = createRtspClient(platform, { ...target, timeoutMs });
-    let timer;
-    let handleAbort;
-    const interruption = new Promise((_resolve, reject) => {
-        handleAbort = () => reject(new RtspError('unreachable', 'DESCRIBE was aborted'));
-        timer = setTimeout(() => reject(new RtspError('unreachable', `No response within ${timeoutMs} ms`)), timeoutMs);
-    });
-    signal?.addEventListener('abort', handleAbort);
-    if (signal?.aborted) {
-        client.close();
-    }
-
-    try {
-        const { codecs } = await Promise.race([client.describe(), interruption]);
+    const timeoutError = new RtspError('unreachable', `No response within ${timeoutMs} ms`);
+try { const { codecs } = await withSocket(client, signal, () => pTimeout(client.describe(), { milliseconds: timeoutMs, message: timeoutError }));
         return { status: 'ok', ...client.getPeer(), ...codecs };
     } catch (error) {
         const { status, message, details } = convertToRtspError(error);
         return { status, errorMessage: message, ...client.getPeer(), ...details };
-    } finally {
-        clearTimeout(timer);
-        signal?.removeEventListener('abort', handleAbort);
-        client.close();
     }
 }

@@ -3,6 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { findHeadEnd, getHeaderValue, parseMessageHead } from './messageHead';
 import { RTP_VERSION } from './rtpReader';
 import { RtspError } from './RtspError';
+import { decodeUtf8 } from '../../utils/encoding';
 
 export const MAX_HEAD_BYTES = 32 * 1024;
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -17,7 +18,6 @@ const INTERLEAVED_HEADER_BYTES = 4;
 const MESSAGE_PREFIXES = ['RTSP/', 'OPTIONS ', 'GET_PARAMETER ', 'SET_PARAMETER ', 'ANNOUNCE '];
 const INCOMPLETE = 0;
 
-const decodeText = (bytes) => new TextDecoder().decode(bytes);
 const createSyntaxError = (message) => new RtspError('unreachable', message);
 
 /** Tells whether the bytes from `offset` match `prefix`, as far as they have arrived. */
@@ -97,7 +97,7 @@ export function createMessageReader({ onMessage, onPacket }) {
             }
             throw createSyntaxError(`The message head exceeds ${MAX_HEAD_BYTES} bytes`);
         }
-        const head = parseMessageHead(decodeText(bytes.subarray(offset, offset + headLength)));
+        const head = parseMessageHead(decodeUtf8(bytes.subarray(offset, offset + headLength)));
         const followingBytes = bytes.subarray(offset + headLength);
         const bodyLength = getBodyLength(head, followingBytes);
         if (bodyLength > MAX_BODY_BYTES) {
@@ -108,7 +108,7 @@ export function createMessageReader({ onMessage, onPacket }) {
         }
         strayByteCount = 0;
         strayByteLimit = MAX_STRAY_BYTES;
-        onMessage({ ...head, body: decodeText(followingBytes.subarray(0, bodyLength)) });
+        onMessage({ ...head, body: decodeUtf8(followingBytes.subarray(0, bodyLength)) });
         return headLength + bodyLength;
     }
 

@@ -1,15 +1,15 @@
 import { ALARM_STATES, DOOR_STATES, LOCK_STATES } from './accessStates';
+import { hasConfirmedValues } from '../../../utils/deviceStatus';
 
 const OPENING_TYPES = ['door', 'window'];
-const CONFIRMED_STATUSES = ['ready', 'slow'];
 
 /**
  * Any change silences a triggered alarm, and one whose state is unknown may be triggered. Home and Night arm
  * whichever zones the installer chose, so only Away is known to cover every other mode.
  */
-function reducesProtection(mode, { status, values }) {
-    const { currentAlarmState, targetAlarmState = currentAlarmState } = values;
-    const isConfirmed = CONFIRMED_STATUSES.includes(status) && currentAlarmState !== undefined;
+function reducesProtection(mode, snapshot) {
+    const { currentAlarmState, targetAlarmState = currentAlarmState } = snapshot.values;
+    const isConfirmed = hasConfirmedValues(snapshot) && currentAlarmState !== undefined;
     if (mode === ALARM_STATES.off || !isConfirmed || currentAlarmState === ALARM_STATES.triggered) {
         return true;
     }

@@ -16,13 +16,13 @@ export function getConfirmingCharacteristic(characteristic) {
     return CONFIRMING_CHARACTERISTICS[characteristic] ?? characteristic;
 }
 
+export function isActionConfirmed({ values }, { characteristic, value }) {
+    return values[getConfirmingCharacteristic(characteristic)] === value;
+}
+
 /** Whether `device` accepts `value` for the enum `characteristic`. */
 export function acceptsValue(device, characteristic, value) {
     const { isWritable, validValues } = device?.characteristics[characteristic] ?? {};
     return Boolean(isWritable) && validValues.includes(value);
 }
 
-/** Returns the text key of the reason that the device of `snapshot` cannot be used, or undefined if it can. */
-export function getUnavailableTextKey({ status }) {
-    return { unreachable: 'status.noResponse', notFound: 'status.notFound' }[status];
-}

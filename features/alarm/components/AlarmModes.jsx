@@ -5,12 +5,12 @@ import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import { planCellGrid } from '../../../utils/tileLayout';
-import { usePendingCommand } from '../../access/sendAccessCommand';
-import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import { setAlarmMode } from '../alarmCommands';
 import { listAlarmModes } from '../utils/alarmState';
 import AlarmModeButton from './AlarmModeButton';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
+import { isResponding } from '../../../utils/deviceStatus';
 
 const GAP = 6;
 const MIN_CELL = { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE };
@@ -38,7 +38,7 @@ export default function AlarmModes({ snapshot, tile, box }) {
                             height={grid.cellHeight}
                             isSelected={mode.value === snapshot.values.currentAlarmState}
                             isBusy={mode.value === pendingValue}
-                            isDisabled={isSending || Boolean(getUnavailableTextKey(snapshot))}
+                            isDisabled={isSending || !isResponding(snapshot)}
                             onPress={() => setAlarmMode(snapshot.id, mode.value)}
                         />
                     ))}

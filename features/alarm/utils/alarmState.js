@@ -1,5 +1,6 @@
 import { getText } from '../../../utils/i18n';
-import { acceptsValue, ALARM_STATES, getUnavailableTextKey } from '../../access/utils/accessStates';
+import { acceptsValue, ALARM_STATES } from '../../access/utils/accessStates';
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 const MODES = [
     { name: 'home', value: ALARM_STATES.home, icon: 'shield-home', toneName: 'green' },

@@ -1,4 +1,5 @@
-const ALARM_TRIGGERED = 4;
+import { ALARM_STATES } from '../../access/utils/accessStates';
+
 
 /** What raises an alert, most urgent first. */
 export const HAZARDS = [
@@ -13,7 +14,7 @@ export const HAZARDS = [
     {
         kind: 'alarm',
         characteristic: 'currentAlarmState',
-        trippedValue: ALARM_TRIGGERED,
+        trippedValue: ALARM_STATES.triggered,
         icon: 'alarm-light',
         toneName: 'red',
     },

@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import difference from 'lodash/difference';
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
@@ -11,6 +9,7 @@ import { reportError } from '../../../utils/errorReporting';
 import { BackupError } from '../BackupError';
 import { parseBackup } from '../format/parseBackup';
 import { partitionImagePaths } from '../localImages';
+import { hashText } from '../../../utils/encoding';
 
 const SLOT_ID_PATTERN = /^backup-[a-z0-9]+$/;
 /** All slots of an account share 1 MB of key-value storage. */
@@ -28,7 +27,7 @@ const itemSchema = z.object({
 const getBackupPath = (slotId) => `${slotId}/backup.json`;
 
 export function computeChecksum(config) {
-    return bytesToHex(sha256(utf8ToBytes(JSON.stringify(config))));
+    return hashText(JSON.stringify(config));
 }
 
 function parseSlot([id, itemText]) {

@@ -5,9 +5,10 @@ import { BackupError } from '../BackupError';
 import { backUpToCloud, releaseSlotIfEmpty } from './backUpToCloud';
 import { useCloudStatusStore } from './cloudStores';
 import { downloadMissingImages } from './downloadMissingImages';
+import { HOUR_MS } from '../../../constants/time';
 
 export const SYNC_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 60 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 function reportUnexpectedError(error) {
     if (!(error instanceof BackupError)) {

@@ -1,11 +1,11 @@
 import once from 'lodash/once';
-import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { parseCameraAddress } from '../../../services/camera/cameraAddress';
 import { getPasswordRef } from '../../../services/camera/cameraPasswords';
 import { CONFIG_FORMAT_VERSION, createConfigSchema, imagePathSchema } from '../../../stores/configSchema';
 import { tileDefinitions } from '../../tileDefinitions';
+import { hasDuplicateId } from '../../../stores/layoutValidation';
 
 export const BACKUP_FORMAT = 'sconce-backup';
 
@@ -23,9 +23,7 @@ function isBase64Image(text) {
 }
 
 function hasUniqueRecordIds({ layouts, cameras, floorPlans, countdowns }) {
-    return [layouts, cameras, floorPlans, countdowns].every(
-        (records) => uniqBy(records, 'id').length === records.length,
-    );
+    return ![layouts, cameras, floorPlans, countdowns].some(hasDuplicateId);
 }
 
 /** Moves a user name in `camera.url` to its field and discards a password, so the camera asks for it again. */

@@ -12,10 +12,11 @@ import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import useSchedule from '../hooks/useSchedule';
 import { getCalendarColors } from '../utils/calendarColors';
-import { describeDay, formatFullDay } from '../utils/calendarText';
+import { describeDay } from '../utils/calendarText';
 import CountdownListRow from './CountdownListRow';
 import DayBadge from './DayBadge';
 import EventRow from './EventRow';
+import { formatFullDay } from '../../../utils/format';
 
 const DAY_BADGE_HEIGHT = 72;
 

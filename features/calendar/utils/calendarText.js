@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { formatDate, formatNumber, formatTime } from '../../../utils/format';
+import { formatDate, formatFullDay, formatNumber, formatTime } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { WEEK_DAY_COUNT } from './schedule';
 
@@ -8,9 +8,6 @@ export function getEventTitle(event) {
     return event.title || getText('calendar.untitled');
 }
 
-export function formatFullDay(time) {
-    return formatDate(time, { weekday: 'long', month: 'long', day: 'numeric' });
-}
 
 /** Formats `date`, a 'YYYY-MM-DD' string, with its year. */
 export function formatCountdownDate(date) {

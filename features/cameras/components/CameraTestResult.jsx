@@ -10,8 +10,8 @@ import { describeFeedProblem } from '../utils/feedProblems';
 import CameraPicture from './CameraPicture';
 import FeedBadge from './FeedBadge';
 import MediaBadge from './MediaBadge';
+import { CODEC_NAMES } from '../../../services/camera/codecNames';
 
-const CODEC_NAMES = { h264: 'H.264', h265: 'H.265', g711: 'G.711', aac: 'AAC' };
 
 function describeFormat({ pictureSize, videoCodec, audioCodec }) {
     const parts = [`${pictureSize.width} × ${pictureSize.height}`, CODEC_NAMES[videoCodec], CODEC_NAMES[audioCodec]];

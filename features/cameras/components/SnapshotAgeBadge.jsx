@@ -1,6 +1,7 @@
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import { getText } from '../../../utils/i18n';
 import MediaBadge from './MediaBadge';
+import { MINUTE_MS } from '../../../constants/time';
 
 function describeAge(minuteCount) {
     if (minuteCount < 1) {
@@ -12,6 +13,6 @@ function describeAge(minuteCount) {
 }
 
 export default function SnapshotAgeBadge({ snapshotTime, size }) {
-    const minuteCount = Math.round((useMinuteClock() - snapshotTime) / 60_000);
+    const minuteCount = Math.round((useMinuteClock() - snapshotTime) / MINUTE_MS);
     return <MediaBadge icon="camera-outline" text={describeAge(minuteCount)} size={size} />;
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '../../../services/ServicesContext';
 import useCameraFeed from './useCameraFeed';
+import { subscribeToBackground } from '../../../utils/appState';
 
 /** Plays `source` with sound while `isShown`, and holds the state of the mute and talk buttons. */
 export default function useCameraCall(source, isShown) {
@@ -23,12 +23,7 @@ export default function useCameraCall(source, isShown) {
 
     useEffect(() => {
         if (isTalking) {
-            const subscription = AppState.addEventListener('change', (state) => {
-                if (state === 'background') {
-                    setAudioMode('listen');
-                }
-            });
-            return () => subscription.remove();
+            return subscribeToBackground(() => setAudioMode('listen'));
         }
     }, [isTalking]);
 

@@ -2,11 +2,15 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
 import { subscribeToForeground } from '../../../utils/appState';
+import { LOCAL_NETWORK_DENIED } from '../../../constants/network';
+import { reportError } from '../../../utils/errorReporting';
 
 function upsertCamera(cameras, camera) {
     const isListed = cameras.some(({ id }) => id === camera.id);
     return isListed ? cameras.map((listed) => (listed.id === camera.id ? camera : listed)) : [...cameras, camera];
 }
+
+function classifySearchError(error) { if (error.code === LOCAL_NETWORK_DENIED) { return 'denied'; } reportError(error); return 'failed'; }
 
 /** Searches for cameras from mount on. `status` is 'searching', 'done', 'denied' or 'failed'. */
 export default function useDiscovery() {
@@ -27,11 +31,7 @@ export default function useDiscovery() {
                     onProgress: setProgress,
                     signal: controller.signal,
                 })
-                .then(
-                    () => 'done',
-                    (error) => (error.code === 'ERR_LOCAL_NETWORK_DENIED' ? 'denied' : 'failed'),
-                )
-                .then((finalStatus) => !controller.signal.aborted && setStatus(finalStatus));
+                .then(() => 'done', classifySearchError).then((finalStatus) => { if (!controller.signal.aborted) { setStatus(finalStatus); } });
             return () => controller.abort();
         }
     }, [cameraDiscovery, status]);

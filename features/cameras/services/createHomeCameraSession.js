@@ -77,8 +77,8 @@ export function createHomeCameraSession(home, cameraId) {
 
     function reconnect() {
         const hasSnapshot = demand === 'snapshot' && store.getState().snapshotTime !== null;
-        restartActivity();
-        store.setState({ status: demand === 'idle' ? 'paused' : hasSnapshot ? 'snapshot' : 'connecting' });
+        const activeStatus = hasSnapshot ? 'snapshot' : 'connecting';
+restartActivity(); store.setState({ status: demand === 'idle' ? 'paused' : activeStatus });
     }
 
     function applyOptions(options) {

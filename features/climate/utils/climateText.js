@@ -1,6 +1,6 @@
 import { formatNumber, formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { convertFromCelsius, formatTemperature } from '../../../utils/temperature';
+import { formatDegrees, formatTemperature } from '../../../utils/temperature';
 import { getActivity, getMode } from './climateModes';
 import { getDisplayedSetpoint, listSetpointNames } from './setpoints';
 
@@ -9,7 +9,7 @@ const UNKNOWN_DEGREES = '–';
 /** Formats the room temperature without the unit's letter, such as "20.4°". */
 export function formatCurrentDegrees({ values }, unit) {
     const celsius = values.currentTemperature;
-    return celsius === undefined ? UNKNOWN_DEGREES : `${formatNumber(convertFromCelsius(celsius, unit), 1)}°`;
+    return celsius === undefined ? UNKNOWN_DEGREES : formatDegrees(celsius, unit, 1);
 }
 
 export function formatSetpoint({ device, values }, name, unit, suffix = '°') {

@@ -5,7 +5,7 @@ import TileFrame from '../../../components/tile/TileFrame';
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
-import { formatDate, formatTime } from '../../../utils/format';
+import { formatDate, formatFullDay, formatTime } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { fitFontSize } from '../../../utils/textFit';
 import { getClockLayout, splitTime } from '../utils/clockLayout';
@@ -17,7 +17,7 @@ export default function ClockTile({ tile }) {
     const theme = useTheme();
     const { contentWidth, contentHeight } = useTile();
     const timeText = formatTime(now);
-    const fullDate = formatDate(now, { weekday: 'long', month: 'long', day: 'numeric' });
+    const fullDate = formatFullDay(now);
     const heading = tile.title || formatDate(now, { weekday: 'long' });
     const monthAndDay = formatDate(now, { month: 'long', day: 'numeric' });
     const dateText = tile.title ? `${monthAndDay} · ${tile.title}` : fullDate;

@@ -63,7 +63,7 @@ export function searchOptions(options, query) {
     return Object.entries(groupBy(options, 'kind')).flatMap(([kind, kindOptions]) => {
         const kindName = getText(`kinds.${kind}`);
         return kindOptions.filter(({ roomName, title }) =>
-            matchesQuery(`${roomName}${title}${kindName}`.replace(/\s/g, ''), query),
+            matchesQuery(`${roomName} ${title} ${kindName}`, query),
         );
     });
 }

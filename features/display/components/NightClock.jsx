@@ -6,7 +6,7 @@ import useMinuteClock from '../../../hooks/useMinuteClock';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
 import { applyAlpha } from '../../../utils/color';
-import { formatDate, formatTime } from '../../../utils/format';
+import { formatFullDay, formatTime } from '../../../utils/format';
 import { getClockOffset, isNightTime } from '../utils/nightHours';
 
 // Fractions of the window's size.
@@ -36,7 +36,7 @@ export default function NightClock() {
                     {formatTime(now)}
                 </AppText>
                 <AppText allowFontScaling={false} size={Math.max(16, timeSize / 5)} color={color}>
-                    {formatDate(now, { weekday: 'long', day: 'numeric', month: 'long' })}
+                    {formatFullDay(now)}
                 </AppText>
             </View>
         </View>

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../../../constants/time';
+
 export const MINUTES_PER_DAY = 1440;
 export const DEFAULT_NIGHT_HOURS = { startMinute: 22 * 60, endMinute: 7 * 60 };
 
@@ -20,6 +22,6 @@ export function isNightTime(nightHours, timeMs) {
 
 /** Returns the night clock's offset `{ x, y }` from the centre at `timeMs`, each from -1 to 1. */
 export function getClockOffset(timeMs) {
-    const angle = 2 * Math.PI * Math.floor(timeMs / 60_000);
+    const angle = 2 * Math.PI * Math.floor(timeMs / MINUTE_MS);
     return { x: Math.sin(angle / HORIZONTAL_PERIOD_MIN), y: Math.sin(angle / VERTICAL_PERIOD_MIN) };
 }

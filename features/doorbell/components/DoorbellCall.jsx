@@ -22,10 +22,11 @@ import useIsLayerShown from '../../cameras/hooks/useIsLayerShown';
 import { findPairedCamera } from '../doorbellRules';
 import DoorLockList from './DoorLockList';
 import RingWithoutCamera from './RingWithoutCamera';
+import { MINUTE_MS } from '../../../constants/time';
 
-const IDLE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 /** A conversation needs no touch, but a microphone that was left open must still close. */
-const TALKING_TIMEOUT_MS = 5 * 60_000;
+const TALKING_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export default function DoorbellCall({ ring, onDismiss }) {
     const theme = useTheme();

@@ -1,6 +1,9 @@
 import times from 'lodash/times';
 
-export const INTERVAL_MS = 15 * 60_000;
+import { MINUTE_MS } from '../../../constants/time';
+import { hasConfirmedValues } from '../../../utils/deviceStatus';
+
+export const INTERVAL_MS = 15 * MINUTE_MS;
 export const INTERVALS_PER_DAY = 96;
 export const HISTORY_STORAGE_KEY = 'sconce.history';
 
@@ -30,8 +33,7 @@ export function appendValue(series, intervalIndex, value) {
 }
 
 /** Returns the value of a characteristic, or null while it is unknown or the device has not confirmed it. */
-export function readSample({ status, values }, characteristicName) {
-    const value = values[characteristicName];
+export function readSample(snapshot, characteristicName) { const value = snapshot.values[characteristicName];
     const isUnknown = value === undefined || (characteristicName === 'airQuality' && value === 0);
-    return isUnknown || (status !== 'ready' && status !== 'slow') ? null : value;
+    return isUnknown || !hasConfirmedValues(snapshot) ? null : value;
 }

@@ -10,7 +10,7 @@ import useFormFactor from '../../../hooks/useFormFactor';
 import { getContrastingColor } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
 import { setColor } from '../lightActions';
-import { isResponding } from '../utils/lightState';
+import { isResponding } from '../../../utils/deviceStatus';
 
 const PRESETS = [
     { labelKey: 'lights.warmWhite', h: 32, s: 35 },

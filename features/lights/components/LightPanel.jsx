@@ -10,10 +10,11 @@ import { requirePremium } from '../../premium/requirePremium';
 import useLight from '../hooks/useLight';
 import { setBrightness } from '../lightActions';
 import { getLightsColor } from '../utils/lampColor';
-import { canWrite, formatLightValue, getLightLevel, isResponding, summarizeLights } from '../utils/lightState';
+import { canWrite, formatLightValue, getLightLevel, summarizeLights } from '../utils/lightState';
 import ColorWheel from './ColorWheel';
 import LightSwitchRow from './LightSwitchRow';
 import WhiteTemperatureSlider from './WhiteTemperatureSlider';
+import { isResponding } from '../../../utils/deviceStatus';
 
 /** Returns the lamp whose value a control shows: one that can set `characteristicName`, responding if possible. */
 function findLampWith(snapshots, characteristicName) {

@@ -6,7 +6,7 @@ import { formatNumber } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { setWhiteTemperature } from '../lightActions';
 import { getWhiteColor } from '../utils/lampColor';
-import { isResponding } from '../utils/lightState';
+import { isResponding } from '../../../utils/deviceStatus';
 
 function formatKelvin(mireds) {
     return mireds > 0

@@ -2,6 +2,7 @@ import mean from 'lodash/mean';
 
 import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
+import { isResponding } from '../../../utils/deviceStatus';
 
 export const LIGHT_TYPES = ['lightbulb', 'switch', 'outlet'];
 /** Lamps that were set to one brightness can each round it differently. */
@@ -12,9 +13,6 @@ export function listMemberIds(device) {
     return device?.memberIds?.filter((_, index) => LIGHT_TYPES.includes(device.memberTypes[index])) ?? [];
 }
 
-export function isResponding({ status }) {
-    return status !== 'unreachable' && status !== 'notFound';
-}
 
 export function canWrite({ device }, characteristicName) {
     return device?.characteristics[characteristicName]?.isWritable === true;

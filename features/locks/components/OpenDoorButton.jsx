@@ -13,9 +13,9 @@ import useTheme from '../../../hooks/useTheme';
 import { showToast } from '../../../stores/toastStore';
 import { applyAlpha } from '../../../utils/color';
 import { getText } from '../../../utils/i18n';
-import { usePendingCommand } from '../../access/sendAccessCommand';
-import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import { openDoor } from '../lockCommands';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 const HOLD_DURATION_MS = 800;
 const RESET_DURATION_MS = 150;

@@ -1,5 +1,5 @@
-import { usePendingCommand } from '../../access/sendAccessCommand';
 import { getLockState } from '../utils/lockState';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
 
 export default function useLockState(snapshot) {
     return getLockState(snapshot, usePendingCommand(snapshot).pendingValue);

@@ -1,7 +1,8 @@
 import findKey from 'lodash/findKey';
 
 import { getText } from '../../../utils/i18n';
-import { acceptsValue, DOOR_STATES, getUnavailableTextKey, LOCK_STATES } from '../../access/utils/accessStates';
+import { acceptsValue, DOOR_STATES, LOCK_STATES } from '../../access/utils/accessStates';
+import { getUnavailableTextKey, isResponding } from '../../../utils/deviceStatus';
 
 export const UNLOCK_ACTION = {
     name: 'unlock',
@@ -73,7 +74,7 @@ export function listLockActions(device) {
 /** Some locks pull the latch when told to unlock a second time, so an unlocked lock is never sent Unlock. */
 export function canPerformAction(snapshot, action) {
     const isRepeatedUnlock = action === UNLOCK_ACTION && snapshot.values.currentLockState === LOCK_STATES.unlocked;
-    return !getUnavailableTextKey(snapshot) && !isRepeatedUnlock;
+    return isResponding(snapshot) && !isRepeatedUnlock;
 }
 
 /** Whether `device` can be linked as the latch of the lock `lockId`. */

@@ -4,6 +4,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { subscribeToForeground } from '../../../utils/appState';
 import { reportError } from '../../../utils/errorReporting';
 import { PERMISSIONS } from '../permissions';
+import { combineStopFunctions } from '../../../utils/combineStopFunctions';
 
 function reportAsDenied(error) {
     reportError(error);
@@ -21,13 +22,8 @@ export default function usePermission(name) {
 
     useEffect(() => {
         const refreshStatus = () => permission.getStatus(services).catch(reportAsDenied).then(setStatus);
-        const unsubscribeFromForeground = subscribeToForeground(refreshStatus);
-        const unsubscribeFromPermission = permission.subscribe?.(refreshStatus);
         refreshStatus();
-        return () => {
-            unsubscribeFromForeground();
-            unsubscribeFromPermission?.();
-        };
+return combineStopFunctions([subscribeToForeground(refreshStatus), permission.subscribe?.(refreshStatus)]);
     }, [permission, services]);
 
     async function requestAccess() {
@@ -36,7 +32,7 @@ export default function usePermission(name) {
         return nextStatus;
     }
 
-    const openSystemSettings = () => services.systemSettings.openAppSettings().catch(reportError);
+    const openSystemSettings = () => services.systemSettings.openAppSettings();
 
     return { status, requestAccess, openSystemSettings };
 }

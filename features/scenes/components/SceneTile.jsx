@@ -7,12 +7,12 @@ import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
-import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import definition from '../definition';
 import { pressScene } from '../pressScene';
 import { describeTarget } from '../utils/describeTarget';
 import { getSceneTargets, isSceneActive } from '../utils/sceneState';
 import SceneSummary from './SceneSummary';
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 export default function SceneTile({ tile }) {
     const theme = useTheme();

@@ -4,7 +4,8 @@ import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
 import { snapValue } from '../../../services/home/characteristicValues';
-import { getConfirmingCharacteristic, getUnavailableTextKey } from '../../access/utils/accessStates';
+import { getConfirmingCharacteristic } from '../../access/utils/accessStates';
+import { isResponding } from '../../../utils/deviceStatus';
 
 /** Devices round what they are sent, for example to 8 bits or to whole degrees Fahrenheit. */
 const TOLERANCES = {
@@ -53,7 +54,7 @@ function matchesValue({ device, values }, name, targetValue) {
 
 /** Whether the device of `snapshot` is at `targetValues`. Returns null if none of them can be read back. */
 export function matchesTarget(snapshot, targetValues) {
-    if (!snapshot.device || getUnavailableTextKey(snapshot)) {
+    if (!snapshot.device || !isResponding(snapshot)) {
         return false;
     }
     const readableEntries = Object.entries(selectEffectiveValues(targetValues)).filter(

@@ -5,11 +5,11 @@ import TileSummary from '../../../components/tile/TileSummary';
 import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { getUnavailableTextKey } from '../../access/utils/accessStates';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import useMembers from '../hooks/useMembers';
 import { openSecuritySheet } from '../openSecuritySheet';
 import { getSecurityState } from '../utils/securityState';
+import { isResponding } from '../../../utils/deviceStatus';
 
 export default function SecurityTile({ tile }) {
     const snapshots = useDevices(tile.accessoryIds);
@@ -20,7 +20,7 @@ export default function SecurityTile({ tile }) {
     // Unreachable members read "?", so TileFrame must not see them and show "No response" instead.
     const frameSnapshots = members.every((member) => member.isMissing)
         ? snapshots
-        : snapshots.filter((snapshot) => !getUnavailableTextKey(snapshot));
+        : snapshots.filter((snapshot) => isResponding(snapshot));
 
     return (
         <TileFrame

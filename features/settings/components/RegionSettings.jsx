@@ -5,7 +5,6 @@ import ListRow from '../../../components/list/ListRow';
 import ListSection from '../../../components/list/ListSection';
 import { useServices } from '../../../services/ServicesContext';
 import { updateSettings, useConfigStore } from '../../../stores/configStore';
-import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 
 const TEMPERATURE_UNITS = [
@@ -24,7 +23,7 @@ export default function RegionSettings() {
                     icon="translate"
                     title={getText('settings.region.language')}
                     value={getText('settings.region.nameOfThisLanguage')}
-                    onPress={() => systemSettings.openAppSettings().catch(reportError)}
+                    onPress={() => systemSettings.openAppSettings()}
                 />
             </ListSection>
             <ListSection>

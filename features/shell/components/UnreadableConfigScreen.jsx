@@ -6,6 +6,7 @@ import { useConfigStore } from '../../../stores/configStore';
 import { loadStore, resetStore } from '../../../stores/createPersistedStore';
 import { showToast } from '../../../stores/toastStore';
 import { getText } from '../../../utils/i18n';
+import { reportError } from '../../../utils/errorReporting';
 
 async function confirmReset() {
     const isConfirmed = await confirmAction({
@@ -15,7 +16,7 @@ async function confirmReset() {
         isDestructive: true,
     });
     if (isConfirmed) {
-        await resetStore(useConfigStore).catch(() => showToast(getText('storage.saveFailed')));
+        await resetStore(useConfigStore).catch((error) => { reportError(error); showToast(getText('storage.saveFailed')); });
     }
 }
 

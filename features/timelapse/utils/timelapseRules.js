@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../../../constants/time';
+
 export const DURATION_CHOICES_MIN = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 600, 720];
 export const MAX_INTERVAL_SEC = 60;
 export const FRAMES_PER_SECOND = 30;
@@ -22,5 +24,5 @@ export function getFramePath(job, frameIndex) {
 }
 
 export function getEndTime(job) {
-    return Date.parse(job.startedAt) + job.durationMin * 60_000;
+    return Date.parse(job.startedAt) + job.durationMin * MINUTE_MS;
 }

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import { estimateTextWidth, fitFontSize } from '../../../utils/textFit';
-import { formatDegrees, formatHighAndLow, getConditionText } from '../utils/weatherText';
+import { formatHighAndLow, getConditionText } from '../utils/weatherText';
 import WeatherSymbol from './WeatherSymbol';
+import { formatDegrees } from '../../../utils/temperature';
 
 export const ROW_MIN_WIDTH = 185;
 const MIN_TEXT_SIZE = 11;

@@ -8,8 +8,9 @@ import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
 import { estimateTextWidth } from '../../../utils/textFit';
 import { getHourlyChartGeometry } from '../utils/hourlyChartGeometry';
-import { formatDegrees, formatHour, formatPrecipitation, getConditionText } from '../utils/weatherText';
+import { formatHour, formatPrecipitation, getConditionText } from '../utils/weatherText';
 import WeatherSymbol from './WeatherSymbol';
+import { formatDegrees } from '../../../utils/temperature';
 
 const AMOUNTS_MIN_HEIGHT = 160;
 const AMOUNT_WIDTH = 50;

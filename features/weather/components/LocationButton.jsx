@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
 import { useServices } from '../../../services/ServicesContext';
-import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 import { queryClient } from '../../../utils/queryClient';
 
@@ -28,7 +27,7 @@ export default function LocationButton({ onLocate }) {
                     severity="warning"
                     message={getText('weather.place.locationDenied')}
                     actionLabel={getText('common.openSettings')}
-                    onAction={() => systemSettings.openAppSettings().catch(reportError)}
+                    onAction={() => systemSettings.openAppSettings()}
                 />
             )}
             {isError && <Notice severity="error" message={getText('weather.place.locationFailed')} />}

@@ -8,8 +8,9 @@ import { openProtectedSheet } from '../../pin/protectedSheets';
 import definition from '../definition';
 import useForecast, { retryForecast } from '../hooks/useForecast';
 import { openPlaceSheet } from '../openPlaceSheet';
-import { formatDegrees, formatUpdateTime, getConditionText } from '../utils/weatherText';
+import { formatUpdateTime, getConditionText } from '../utils/weatherText';
 import WeatherOverview from './WeatherOverview';
+import { formatDegrees } from '../../../utils/temperature';
 
 const WeatherPanel = createLazyComponent(() => import('./WeatherPanel'));
 

@@ -1,6 +1,6 @@
 import { formatDate, formatNumber, formatTime, getRegion } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { convertFromCelsius } from '../../../utils/temperature';
+import { formatDegrees } from '../../../utils/temperature';
 
 const MILLIMETRES_PER_INCH = 25.4;
 const KMH_PER_METRE_PER_SECOND = 3.6;
@@ -8,9 +8,6 @@ const MPH_PER_METRE_PER_SECOND = 2.23694;
 
 const isInRegion = (...regionCodes) => regionCodes.some((code) => getRegion().languageTag.endsWith(`-${code}`));
 
-export function formatDegrees(celsius, unit) {
-    return `${formatNumber(convertFromCelsius(celsius, unit))}°`;
-}
 
 export function formatHighAndLow({ high, low }, unit) {
     return getText('weather.highAndLow', { high: formatDegrees(high, unit), low: formatDegrees(low, unit) });

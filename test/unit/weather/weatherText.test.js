@@ -1,5 +1,6 @@
-import { formatDegrees, formatPrecipitation, formatWindSpeed } from '../../../features/weather/utils/weatherText';
+import { formatPrecipitation, formatWindSpeed } from '../../../features/weather/utils/weatherText';
 import { setRegion } from '../../../utils/format';
+import { formatDegrees } from '../../../utils/temperature';
 
 test.each([
     ['en-US', '0.1 in', '22 mph'],
