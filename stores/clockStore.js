@@ -2,7 +2,6 @@ import { create } from 'zustand';
 
 import { MINUTE_MS } from '../constants/time';
 
-
 /** `now` is the time of the latest tick in epoch milliseconds. The app has this one clock. */
 export const useClockStore = create(() => ({ now: Date.now() }));
 

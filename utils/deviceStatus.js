@@ -1,4 +1,3 @@
-
 const UNAVAILABLE_TEXT_KEYS = { unreachable: 'status.noResponse', notFound: 'status.notFound' };
 
 /** Returns the text key of the reason that the device of a snapshot cannot be used, or undefined if it can. */

@@ -49,4 +49,5 @@ export function formatTime(date) {
 }
 
 export function formatFullDay(date) {
- return formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' }); }
+    return formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
+}

@@ -1,6 +1,6 @@
+import { isResponding } from '../../utils/deviceStatus';
 import { getText } from '../../utils/i18n';
 import Notice from './Notice';
-import { isResponding } from '../../utils/deviceStatus';
 
 /** Says in a device's panel what TileFrame says on its tile: not found, no response, a failed write or a wait. */
 export default function DeviceNotice({ snapshots }) {

@@ -1,16 +1,17 @@
 import { getSnapshot, sendCommand, watchDevice } from '../../stores/deviceStore';
 import { resolveDeviceId } from '../../stores/homeStore';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { waitUntil } from '../../utils/waitUntil';
 import { requestAccess } from './requestAccess';
 import { isActionConfirmed } from './utils/accessStates';
-import { waitUntil } from '../../utils/waitUntil';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
 
-
 function waitForConfirmation(action) {
     return waitUntil(() => isActionConfirmed(getSnapshot(action.deviceId), action), {
-subscribe: (listener) => watchDevice(action.deviceId, listener), timeoutMs: CONFIRMATION_TIMEOUT_MS });
+        subscribe: (listener) => watchDevice(action.deviceId, listener),
+        timeoutMs: CONFIRMATION_TIMEOUT_MS,
+    });
 }
 
 /**
@@ -34,4 +35,3 @@ export async function sendAccessCommand(storedId, { characteristic, value }, can
     }
     return isAccepted;
 }
-

@@ -4,8 +4,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getSnapshot, watchDevice } from '../../stores/deviceStore';
 import { useHomeStore } from '../../stores/homeStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
-import { listAlerts, listMonitoredDevices } from './utils/hazards';
 import { combineStopFunctions } from '../../utils/combineStopFunctions';
+import { listAlerts, listMonitoredDevices } from './utils/hazards';
 
 /** Every hazard that is tripped now. A dismissed alert stays here until it clears, so that it is not raised again. */
 export const useAlertStore = create(() => ({ alerts: [] }));

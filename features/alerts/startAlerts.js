@@ -1,9 +1,9 @@
 import { holdPanelAwake } from '../../stores/displayStore';
 import { closeOverlay, openOverlay } from '../../stores/overlayStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { selectShownAlerts, startHazardMonitor, useAlertStore } from './alertStore';
 import AlertScreen from './components/AlertScreen';
-import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 function updateAlertScreen(shownAlerts) {
     if (shownAlerts.length === 0) {

@@ -1,7 +1,7 @@
 import { useConfigStore } from '../../stores/configStore';
 import { subscribeToForeground } from '../../utils/appState';
-import { updateCamera } from './cameraRecords';
 import { combineStopFunctions } from '../../utils/combineStopFunctions';
+import { updateCamera } from './cameraRecords';
 
 const NETWORK_FAILURES = ['unreachable', 'localNetworkDenied'];
 
@@ -16,7 +16,11 @@ function openBackgroundHandle(cameraStream, camera) {
         }
     });
     return {
-        retryAfterNetworkFailure() { if (NETWORK_FAILURES.includes(handle.getState().status)) { handle.retry(); } },
+        retryAfterNetworkFailure() {
+            if (NETWORK_FAILURES.includes(handle.getState().status)) {
+                handle.retry();
+            }
+        },
         close() {
             unsubscribe();
             handle.close();
@@ -41,7 +45,11 @@ export function startCameraConnections({ cameraStream, network }) {
 
     replaceHandles(useConfigStore.getState().cameras);
     return combineStopFunctions([
-        useConfigStore.subscribe(({ cameras }, previous) => { if (cameras !== previous.cameras) { replaceHandles(cameras); } }),
+        useConfigStore.subscribe(({ cameras }, previous) => {
+            if (cameras !== previous.cameras) {
+                replaceHandles(cameras);
+            }
+        }),
         network.onReconnect(retryCameras),
         subscribeToForeground(retryCameras),
         () => replaceHandles([]),

@@ -5,17 +5,25 @@ import { getFormFactor } from '../../hooks/useFormFactor';
 import { useConfigStore } from '../../stores/configStore';
 import { dimPanel, startIdleTimer, useDisplayStore, wakePanel } from '../../stores/displayStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
+import { subscribeToAppState } from '../../utils/appState';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { reportError } from '../../utils/errorReporting';
 import { createBrightnessController } from './createBrightnessController';
 import { getDimTimeoutSec, shouldKeepAwake } from './utils/dimTimeout';
 import { startCameraWake, startSensorWake } from './wakeSources';
-import { subscribeToAppState } from '../../utils/appState';
-import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 function watchEnvironment(environmentStore) {
-    const unsubscribeFromAppState = subscribeToAppState((state) => { const isAppActive = state === 'active'; environmentStore.setState({ isAppActive }); if (!isAppActive) { wakePanel(); } });
-const dimensionsSubscription = Dimensions.addEventListener('change', (dimensions) => { environmentStore.setState({ formFactor: getFormFactor(dimensions.window) }); });
-return combineStopFunctions([unsubscribeFromAppState, () => dimensionsSubscription.remove()]);
+    const unsubscribeFromAppState = subscribeToAppState((state) => {
+        const isAppActive = state === 'active';
+        environmentStore.setState({ isAppActive });
+        if (!isAppActive) {
+            wakePanel();
+        }
+    });
+    const dimensionsSubscription = Dimensions.addEventListener('change', (dimensions) => {
+        environmentStore.setState({ formFactor: getFormFactor(dimensions.window) });
+    });
+    return combineStopFunctions([unsubscribeFromAppState, () => dimensionsSubscription.remove()]);
 }
 
 function startDimTimer(environmentStore) {

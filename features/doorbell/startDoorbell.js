@@ -1,8 +1,8 @@
 import { wakePanel } from '../../stores/displayStore';
 import { openOverlay, useOverlayStore } from '../../stores/overlayStore';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { createLazyComponent } from '../../utils/lazyComponent';
 import { useDoorbellStore } from './doorbellStore';
-import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 const DoorbellOverlay = createLazyComponent(() => import('./components/DoorbellOverlay'));
 

@@ -1,11 +1,11 @@
 import { useConfigStore } from '../../stores/configStore';
 import { getSnapshot } from '../../stores/deviceStore';
 import { showToast } from '../../stores/toastStore';
+import { isResponding } from '../../utils/deviceStatus';
 import { getText } from '../../utils/i18n';
 import { getDeviceName } from '../access/hooks/useDeviceName';
 import { describePin } from './pinState';
 import { findPinKind } from './pinViews';
-import { isResponding } from '../../utils/deviceStatus';
 
 /** Controls the pin's device. Where it cannot be controlled, shows its name and state instead. */
 export function pressPin({ accessoryId }) {

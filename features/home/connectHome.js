@@ -1,9 +1,9 @@
 import { useConfigStore } from '../../stores/configStore';
 import { connectDeviceStore, discardQueuedWrites } from '../../stores/deviceStore';
 import { INITIAL_HOME_STATE, setAccessRequestHandler, updateHomeState, useHomeStore } from '../../stores/homeStore';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { createHomeLoader } from './createHomeLoader';
 import { startReferenceSync } from './startReferenceSync';
-import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 /** Connects the stores to `home` until the returned function is called. `appState` is React Native's AppState. */
 export function connectHome({ home, network, appState }) {

@@ -1,8 +1,8 @@
 import { snapValue } from '../../services/home/characteristicValues';
 import { getSnapshot, writeValues } from '../../stores/deviceStore';
+import { isResponding } from '../../utils/deviceStatus';
 import { recordColorSelection, recordWhiteSelection } from './utils/lampColor';
 import { canWrite, listMemberIds, summarizeLights } from './utils/lightState';
-import { isResponding } from '../../utils/deviceStatus';
 
 /** Returns the current snapshots of the light `id`, or of its members if it is a group, that can be written to. */
 export function listRespondingLights(id) {

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { createId } from '../../utils/createId';
-import { getLockoutMs, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from './utils/pinRules';
 import { hashText } from '../../utils/encoding';
+import { getLockoutMs, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from './utils/pinRules';
 
 export const PIN_KEYCHAIN_KEY = 'sconce.pin';
 

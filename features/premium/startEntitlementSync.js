@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import pTimeout from 'p-timeout';
 
+import { HOUR_MS } from '../../constants/time';
 import { useClockStore } from '../../stores/clockStore';
 import { subscribeToForeground } from '../../utils/appState';
-import { entitlementSchema, FREE_ENTITLEMENT, useEntitlementStore } from './entitlementStore';
-import { HOUR_MS } from '../../constants/time';
 import { combineStopFunctions } from '../../utils/combineStopFunctions';
+import { entitlementSchema, FREE_ENTITLEMENT, useEntitlementStore } from './entitlementStore';
 
 const CHECK_INTERVAL_MS = HOUR_MS;
 const CHECK_TIMEOUT_MS = 10_000;

@@ -1,3 +1,4 @@
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { reportError } from '../../utils/errorReporting';
 import { preloadLazyComponents } from '../../utils/lazyComponent';
 import { startAlerts } from '../alerts/startAlerts';
@@ -13,7 +14,6 @@ import { startEntitlementSync } from '../premium/startEntitlementSync';
 import { startShortcuts } from '../shortcuts/startShortcuts';
 import { startTimelapseRecovery } from '../timelapse/timelapseJobs';
 import { startClock } from './startClock';
-import { combineStopFunctions } from '../../utils/combineStopFunctions';
 
 const PRELOAD_DELAY_MS = 1000;
 

@@ -4,8 +4,8 @@ import { useHomeStore } from '../../stores/homeStore';
 import { useInstallStore } from '../../stores/installStore';
 import { usePageStore } from '../../stores/pageStore';
 import { subscribeToForeground } from '../../utils/appState';
-import { ShortcutRefusal } from './ShortcutRefusal';
 import { waitUntil } from '../../utils/waitUntil';
+import { ShortcutRefusal } from './ShortcutRefusal';
 
 // A shortcut can launch the app, and then arrives before the screens and the home have loaded.
 
@@ -13,7 +13,9 @@ export const LAUNCH_TIMEOUT_MS = 10_000;
 
 /** Resolves once `isSatisfied()` holds, checking at each event of `subscribe`. Refuses with `reason` on timeout. */
 async function waitOrRefuse(subscribe, isSatisfied, reason) {
-    if (!(await waitUntil(isSatisfied, { subscribe, timeoutMs: LAUNCH_TIMEOUT_MS }))) { throw new ShortcutRefusal(reason); }
+    if (!(await waitUntil(isSatisfied, { subscribe, timeoutMs: LAUNCH_TIMEOUT_MS }))) {
+        throw new ShortcutRefusal(reason);
+    }
 }
 
 /** Waits until the dashboard is mounted and the app is active. Becoming active would otherwise undo a dim. */

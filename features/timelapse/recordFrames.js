@@ -1,8 +1,8 @@
 import { useConfigStore } from '../../stores/configStore';
+import { waitUntil } from '../../utils/waitUntil';
 import { findCamera } from '../cameras/cameraRecords';
 import { findJob, updateJob, useTimelapseStore } from './timelapseStore';
 import { FRAME_MAX_DIMENSION, getEndTime, getFrameDirectory, getFramePath } from './utils/timelapseRules';
-import { waitUntil } from '../../utils/waitUntil';
 
 const isRecording = (job) => findJob(job.id)?.state === 'recording';
 
@@ -14,7 +14,9 @@ function waitForNextFrame(job) {
     const delayMs = (Math.round(elapsedMs / intervalMs) + 1) * intervalMs - elapsedMs;
 
     return waitUntil(() => !isRecording(job), {
-subscribe: useTimelapseStore.subscribe, timeoutMs: Math.min(delayMs, getEndTime(job) - Date.now() + 1) });
+        subscribe: useTimelapseStore.subscribe,
+        timeoutMs: Math.min(delayMs, getEndTime(job) - Date.now() + 1),
+    });
 }
 
 /**

@@ -1,9 +1,9 @@
 import ipaddr from 'ipaddr.js';
 import maxBy from 'lodash/maxBy';
 
-import { getEndpointKey, PASSWORD_PLACEHOLDER } from '../rtsp/rtspUrl';
 import { MAX_PORT } from '../../constants/network';
 import { decodePercentEncoding } from '../../utils/encoding';
+import { getEndpointKey, PASSWORD_PLACEHOLDER } from '../rtsp/rtspUrl';
 
 export const MAX_ADDRESS_LENGTH = 2048;
 
@@ -19,7 +19,6 @@ const PASSWORD_PARAMETER_PATTERN =
     /(([/?&;_])(?:[a-z]*(?:password|passwd|pwd)|pass|pw|psw|loginpass?)=)(.*?)(?=&|(?:\2|[;?])[a-z]+=|\.sdp(?:\?|$)|$)/gi;
 // The login of a source URL that a proxy takes in its query.
 const NESTED_LOGIN_PATTERN = /(=\w+:\/\/[^:/@]*:)([^/]*)(?=@)/g;
-
 
 function normalizeHost(text) {
     if (text.includes(':')) {
@@ -150,7 +149,9 @@ export function parseCameraAddress(input) {
 
     const [, loginUsername, loginPassword] = /^([^:]*):?(.*)$/.exec(login);
     const { maskedPath, passwords } = extractPathPasswords(path);
-    const [password = '', otherPassword] = new Set([decodePercentEncoding(loginPassword), ...passwords].filter(Boolean));
+    const [password = '', otherPassword] = new Set(
+        [decodePercentEncoding(loginPassword), ...passwords].filter(Boolean),
+    );
     if (otherPassword) {
         return { error: 'conflictingPasswords' };
     }

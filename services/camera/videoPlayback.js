@@ -7,7 +7,6 @@ export const MAX_BUFFERED_FRAMES = 300;
 export const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 export const DECODE_TIMEOUT_MS = 8000;
 
-
 /**
  * Feeds a native decoder, and buffers the frames since the last keyframe so that decoding can resume at once.
  * @param {object} decoder

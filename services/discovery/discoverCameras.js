@@ -17,7 +17,11 @@ function startProgressTimer(durationMs, onProgress) {
 }
 
 function searchNetwork(platform, { hosts, onCamera, signal }) {
-    const cameraList = createCameraList((camera) => { if (!signal.aborted) { onCamera(camera); } });
+    const cameraList = createCameraList((camera) => {
+        if (!signal.aborted) {
+            onCamera(camera);
+        }
+    });
     return withSocket(new platform.native.UdpSocket(), signal, async (socket) => {
         const listener = await startOnvifListener(socket, { getRandomBytes: platform.getRandomBytes, signal });
         const sweepOptions = { onHostFound: listener.probeHost, onCameraFound: cameraList.addProbedCamera, signal };

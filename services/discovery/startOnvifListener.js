@@ -1,8 +1,8 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { decodeUtf8 } from '../../utils/encoding';
 import { OnvifError } from '../onvif/OnvifError';
 import { DISCOVERY_PORT, formatProbe, MULTICAST_ADDRESS, PROBE_TYPES, readProbeMatches } from '../onvif/wsDiscovery';
-import { decodeUtf8 } from '../../utils/encoding';
 
 /** WS-Discovery lets a device delay its answer by up to 500 ms. */
 const RESPONSE_TIMEOUT_MS = 1000;

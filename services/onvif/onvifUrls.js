@@ -1,5 +1,5 @@
-import { parseCameraAddress } from '../camera/cameraAddress';
 import { MAX_PORT } from '../../constants/network';
+import { parseCameraAddress } from '../camera/cameraAddress';
 
 const SERVICE_URL_PATTERN = /^(https?):\/\/(?:[^/@\s]*@)?(\[[^\]\s]*\]|[^:/?\s]*)(?::(\d{1,5}))?(\/[!-~]*)?$/i;
 const STREAM_HOST_PATTERN = /^(rtsps?:\/\/)(?:\[[^\]]*\]|[^:/?]*)/;

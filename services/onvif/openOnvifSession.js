@@ -1,3 +1,4 @@
+import { LOGIN_STATUS_CODES } from '../../constants/network';
 import { createAuthorizer, selectChallenge } from '../rtsp/authentication';
 import { listHeaderValues } from '../rtsp/messageHead';
 import { OnvifError } from './OnvifError';
@@ -5,7 +6,6 @@ import { DEVICE_REQUESTS } from './onvifRequests';
 import { readFault, readSystemTime } from './onvifResponses';
 import { postSoapRequest } from './postSoapRequest';
 import { formatEnvelope, formatSecurityHeader, parseEnvelope } from './soapEnvelope';
-import { LOGIN_STATUS_CODES } from '../../constants/network';
 
 const CLOCK_REQUEST_TIMEOUT_MS = 2500;
 const REQUEST_TIMEOUT_MS = 5000;

@@ -1,21 +1,19 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { decodeUtf8 } from '../../utils/encoding';
 import { findHeadEnd, findLineEnd, getHeaderValue, parseMessageHead } from '../rtsp/messageHead';
 import { OnvifError } from './OnvifError';
-import { decodeUtf8 } from '../../utils/encoding';
 
 /** The profiles of a 64-channel recorder fit. */
 export const MAX_RESPONSE_BYTES = 4 * 1024 * 1024;
 
 const MAX_HEAD_BYTES = 32 * 1024;
 
-
 function assertWithinLimit(byteCount, limit, partName) {
     if (byteCount > limit) {
         throw new OnvifError('invalidResponse', `The HTTP ${partName} exceeds ${limit} bytes`);
     }
 }
-
 
 function createResponseReader(socket) {
     const bodyDecoder = new TextDecoder();

@@ -2,9 +2,9 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { decodePercentEncoding } from '../../utils/encoding';
 import { parseServiceUrl } from './onvifUrls';
 import { findElements, findText, formatEnvelope, parseEnvelope } from './soapEnvelope';
-import { decodePercentEncoding } from '../../utils/encoding';
 
 export const MULTICAST_ADDRESS = '239.255.255.250';
 export const DISCOVERY_PORT = 3702;

@@ -45,8 +45,5 @@ export function convertToRtspError(error) {
     if (error instanceof RtspError) {
         return error;
     }
-    return new RtspError(
-        error.code === LOCAL_NETWORK_DENIED ? 'localNetworkDenied' : 'unreachable',
-        error.message,
-    );
+    return new RtspError(error.code === LOCAL_NETWORK_DENIED ? 'localNetworkDenied' : 'unreachable', error.message);
 }

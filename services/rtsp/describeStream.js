@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 
+import { withSocket } from '../withSocket';
 import { CONNECT_TIMEOUT_MS, createRtspClient } from './rtspClient';
 import { convertToRtspError, RtspError } from './RtspError';
-import { withSocket } from '../withSocket';
 
 /**
  * Sends DESCRIBE and closes the connection. Never rejects; an abort or a timeout gives 'unreachable'.
@@ -15,7 +15,10 @@ import { withSocket } from '../withSocket';
 export async function describeStream(platform, { signal, timeoutMs = CONNECT_TIMEOUT_MS, ...target }) {
     const client = createRtspClient(platform, { ...target, timeoutMs });
     const timeoutError = new RtspError('unreachable', `No response within ${timeoutMs} ms`);
-try { const { codecs } = await withSocket(client, signal, () => pTimeout(client.describe(), { milliseconds: timeoutMs, message: timeoutError }));
+    try {
+        const { codecs } = await withSocket(client, signal, () =>
+            pTimeout(client.describe(), { milliseconds: timeoutMs, message: timeoutError }),
+        );
         return { status: 'ok', ...client.getPeer(), ...codecs };
     } catch (error) {
         const { status, message, details } = convertToRtspError(error);

@@ -2,7 +2,10 @@ const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 
 /** Returns the offset after the first line of `bytes`, or -1. */
-export function findLineEnd(bytes) { const index = bytes.indexOf(LINE_FEED); return index === -1 ? -1 : index + 1; }
+export function findLineEnd(bytes) {
+    const index = bytes.indexOf(LINE_FEED);
+    return index === -1 ? -1 : index + 1;
+}
 
 /** Returns the offset after the blank line (CRLF or bare LF) that ends an RTSP or HTTP head, or -1. */
 export function findHeadEnd(bytes) {

@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { decodeUtf8 } from '../../utils/encoding';
 import { findHeadEnd, getHeaderValue, parseMessageHead } from './messageHead';
 import { RTP_VERSION } from './rtpReader';
 import { RtspError } from './RtspError';
-import { decodeUtf8 } from '../../utils/encoding';
 
 export const MAX_HEAD_BYTES = 32 * 1024;
 export const MAX_BODY_BYTES = 256 * 1024;

@@ -1,5 +1,5 @@
-import { ALARM_STATES, DOOR_STATES, LOCK_STATES } from './accessStates';
 import { hasConfirmedValues } from '../../../utils/deviceStatus';
+import { ALARM_STATES, DOOR_STATES, LOCK_STATES } from './accessStates';
 
 const OPENING_TYPES = ['door', 'window'];
 

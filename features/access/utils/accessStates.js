@@ -25,4 +25,3 @@ export function acceptsValue(device, characteristic, value) {
     const { isWritable, validValues } = device?.characteristics[characteristic] ?? {};
     return Boolean(isWritable) && validValues.includes(value);
 }
-

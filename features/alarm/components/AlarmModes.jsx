@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
+import { isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { planCellGrid } from '../../../utils/tileLayout';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import { setAlarmMode } from '../alarmCommands';
 import { listAlarmModes } from '../utils/alarmState';
 import AlarmModeButton from './AlarmModeButton';
-import usePendingCommand from '../../access/hooks/usePendingCommand';
-import { isResponding } from '../../../utils/deviceStatus';
 
 const GAP = 6;
 const MIN_CELL = { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE };

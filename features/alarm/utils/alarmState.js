@@ -1,6 +1,6 @@
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { acceptsValue, ALARM_STATES } from '../../access/utils/accessStates';
-import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 const MODES = [
     { name: 'home', value: ALARM_STATES.home, icon: 'shield-home', toneName: 'green' },

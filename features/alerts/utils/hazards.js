@@ -1,6 +1,5 @@
 import { ALARM_STATES } from '../../access/utils/accessStates';
 
-
 /** What raises an alert, most urgent first. */
 export const HAZARDS = [
     { kind: 'smoke', characteristic: 'smokeDetected', trippedValue: true, icon: 'fire', toneName: 'red' },

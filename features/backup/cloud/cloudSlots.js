@@ -5,11 +5,11 @@ import { z } from 'zod';
 import { CLOUD_QUOTA_EXCEEDED } from '../../../services/Cloud';
 import { IMAGE_DIRECTORY } from '../../../services/platform/createImages';
 import { listImagePaths, listTiles } from '../../../stores/configQueries';
+import { hashText } from '../../../utils/encoding';
 import { reportError } from '../../../utils/errorReporting';
 import { BackupError } from '../BackupError';
 import { parseBackup } from '../format/parseBackup';
 import { partitionImagePaths } from '../localImages';
-import { hashText } from '../../../utils/encoding';
 
 const SLOT_ID_PATTERN = /^backup-[a-z0-9]+$/;
 /** All slots of an account share 1 MB of key-value storage. */

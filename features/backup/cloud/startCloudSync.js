@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../constants/time';
 import { useConfigStore } from '../../../stores/configStore';
 import { subscribeToForeground } from '../../../utils/appState';
 import { reportError } from '../../../utils/errorReporting';
@@ -5,7 +6,6 @@ import { BackupError } from '../BackupError';
 import { backUpToCloud, releaseSlotIfEmpty } from './backUpToCloud';
 import { useCloudStatusStore } from './cloudStores';
 import { downloadMissingImages } from './downloadMissingImages';
-import { HOUR_MS } from '../../../constants/time';
 
 export const SYNC_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = HOUR_MS;

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { parseCameraAddress } from '../../../services/camera/cameraAddress';
 import { getPasswordRef } from '../../../services/camera/cameraPasswords';
 import { CONFIG_FORMAT_VERSION, createConfigSchema, imagePathSchema } from '../../../stores/configSchema';
-import { tileDefinitions } from '../../tileDefinitions';
 import { hasDuplicateId } from '../../../stores/layoutValidation';
+import { tileDefinitions } from '../../tileDefinitions';
 
 export const BACKUP_FORMAT = 'sconce-backup';
 

@@ -9,6 +9,7 @@ import ListSection from '../../../components/list/ListSection';
 import Sheet from '../../../components/overlay/Sheet';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
+import { formatFullDay } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import useSchedule from '../hooks/useSchedule';
 import { getCalendarColors } from '../utils/calendarColors';
@@ -16,7 +17,6 @@ import { describeDay } from '../utils/calendarText';
 import CountdownListRow from './CountdownListRow';
 import DayBadge from './DayBadge';
 import EventRow from './EventRow';
-import { formatFullDay } from '../../../utils/format';
 
 const DAY_BADGE_HEIGHT = 72;
 

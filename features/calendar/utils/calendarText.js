@@ -8,7 +8,6 @@ export function getEventTitle(event) {
     return event.title || getText('calendar.untitled');
 }
 
-
 /** Formats `date`, a 'YYYY-MM-DD' string, with its year. */
 export function formatCountdownDate(date) {
     return formatDate(dayjs(date).valueOf(), { year: 'numeric', month: 'long', day: 'numeric' });

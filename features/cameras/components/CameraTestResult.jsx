@@ -4,14 +4,13 @@ import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ListSection from '../../../components/list/ListSection';
 import { CARD_RADIUS } from '../../../constants/metrics';
+import { CODEC_NAMES } from '../../../services/camera/codecNames';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import { describeFeedProblem } from '../utils/feedProblems';
 import CameraPicture from './CameraPicture';
 import FeedBadge from './FeedBadge';
 import MediaBadge from './MediaBadge';
-import { CODEC_NAMES } from '../../../services/camera/codecNames';
-
 
 function describeFormat({ pictureSize, videoCodec, audioCodec }) {
     const parts = [`${pictureSize.width} × ${pictureSize.height}`, CODEC_NAMES[videoCodec], CODEC_NAMES[audioCodec]];

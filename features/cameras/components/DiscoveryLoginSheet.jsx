@@ -5,10 +5,10 @@ import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
 import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
+import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 import { describeFeedProblem } from '../utils/feedProblems';
 import LoginFields from './LoginFields';
-import { reportError } from '../../../utils/errorReporting';
 
 /** Asks for the login of a discovered `camera` and finds its stream. Closes with `{ url, username, password }`. */
 export default function DiscoveryLoginSheet({ camera, onClose }) {
@@ -27,7 +27,10 @@ export default function DiscoveryLoginSheet({ camera, onClose }) {
         setFailureStatus(null);
         const { status, url } = await cameraDiscovery
             .resolveStream(camera, trimmedLogin, { signal: request.signal })
-            .catch((error) => { reportError(error); return { status: 'unreachable' }; });
+            .catch((error) => {
+                reportError(error);
+                return { status: 'unreachable' };
+            });
         setController(null);
         if (status === 'ok') {
             onClose({ url, ...trimmedLogin });

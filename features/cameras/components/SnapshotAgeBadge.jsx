@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '../../../constants/time';
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import { getText } from '../../../utils/i18n';
 import MediaBadge from './MediaBadge';
-import { MINUTE_MS } from '../../../constants/time';
 
 function describeAge(minuteCount) {
     if (minuteCount < 1) {

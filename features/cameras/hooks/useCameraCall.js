@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
-import useCameraFeed from './useCameraFeed';
 import { subscribeToBackground } from '../../../utils/appState';
+import useCameraFeed from './useCameraFeed';
 
 /** Plays `source` with sound while `isShown`, and holds the state of the mute and talk buttons. */
 export default function useCameraCall(source, isShown) {

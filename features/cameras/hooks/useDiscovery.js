@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { LOCAL_NETWORK_DENIED } from '../../../constants/network';
 import { useServices } from '../../../services/ServicesContext';
 import { subscribeToForeground } from '../../../utils/appState';
-import { LOCAL_NETWORK_DENIED } from '../../../constants/network';
 import { reportError } from '../../../utils/errorReporting';
 
 function upsertCamera(cameras, camera) {
@@ -10,7 +10,13 @@ function upsertCamera(cameras, camera) {
     return isListed ? cameras.map((listed) => (listed.id === camera.id ? camera : listed)) : [...cameras, camera];
 }
 
-function classifySearchError(error) { if (error.code === LOCAL_NETWORK_DENIED) { return 'denied'; } reportError(error); return 'failed'; }
+function classifySearchError(error) {
+    if (error.code === LOCAL_NETWORK_DENIED) {
+        return 'denied';
+    }
+    reportError(error);
+    return 'failed';
+}
 
 /** Searches for cameras from mount on. `status` is 'searching', 'done', 'denied' or 'failed'. */
 export default function useDiscovery() {
@@ -31,7 +37,12 @@ export default function useDiscovery() {
                     onProgress: setProgress,
                     signal: controller.signal,
                 })
-                .then(() => 'done', classifySearchError).then((finalStatus) => { if (!controller.signal.aborted) { setStatus(finalStatus); } });
+                .then(() => 'done', classifySearchError)
+                .then((finalStatus) => {
+                    if (!controller.signal.aborted) {
+                        setStatus(finalStatus);
+                    }
+                });
             return () => controller.abort();
         }
     }, [cameraDiscovery, status]);

@@ -78,7 +78,8 @@ export function createHomeCameraSession(home, cameraId) {
     function reconnect() {
         const hasSnapshot = demand === 'snapshot' && store.getState().snapshotTime !== null;
         const activeStatus = hasSnapshot ? 'snapshot' : 'connecting';
-restartActivity(); store.setState({ status: demand === 'idle' ? 'paused' : activeStatus });
+        restartActivity();
+        store.setState({ status: demand === 'idle' ? 'paused' : activeStatus });
     }
 
     function applyOptions(options) {

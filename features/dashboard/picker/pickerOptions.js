@@ -62,9 +62,7 @@ export function sortByRoom(options) {
 export function searchOptions(options, query) {
     return Object.entries(groupBy(options, 'kind')).flatMap(([kind, kindOptions]) => {
         const kindName = getText(`kinds.${kind}`);
-        return kindOptions.filter(({ roomName, title }) =>
-            matchesQuery(`${roomName} ${title} ${kindName}`, query),
-        );
+        return kindOptions.filter(({ roomName, title }) => matchesQuery(`${roomName} ${title} ${kindName}`, query));
     });
 }
 

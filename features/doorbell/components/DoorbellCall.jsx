@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
 import { CARD_RADIUS } from '../../../constants/metrics';
+import { MINUTE_MS } from '../../../constants/time';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
@@ -22,7 +23,6 @@ import useIsLayerShown from '../../cameras/hooks/useIsLayerShown';
 import { findPairedCamera } from '../doorbellRules';
 import DoorLockList from './DoorLockList';
 import RingWithoutCamera from './RingWithoutCamera';
-import { MINUTE_MS } from '../../../constants/time';
 
 const IDLE_TIMEOUT_MS = MINUTE_MS;
 /** A conversation needs no touch, but a microphone that was left open must still close. */

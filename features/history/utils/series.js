@@ -33,7 +33,8 @@ export function appendValue(series, intervalIndex, value) {
 }
 
 /** Returns the value of a characteristic, or null while it is unknown or the device has not confirmed it. */
-export function readSample(snapshot, characteristicName) { const value = snapshot.values[characteristicName];
+export function readSample(snapshot, characteristicName) {
+    const value = snapshot.values[characteristicName];
     const isUnknown = value === undefined || (characteristicName === 'airQuality' && value === 0);
     return isUnknown || !hasConfirmedValues(snapshot) ? null : value;
 }

@@ -8,9 +8,9 @@ import ListSection from '../../../components/list/ListSection';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { getContrastingColor } from '../../../utils/color';
+import { isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { setColor } from '../lightActions';
-import { isResponding } from '../../../utils/deviceStatus';
 
 const PRESETS = [
     { labelKey: 'lights.warmWhite', h: 32, s: 35 },

@@ -4,6 +4,7 @@ import ListRow from '../../../components/list/ListRow';
 import ListSection from '../../../components/list/ListSection';
 import Sheet from '../../../components/overlay/Sheet';
 import useTheme from '../../../hooks/useTheme';
+import { isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';
 import { requirePremium } from '../../premium/requirePremium';
@@ -14,7 +15,6 @@ import { canWrite, formatLightValue, getLightLevel, summarizeLights } from '../u
 import ColorWheel from './ColorWheel';
 import LightSwitchRow from './LightSwitchRow';
 import WhiteTemperatureSlider from './WhiteTemperatureSlider';
-import { isResponding } from '../../../utils/deviceStatus';
 
 /** Returns the lamp whose value a control shows: one that can set `characteristicName`, responding if possible. */
 function findLampWith(snapshots, characteristicName) {

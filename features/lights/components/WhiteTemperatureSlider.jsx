@@ -2,11 +2,11 @@ import round from 'lodash/round';
 
 import Slider from '../../../components/controls/Slider';
 import useTheme from '../../../hooks/useTheme';
+import { isResponding } from '../../../utils/deviceStatus';
 import { formatNumber } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
 import { setWhiteTemperature } from '../lightActions';
 import { getWhiteColor } from '../utils/lampColor';
-import { isResponding } from '../../../utils/deviceStatus';
 
 function formatKelvin(mireds) {
     return mireds > 0

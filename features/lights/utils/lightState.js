@@ -1,8 +1,8 @@
 import mean from 'lodash/mean';
 
+import { isResponding } from '../../../utils/deviceStatus';
 import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { isResponding } from '../../../utils/deviceStatus';
 
 export const LIGHT_TYPES = ['lightbulb', 'switch', 'outlet'];
 /** Lamps that were set to one brightness can each round it differently. */
@@ -12,7 +12,6 @@ const BRIGHTNESS_TOLERANCE = 2;
 export function listMemberIds(device) {
     return device?.memberIds?.filter((_, index) => LIGHT_TYPES.includes(device.memberTypes[index])) ?? [];
 }
-
 
 export function canWrite({ device }, characteristicName) {
     return device?.characteristics[characteristicName]?.isWritable === true;

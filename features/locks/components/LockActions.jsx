@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/controls/Button';
 import { getText } from '../../../utils/i18n';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
 import { performLockAction } from '../lockCommands';
 import { canPerformAction, listLockActions } from '../utils/lockState';
 import OpenDoorButton from './OpenDoorButton';
-import usePendingCommand from '../../access/hooks/usePendingCommand';
 
 /** The separate actions of a lock or gate. Each keeps its position, so a second tap never lands on the opposite one. */
 export default function LockActions({ snapshot, latchId, isCompact = false }) {

@@ -12,10 +12,10 @@ import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { showToast } from '../../../stores/toastStore';
 import { applyAlpha } from '../../../utils/color';
-import { getText } from '../../../utils/i18n';
-import { openDoor } from '../lockCommands';
-import usePendingCommand from '../../access/hooks/usePendingCommand';
 import { getUnavailableTextKey } from '../../../utils/deviceStatus';
+import { getText } from '../../../utils/i18n';
+import usePendingCommand from '../../access/hooks/usePendingCommand';
+import { openDoor } from '../lockCommands';
 
 const HOLD_DURATION_MS = 800;
 const RESET_DURATION_MS = 150;

@@ -1,5 +1,5 @@
-import { getLockState } from '../utils/lockState';
 import usePendingCommand from '../../access/hooks/usePendingCommand';
+import { getLockState } from '../utils/lockState';
 
 export default function useLockState(snapshot) {
     return getLockState(snapshot, usePendingCommand(snapshot).pendingValue);

@@ -1,8 +1,8 @@
 import findKey from 'lodash/findKey';
 
+import { getUnavailableTextKey, isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { acceptsValue, DOOR_STATES, LOCK_STATES } from '../../access/utils/accessStates';
-import { getUnavailableTextKey, isResponding } from '../../../utils/deviceStatus';
 
 export const UNLOCK_ACTION = {
     name: 'unlock',

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
 import { subscribeToForeground } from '../../../utils/appState';
+import { combineStopFunctions } from '../../../utils/combineStopFunctions';
 import { reportError } from '../../../utils/errorReporting';
 import { PERMISSIONS } from '../permissions';
-import { combineStopFunctions } from '../../../utils/combineStopFunctions';
 
 function reportAsDenied(error) {
     reportError(error);
@@ -23,7 +23,7 @@ export default function usePermission(name) {
     useEffect(() => {
         const refreshStatus = () => permission.getStatus(services).catch(reportAsDenied).then(setStatus);
         refreshStatus();
-return combineStopFunctions([subscribeToForeground(refreshStatus), permission.subscribe?.(refreshStatus)]);
+        return combineStopFunctions([subscribeToForeground(refreshStatus), permission.subscribe?.(refreshStatus)]);
     }, [permission, services]);
 
     async function requestAccess() {

@@ -4,8 +4,8 @@ import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
 import { snapValue } from '../../../services/home/characteristicValues';
-import { getConfirmingCharacteristic } from '../../access/utils/accessStates';
 import { isResponding } from '../../../utils/deviceStatus';
+import { getConfirmingCharacteristic } from '../../access/utils/accessStates';
 
 /** Devices round what they are sent, for example to 8 bits or to whole degrees Fahrenheit. */
 const TOLERANCES = {

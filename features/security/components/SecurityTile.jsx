@@ -4,12 +4,12 @@ import TileSplit from '../../../components/tile/TileSplit';
 import TileSummary from '../../../components/tile/TileSummary';
 import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
+import { isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import useMembers from '../hooks/useMembers';
 import { openSecuritySheet } from '../openSecuritySheet';
 import { getSecurityState } from '../utils/securityState';
-import { isResponding } from '../../../utils/deviceStatus';
 
 export default function SecurityTile({ tile }) {
     const snapshots = useDevices(tile.accessoryIds);

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { DOOR_STATES } from '../../access/utils/accessStates';
-import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 const DOOR_ICONS = { open: 'door-open', closed: 'door-closed' };
 const WINDOW_ICONS = { open: 'window-open-variant', closed: 'window-closed-variant' };

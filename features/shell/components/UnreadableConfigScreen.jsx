@@ -5,8 +5,8 @@ import Background from '../../../components/screen/Background';
 import { useConfigStore } from '../../../stores/configStore';
 import { loadStore, resetStore } from '../../../stores/createPersistedStore';
 import { showToast } from '../../../stores/toastStore';
-import { getText } from '../../../utils/i18n';
 import { reportError } from '../../../utils/errorReporting';
+import { getText } from '../../../utils/i18n';
 
 async function confirmReset() {
     const isConfirmed = await confirmAction({
@@ -16,7 +16,10 @@ async function confirmReset() {
         isDestructive: true,
     });
     if (isConfirmed) {
-        await resetStore(useConfigStore).catch((error) => { reportError(error); showToast(getText('storage.saveFailed')); });
+        await resetStore(useConfigStore).catch((error) => {
+            reportError(error);
+            showToast(getText('storage.saveFailed'));
+        });
     }
 }
 

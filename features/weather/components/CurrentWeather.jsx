@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import { formatDegrees } from '../../../utils/temperature';
 import { estimateTextWidth, fitFontSize } from '../../../utils/textFit';
 import { formatHighAndLow, getConditionText } from '../utils/weatherText';
 import WeatherSymbol from './WeatherSymbol';
-import { formatDegrees } from '../../../utils/temperature';
 
 export const ROW_MIN_WIDTH = 185;
 const MIN_TEXT_SIZE = 11;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import useTheme from '../../../hooks/useTheme';
 import { formatDate } from '../../../utils/format';
-import WeatherSymbol from './WeatherSymbol';
 import { formatDegrees } from '../../../utils/temperature';
+import WeatherSymbol from './WeatherSymbol';
 
 const MIN_COLUMN_WIDTH = 32;
 const INLINE_RANGE_MIN_WIDTH = 76;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import { formatDate } from '../../../utils/format';
+import { formatDegrees } from '../../../utils/temperature';
 import { estimateTextWidth } from '../../../utils/textFit';
 import { formatDayName } from '../utils/weatherText';
 import TemperatureRangeBar from './TemperatureRangeBar';
 import WeatherSymbol from './WeatherSymbol';
-import { formatDegrees } from '../../../utils/temperature';
 
 const BAR_MIN_WIDTH = 185;
 

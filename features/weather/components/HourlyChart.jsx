@@ -6,11 +6,11 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import AppText from '../../../components/AppText';
 import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
+import { formatDegrees } from '../../../utils/temperature';
 import { estimateTextWidth } from '../../../utils/textFit';
 import { getHourlyChartGeometry } from '../utils/hourlyChartGeometry';
 import { formatHour, formatPrecipitation, getConditionText } from '../utils/weatherText';
 import WeatherSymbol from './WeatherSymbol';
-import { formatDegrees } from '../../../utils/temperature';
 
 const AMOUNTS_MIN_HEIGHT = 160;
 const AMOUNT_WIDTH = 50;

@@ -8,7 +8,6 @@ const MPH_PER_METRE_PER_SECOND = 2.23694;
 
 const isInRegion = (...regionCodes) => regionCodes.some((code) => getRegion().languageTag.endsWith(`-${code}`));
 
-
 export function formatHighAndLow({ high, low }, unit) {
     return getText('weather.highAndLow', { high: formatDegrees(high, unit), low: formatDegrees(low, unit) });
 }

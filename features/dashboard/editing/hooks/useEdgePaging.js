@@ -9,7 +9,13 @@ const EDGE_WIDTH = 44;
 const PAGE_INTERVAL_MS = 800;
 
 /** Returns -1 for an `x` at the left edge, 1 at the right edge, and otherwise 0. */
-function getEdgeStep(x, viewportWidth) { 'worklet'; if (x < EDGE_WIDTH) { return -1; } return x > viewportWidth - EDGE_WIDTH ? 1 : 0; }
+function getEdgeStep(x, viewportWidth) {
+    'worklet';
+    if (x < EDGE_WIDTH) {
+        return -1;
+    }
+    return x > viewportWidth - EDGE_WIDTH ? 1 : 0;
+}
 
 /** Changes page while a tile is held at the left or right edge of the screen. */
 export default function useEdgePaging({ pointer }, viewportWidth) {
@@ -17,8 +23,7 @@ export default function useEdgePaging({ pointer }, viewportWidth) {
     const [step, setStep] = useState(0);
 
     useAnimatedReaction(
-        () =>
-            isMoving ? getEdgeStep(pointer.get().x, viewportWidth) : 0,
+        () => (isMoving ? getEdgeStep(pointer.get().x, viewportWidth) : 0),
         (nextStep, previousStep) => {
             if (nextStep !== previousStep) {
                 scheduleOnRN(setStep, nextStep);
