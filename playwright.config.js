@@ -13,6 +13,7 @@ export default defineConfig({
     projects: [
         { name: 'e2e', testDir: 'test/e2e' },
         { name: 'interop', testDir: 'test/interop' },
+        { name: 'screens', testDir: 'test/screens' },
         { ...SOAK_OPTIONS, name: 'soak', timeout: 3_600_000 },
         { ...SOAK_OPTIONS, name: 'soak-short', timeout: 600_000, grep: /@short/, retries: 2 },
     ],
