@@ -4,16 +4,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ADJUSTMENTS_PER_RANGE = 20;
 
 /** Returns the View props that make a dragged control adjustable with VoiceOver and Switch Control. */
-export function getSliderAccessibilityProps({
-    label,
-    value,
-    valueText,
-    min = 0,
-    max = 100,
-    step = 1,
-    isDisabled = false,
-    onChange,
-}) {
+export function getSliderAccessibilityProps({ label, value, valueText, min, max, step, isDisabled, onChange }) {
     const increment = step * Math.max(1, Math.round((max - min) / ADJUSTMENTS_PER_RANGE / step));
     return {
         accessible: true,

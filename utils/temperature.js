@@ -1,5 +1,10 @@
 import { formatNumber } from './format';
 
+export const TEMPERATURE_UNIT_OPTIONS = [
+    { value: 'C', label: '°C' },
+    { value: 'F', label: '°F' },
+];
+
 export function convertFromCelsius(celsius, unit) {
     return unit === 'F' ? (celsius * 9) / 5 + 32 : celsius;
 }

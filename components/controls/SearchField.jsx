@@ -1,13 +1,12 @@
 import { MAX_NAME_LENGTH } from '../../constants/metrics';
-import { getText } from '../../utils/i18n';
 import TextField from './TextField';
 
-export default function SearchField({ query, onChange }) {
+export default function SearchField({ label, query, onChange, style }) {
     return (
         <TextField
-            label={getText('picker.search')}
+            label={label}
             isLabelHidden
-            placeholder={getText('picker.search')}
+            placeholder={label}
             value={query}
             maxLength={MAX_NAME_LENGTH}
             inputMode="search"
@@ -15,6 +14,7 @@ export default function SearchField({ query, onChange }) {
             autoCorrect={false}
             clearButtonMode="while-editing"
             onChangeText={onChange}
+            style={style}
         />
     );
 }

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHomeStore } from '../../stores/homeStore';
 import { getText } from '../../utils/i18n';
 import { matchesQuery } from '../../utils/textSearch';
-import TextField from '../controls/TextField';
+import SearchField from '../controls/SearchField';
 import EmptyState from '../feedback/EmptyState';
 import ListRow from '../list/ListRow';
 import ListSection from '../list/ListSection';
@@ -53,16 +53,7 @@ export default function DevicePickerSheet({ title, acceptsDevice, getDeviceIcon,
     }
     return (
         <Sheet title={title} hasOwnList onClose={onClose}>
-            <TextField
-                label={getText('access.search')}
-                placeholder={getText('access.search')}
-                isLabelHidden
-                inputMode="search"
-                autoCorrect={false}
-                value={query}
-                onChangeText={setQuery}
-                style={styles.search}
-            />
+            <SearchField label={getText('access.search')} query={query} onChange={setQuery} style={styles.search} />
             <BottomSheetFlatList
                 data={Object.entries(groupBy(matches, 'roomName'))}
                 keyExtractor={([roomName]) => roomName}

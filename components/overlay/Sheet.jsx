@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SHEET_PADDING } from '../../constants/metrics';
 import Backdrop from './Backdrop';
 import { confirmDiscard } from './confirmAction';
 import SheetBackground from './SheetBackground';
@@ -84,5 +85,5 @@ export default function Sheet({
 const styles = StyleSheet.create({
     container: { flex: 1, alignItems: 'center' },
     column: { flex: 1, width: '100%', pointerEvents: 'box-none' },
-    content: { paddingHorizontal: 20, paddingTop: 4, gap: 20 },
+    content: { paddingHorizontal: SHEET_PADDING, paddingTop: 4, gap: 20 },
 });

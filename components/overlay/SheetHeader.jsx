@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SHEET_PADDING } from '../../constants/metrics';
 import useTheme from '../../hooks/useTheme';
 import { getText } from '../../utils/i18n';
 import AppText from '../AppText';
@@ -35,7 +36,7 @@ export default function SheetHeader() {
 }
 
 const styles = StyleSheet.create({
-    header: { paddingHorizontal: 20, paddingTop: 10, paddingBottom: 14, gap: 8 },
+    header: { paddingHorizontal: SHEET_PADDING, paddingTop: 10, paddingBottom: 14, gap: 8 },
     handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: 3 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     titles: { flex: 1, paddingLeft: 4 },

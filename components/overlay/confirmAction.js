@@ -15,3 +15,7 @@ export function confirmDiscard() {
         isDestructive: true,
     });
 }
+
+export function confirmDeletion(title, message) {
+    return confirmAction({ title, message, confirmLabel: getText('common.delete'), isDestructive: true });
+}

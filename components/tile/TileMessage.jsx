@@ -15,13 +15,11 @@ export default function TileMessage({ icon, title, message, actionLabel, isError
     const messageLineCount = estimateLineCount(message, contentWidth, messageSize);
     const lineCount = messageLineCount + [title, actionLabel].filter(Boolean).length;
     const iconSize = Math.round(24 * scale);
-    const hasRoomForIcon = iconSize + lineCount * messageSize * 1.4 <= contentHeight;
+    const fitsIcon = iconSize + lineCount * messageSize * 1.4 <= contentHeight;
 
     return (
         <View style={[styles.container, { gap: scale }]}>
-            {hasRoomForIcon && (
-                <Icon name={icon} size={iconSize} color={isError ? theme.errorText : theme.textSecondary} />
-            )}
+            {fitsIcon && <Icon name={icon} size={iconSize} color={isError ? theme.errorText : theme.textSecondary} />}
             <AppText size={messageSize} weight="bold" numberOfLines={3} style={styles.text}>
                 {message}
             </AppText>

@@ -2,29 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import useTile from '../../hooks/useTile';
 import { fitFontSize } from '../../utils/textFit';
+import { arrangeSummary } from '../../utils/tileLayout';
+import { TALL_MIN_HEIGHT } from '../../utils/tileMetrics';
 import AppText from '../AppText';
 import IconChip from '../IconChip';
 
-const LARGE_MIN_HEIGHT = 150;
-const ROW_MIN_WIDTH = 180;
-const ROW_MIN_ASPECT_RATIO = 1.6;
-
-function getArrangement(width, height, scale) {
-    const titleSize = Math.round(13.5 * scale);
-    if (width >= ROW_MIN_WIDTH && width / height >= ROW_MIN_ASPECT_RATIO) {
-        const chipSize = Math.round(Math.min(height * 0.62, width * 0.3));
-        const gap = Math.round(chipSize * 0.22);
-        const textWidth = width - chipSize - gap;
-        return { name: 'row', chipSize, gap, textWidth, valueSize: height * 0.34, titleSize };
-    }
-    if (height >= LARGE_MIN_HEIGHT) {
-        const chipSize = Math.round(Math.min(height * 0.34, width * 0.62));
-        const gap = Math.round(chipSize * 0.14);
-        return { name: 'centered', chipSize, gap, textWidth: width, valueSize: height * 0.2, titleSize: titleSize - 2 };
-    }
-    const chipSize = Math.round(height * 0.4);
-    return { name: 'compact', chipSize, gap: 0, textWidth: width, valueSize: height * 0.27, titleSize: titleSize - 1 };
-}
+/** By arrangement: the value's font size as a fraction of the height, and points to add to the title's font size. */
+const TEXT_METRICS = {
+    row: { valueFraction: 0.34, titleOffset: 0 },
+    centered: { valueFraction: 0.2, titleOffset: -2 },
+    compact: { valueFraction: 0.27, titleOffset: -1 },
+};
 
 /**
  * The standard contents of a tile: icon chip, main `value`, `title` and, where there is room, `detail`.
@@ -33,14 +21,16 @@ function getArrangement(width, height, scale) {
 export default function TileSummary({ icon, color, isActive, value, valueColor, title, detail, width, height }) {
     const { scale, contentWidth, contentHeight } = useTile();
     const boxHeight = height ?? contentHeight;
-    const { name, chipSize, gap, textWidth, valueSize, titleSize } = getArrangement(
-        width ?? contentWidth,
-        boxHeight,
-        scale,
-    );
+    const { name, chipSize, gap, textWidth } = arrangeSummary({
+        width: width ?? contentWidth,
+        height: boxHeight,
+        centeredChipFraction: 0.34,
+    });
+    const valueSize = boxHeight * TEXT_METRICS[name].valueFraction;
+    const titleSize = Math.round(13.5 * scale) + TEXT_METRICS[name].titleOffset;
     const textStyle = name === 'centered' && styles.centeredText;
     const hasDetail = Boolean(detail) && name !== 'compact';
-    const isLarge = boxHeight >= LARGE_MIN_HEIGHT;
+    const isLarge = boxHeight >= TALL_MIN_HEIGHT;
 
     return (
         <View style={[styles.summary, styles[name], isLarge && styles.large, { gap }]}>

@@ -1,15 +1,15 @@
 import { findTileConfig } from '../../stores/findTileConfig';
+import { getUnavailableTextKey, isResponding } from '../../utils/deviceStatus';
 import { getText } from '../../utils/i18n';
 import { formatDegrees } from '../../utils/temperature';
 import { getSceneTargets } from '../scenes/utils/sceneState';
 import { findPinKind } from './pinViews';
-import { getUnavailableTextKey, isResponding } from '../../utils/deviceStatus';
 
 const TEMPERATURE_KINDS = ['thermostat', 'thermometer'];
 const UNAVAILABLE_ICONS = { unreachable: 'access-point-off', notFound: 'link-variant-off' };
 
 /** A group or a scene has no values of its own. Returns the ids of the devices that its state comes from. */
-export function listMemberIds(device) {
+export function listStateSourceIds(device) {
     return device?.type === 'scene' ? Object.keys(getSceneTargets(device)) : (device?.memberIds ?? []);
 }
 

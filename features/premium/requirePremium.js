@@ -1,5 +1,6 @@
 import { openOverlay } from '../../stores/overlayStore';
 import { createLazyComponent } from '../../utils/lazyComponent';
+import { getTileDefinition } from '../tileDefinitions';
 import { hasPremium } from './entitlementStore';
 
 const PaywallSheet = createLazyComponent(() => import('./components/PaywallSheet'));
@@ -10,4 +11,9 @@ const PaywallSheet = createLazyComponent(() => import('./components/PaywallSheet
  */
 export async function requirePremium(feature) {
     return hasPremium() || (await openOverlay(PaywallSheet, { feature })) === true;
+}
+
+/** Calls requirePremium with the feature that unlocks a tile of `kind`. */
+export function requirePremiumForKind(kind) {
+    return requirePremium(getTileDefinition(kind).requiresPremium ? kind : 'limits');
 }

@@ -1,18 +1,18 @@
 import { listStreamUrls } from '../onvif/listStreamUrls';
 import { OnvifError, withFallback } from '../onvif/OnvifError';
 import { openOnvifSession } from '../onvif/openOnvifSession';
-import { findVideoStream, listUsualUrls, RTSP_PORTS } from './streamCandidates';
+import { findVideoStream, listDefaultUrls, RTSP_PORTS } from './streamCandidates';
 
 const ONVIF_PORTS = [80, 8000, 8080, 2020, 888, 8899, 8999];
 const STREAM_SEARCH_TIMEOUT_MS = 8000;
 
-const listUsualDeviceEndpoints = (host) =>
+const listDefaultDeviceEndpoints = (host) =>
     ONVIF_PORTS.map((port) => ({ host, port, useTls: false, path: '/onvif/device_service' }));
 
 /** Opens a session on the first endpoint that answers as ONVIF, or resolves to null. No login is sent yet. */
 async function findOnvifSession(platform, camera, options) {
     const isAdvertised = camera.deviceEndpoints?.length > 0;
-    const endpoints = isAdvertised ? camera.deviceEndpoints : listUsualDeviceEndpoints(camera.host);
+    const endpoints = isAdvertised ? camera.deviceEndpoints : listDefaultDeviceEndpoints(camera.host);
     const attempts = endpoints.map((deviceEndpoint) =>
         withFallback(openOnvifSession(platform, { deviceEndpoint, ...options }), null),
     );
@@ -44,8 +44,8 @@ async function findOnvifStream(platform, camera, options) {
     }
 }
 
-function findUsualStream(platform, { host, rtspPort }, options) {
-    const urls = (rtspPort ? [rtspPort] : RTSP_PORTS).flatMap((port) => listUsualUrls(host, port));
+function findDefaultStream(platform, { host, rtspPort }, options) {
+    const urls = (rtspPort ? [rtspPort] : RTSP_PORTS).flatMap((port) => listDefaultUrls(host, port));
     return findVideoStream(platform, { urls, timeoutMs: STREAM_SEARCH_TIMEOUT_MS, ...options });
 }
 
@@ -56,7 +56,7 @@ export async function resolveStream(platform, camera, { username = '', password 
     const options = { username, password, signal };
     const onvifResult = await findOnvifStream(platform, camera, options);
     // Hikvision and Axis keep separate ONVIF accounts, so a login that ONVIF refused gets one attempt over RTSP.
-    const result = isConclusive(onvifResult) ? onvifResult : await findUsualStream(platform, camera, options);
+    const result = isConclusive(onvifResult) ? onvifResult : await findDefaultStream(platform, camera, options);
 
     if (result.status === 'ok') {
         return { status: 'ok', url: result.url };

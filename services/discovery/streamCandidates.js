@@ -25,7 +25,7 @@ const STREAM_PATHS = [
     '/',
 ];
 
-export const listUsualUrls = (host, port) => STREAM_PATHS.map((path) => `rtsp://${host}:${port}${path}`);
+export const listDefaultUrls = (host, port) => STREAM_PATHS.map((path) => `rtsp://${host}:${port}${path}`);
 
 /**
  * Sends DESCRIBE to each of `urls` in turn until one has playable video, within `timeoutMs` in total. A stream in

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
-import { withSocket } from '../withSocket';
-import { findVideoStream, listUsualUrls, RTSP_PORTS } from './streamCandidates';
 import { LOCAL_NETWORK_DENIED } from '../../constants/network';
+import { withSocket } from '../withSocket';
+import { findVideoStream, listDefaultUrls, RTSP_PORTS } from './streamCandidates';
 
 /** A /24 takes one round. Each host has one socket open at a time. */
 const MAX_CONCURRENT_HOSTS = 256;
@@ -28,7 +28,7 @@ async function checkPort(native, { host, port, signal }) {
 
 /** Tries the usual paths without a login. Resolves to `{host, rtspPort, needsLogin, brand}`, or null for no camera. */
 async function probeRtspPort(platform, { host, port, signal }) {
-    const urls = listUsualUrls(host, port);
+    const urls = listDefaultUrls(host, port);
     const { status, banner } = await findVideoStream(platform, { urls, timeoutMs: PATH_PROBE_TIMEOUT_MS, signal });
     if (status === 'notFound' || status === 'unreachable') {
         return null;

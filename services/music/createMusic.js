@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 export const MUSIC_SECTIONS = ['playlists', 'recent', 'recommendations'];
 const REQUEST_TIMEOUT_MS = 20_000;
 
-const limitTime = (promise) => pTimeout(promise, { milliseconds: REQUEST_TIMEOUT_MS });
+const withTimeout = (promise) => pTimeout(promise, { milliseconds: REQUEST_TIMEOUT_MS });
 
 /**
  * The Music interface over `native`, which is modules/music. An item or a track is
@@ -27,22 +27,22 @@ export function createMusic(native) {
             if (authorizationStatus !== 'authorized') {
                 return authorizationStatus === 'notDetermined' ? 'notRequested' : 'denied';
             }
-            return (await limitTime(native.hasSubscription())) ? 'ready' : 'noSubscription';
+            return (await withTimeout(native.hasSubscription())) ? 'ready' : 'noSubscription';
         },
 
         requestAccess: () => native.requestAuthorization(),
 
         /** Resolves to `{ isPlaying, track }`. `track` is null while the queue is empty. */
-        getPlayback: () => limitTime(native.getPlayback()),
+        getPlayback: () => withTimeout(native.getPlayback()),
 
         /** Resolves to the distinct items of `section`, which is one of MUSIC_SECTIONS. */
-        listItems: async (section) => uniqBy(await limitTime(native.listItems(section)), 'id'),
+        listItems: async (section) => uniqBy(await withTimeout(native.listItems(section)), 'id'),
 
-        playItem: (itemId) => limitTime(native.playItem(itemId)),
-        play: () => limitTime(native.play()),
-        pause: () => limitTime(native.pause()),
-        skipToNext: () => limitTime(native.skipToNext()),
-        skipToPrevious: () => limitTime(native.skipToPrevious()),
+        playItem: (itemId) => withTimeout(native.playItem(itemId)),
+        play: () => withTimeout(native.play()),
+        pause: () => withTimeout(native.pause()),
+        skipToNext: () => withTimeout(native.skipToNext()),
+        skipToPrevious: () => withTimeout(native.skipToPrevious()),
 
         onPlaybackChange: (listener) => subscribeToEvent('onPlaybackChange', listener),
         onSubscriptionChange: (listener) => subscribeToEvent('onSubscriptionChange', listener),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
-import { confirmAction } from '../../../components/overlay/confirmAction';
+import { confirmDeletion } from '../../../components/overlay/confirmAction';
 import Sheet from '../../../components/overlay/Sheet';
 import { useServices } from '../../../services/ServicesContext';
 import { showToast } from '../../../stores/toastStore';
@@ -29,13 +29,11 @@ export default function RestoreSheet({ backup, summary, onDelete, onClose }) {
         onClose();
     }
 
-    async function confirmDeletion() {
-        const isConfirmed = await confirmAction({
-            title: getText('backup.cloud.deleteTitle'),
-            message: getText('backup.cloud.deleteMessage'),
-            confirmLabel: getText('common.delete'),
-            isDestructive: true,
-        });
+    async function deleteBackup() {
+        const isConfirmed = await confirmDeletion(
+            getText('backup.cloud.deleteTitle'),
+            getText('backup.cloud.deleteMessage'),
+        );
         if (isConfirmed) {
             await onDelete();
             onClose();
@@ -71,7 +69,7 @@ export default function RestoreSheet({ backup, summary, onDelete, onClose }) {
                         variant="destructive"
                         label={getText('backup.cloud.delete')}
                         isDisabled={pendingAction !== null}
-                        onPress={() => runAction('delete', confirmDeletion, 'deleteFailed')}
+                        onPress={() => runAction('delete', deleteBackup, 'deleteFailed')}
                     />
                 )}
             </View>

@@ -1,8 +1,8 @@
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import { getLineHeight } from '../../../constants/typography';
+import { TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
 const WIDE_MIN_WIDTH = 220;
-const TALL_MIN_HEIGHT = 150;
 
 /** Returns the sizes of the parts of a blind tile from the metrics of useTile. */
 export function getBlindLayout({ contentWidth, contentHeight, scale }, canMove) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import Button from '../../../components/controls/Button';
 import TextField from '../../../components/controls/TextField';
-import { confirmAction } from '../../../components/overlay/confirmAction';
+import { confirmDeletion } from '../../../components/overlay/confirmAction';
 import Sheet from '../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../constants/metrics';
 import { updateConfig } from '../../../stores/configStore';
@@ -35,7 +35,7 @@ export default function CountdownSheet({ countdown, onClose }) {
 
     async function deleteCountdown() {
         const question = getText('calendar.countdowns.deleteQuestion', { title: initialTitle });
-        if (await confirmAction({ title: question, confirmLabel: getText('common.delete'), isDestructive: true })) {
+        if (await confirmDeletion(question)) {
             updateConfig((config) => ({ countdowns: listOtherCountdowns(config) }));
             onClose();
         }

@@ -1,9 +1,8 @@
 import clamp from 'lodash/clamp';
 
 import { splitIntoColumns, splitIntoRows } from '../../../utils/frames';
+import { ONE_COLUMN_MAX_WIDTH, TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
-const ONE_ROW_MAX_HEIGHT = 150;
-const ONE_COLUMN_MAX_WIDTH = 185;
 const MIN_DAY_COLUMN_WIDTH = 67;
 const MIN_STRIP_DAY_WIDTH = 32;
 const MIN_AGENDA_WIDTH = 140;
@@ -59,7 +58,7 @@ export function getCountdownCardCount({ width, height }) {
  */
 export function getCalendarLayout({ width, height, dayCount, countdownCount }) {
     const frame = { left: 0, top: 0, width, height };
-    if (height < ONE_ROW_MAX_HEIGHT) {
+    if (height < TALL_MIN_HEIGHT) {
         return layOutOneRow(frame, dayCount, countdownCount);
     }
     return width >= dayCount * MIN_DAY_COLUMN_WIDTH

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/controls/Button';
 import TextField from '../../../components/controls/TextField';
-import { confirmAction } from '../../../components/overlay/confirmAction';
+import { confirmDeletion } from '../../../components/overlay/confirmAction';
 import Sheet from '../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../constants/metrics';
 import { MAX_ADDRESS_LENGTH } from '../../../services/camera/cameraAddress';
@@ -30,13 +30,11 @@ export default function CameraFormSheet({ camera, canDelete, onClose }) {
         }
     }
 
-    async function confirmDelete() {
-        const isConfirmed = await confirmAction({
-            title: getText('cameraForm.deleteTitle', { name: fields.name }),
-            message: getText('cameraForm.deleteMessage'),
-            confirmLabel: getText('common.delete'),
-            isDestructive: true,
-        });
+    async function deleteCamera() {
+        const isConfirmed = await confirmDeletion(
+            getText('cameraForm.deleteTitle', { name: fields.name }),
+            getText('cameraForm.deleteMessage'),
+        );
         if (isConfirmed) {
             form.deleteCamera();
         }
@@ -91,7 +89,7 @@ export default function CameraFormSheet({ camera, canDelete, onClose }) {
                 />
             </View>
             {form.testFeed && <CameraTestResult feed={form.testFeed} onReviewCertificate={form.reviewCertificate} />}
-            {canDelete && <Button variant="destructive" label={getText('cameraForm.delete')} onPress={confirmDelete} />}
+            {canDelete && <Button variant="destructive" label={getText('cameraForm.delete')} onPress={deleteCamera} />}
         </Sheet>
     );
 }

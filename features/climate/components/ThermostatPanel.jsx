@@ -1,11 +1,10 @@
-import { useWindowDimensions } from 'react-native';
-
 import DeviceNotice from '../../../components/feedback/DeviceNotice';
 import ListSection from '../../../components/list/ListSection';
 import Sheet from '../../../components/overlay/Sheet';
 import useDevice from '../../../hooks/useDevice';
+import useSheetContentWidth from '../../../hooks/useSheetContentWidth';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import useTheme from '../../../hooks/useTheme';
-import useTemperatureUnit from '../../thermometers/hooks/useTemperatureUnit';
 import { getClimateAppearance } from '../utils/climateAppearance';
 import { listModes } from '../utils/climateModes';
 import { describeRoom } from '../utils/climateText';
@@ -14,13 +13,12 @@ import SetpointControls from './SetpointControls';
 import ThermostatRing from './ThermostatRing';
 
 const SHEET_WIDTH = 500;
-const SHEET_PADDING = 20;
 
 export default function ThermostatPanel({ id, title, config, onClose }) {
     const snapshot = useDevice(id);
     const unit = useTemperatureUnit(config);
     const { color } = getClimateAppearance(snapshot, useTheme());
-    const contentWidth = Math.min(useWindowDimensions().width, SHEET_WIDTH) - 2 * SHEET_PADDING;
+    const contentWidth = useSheetContentWidth(SHEET_WIDTH);
 
     return (
         <Sheet title={title} subtitle={describeRoom(snapshot)} maxWidth={SHEET_WIDTH} onClose={onClose}>

@@ -1,4 +1,5 @@
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
+import { TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
 /** The ring is open at the bottom, so it is less high than wide. */
 export const RING_ASPECT_RATIO = 1.25;
@@ -6,7 +7,6 @@ export const MIN_STEPPER_WIDTH = 108;
 const ROW_MIN_WIDTH = 200;
 const WIDE_ROW_MIN_WIDTH = 480;
 const ROW_STEPPER_WIDTH = 190;
-const TALL_MIN_HEIGHT = 150;
 const SPLIT_MIN_ASPECT_RATIO = 1.6;
 const MODE_ROW_MIN_WIDTH = 220;
 const CHIP_MIN_WIDTH = 230;

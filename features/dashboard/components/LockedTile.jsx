@@ -2,8 +2,8 @@ import TileFrame from '../../../components/tile/TileFrame';
 import TileMessage from '../../../components/tile/TileMessage';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
+import { requirePremiumForKind } from '../../premium/requirePremium';
 import useDefaultTitle from '../hooks/useDefaultTitle';
-import { requirePremiumForKind } from '../premiumAccess';
 
 /** Replaces the view of a tile that the free tier does not cover, so that it subscribes to nothing. */
 export default function LockedTile({ tile }) {

@@ -6,7 +6,7 @@ import { findLockedTileIds } from '../../premium/utils/gate';
 import EmptyCells from '../editing/components/EmptyCells';
 import { useDragStore } from '../editing/dragStore';
 import useReduceMotion from '../hooks/useReduceMotion';
-import { useUsage } from '../premiumAccess';
+import useUsage from '../hooks/useUsage';
 import TileHost from './TileHost';
 
 /** Keeps the order that the views had when `drag` started, because reordering a view cancels the touch on it. */

@@ -1,4 +1,4 @@
-import { confirmAction, confirmDiscard } from '../../../components/overlay/confirmAction';
+import { confirmDeletion, confirmDiscard } from '../../../components/overlay/confirmAction';
 import { MAX_PAGE_COUNT } from '../../../constants/grid';
 import { showPage } from '../../../stores/pageStore';
 import { showToast } from '../../../stores/toastStore';
@@ -26,10 +26,6 @@ export async function cancelEditing() {
     if (useEditStore.getState().undoStack.length === 0 || (await confirmDiscard())) {
         discardDraft();
     }
-}
-
-function confirmDeletion(title, message) {
-    return confirmAction({ title, message, confirmLabel: getText('common.delete'), isDestructive: true });
 }
 
 /** Asks, then deletes the tile from the draft. Resolves to whether it was deleted. */

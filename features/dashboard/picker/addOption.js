@@ -3,12 +3,12 @@ import { showToast } from '../../../stores/toastStore';
 import { reportError } from '../../../utils/errorReporting';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getText } from '../../../utils/i18n';
+import { requirePremiumForKind } from '../../premium/requirePremium';
 import { canAddTile } from '../../premium/utils/gate';
 import { createTile } from '../../tileDefinitions';
 import { showPageLimit } from '../editing/editActions';
 import { applyEdit, getDraft, showDraftTile } from '../editing/editStore';
 import { addTile } from '../layout/layoutEdits';
-import { requirePremiumForKind } from '../premiumAccess';
 import { tileViews } from '../tileViews';
 
 export function isOptionAllowed(usage, { kind, fields }) {

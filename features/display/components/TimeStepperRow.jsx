@@ -1,8 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import AppText from '../../../components/AppText';
-import IconButton from '../../../components/controls/IconButton';
-import ListRow from '../../../components/list/ListRow';
+import StepperRow from '../../../components/list/StepperRow';
 import { formatTime } from '../../../utils/format';
 import { MINUTES_PER_DAY } from '../utils/nightHours';
 
@@ -14,22 +10,12 @@ export default function TimeStepperRow({ title, earlierLabel, laterLabel, minute
     const time = new Date(2001, 0, 1, 0, minuteOfDay);
 
     return (
-        <ListRow
+        <StepperRow
             title={title}
-            trailing={
-                <View style={styles.stepper}>
-                    <IconButton icon="minus" label={earlierLabel} onPress={() => addMinutes(-STEP_MINUTES)} />
-                    <AppText isNumeric weight="bold" style={styles.time}>
-                        {formatTime(time)}
-                    </AppText>
-                    <IconButton icon="plus" label={laterLabel} onPress={() => addMinutes(STEP_MINUTES)} />
-                </View>
-            }
+            valueText={formatTime(time)}
+            minValueWidth={92}
+            decrease={{ icon: 'minus', label: earlierLabel, onPress: () => addMinutes(-STEP_MINUTES) }}
+            increase={{ icon: 'plus', label: laterLabel, onPress: () => addMinutes(STEP_MINUTES) }}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    stepper: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    time: { minWidth: 92, textAlign: 'center' },
-});

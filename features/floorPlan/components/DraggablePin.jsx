@@ -12,7 +12,7 @@ const ACTIVATION_DISTANCE = 5;
  * that starts on this pin's target moves a neighbour when that is nearer to the finger.
  */
 export default function DraggablePin({ drag, centers, index, onDrop, ...buttonProps }) {
-    const grab = useSharedValue(null);
+    const dragOrigin = useSharedValue(null);
     const center = centers[index];
 
     const pan = Gesture.Pan()
@@ -22,11 +22,11 @@ export default function DraggablePin({ drag, centers, index, onDrop, ...buttonPr
             'worklet';
             const touchedIndex = findTouchedPinIndex(centers, index, event);
             const { x, y } = centers[touchedIndex];
-            grab.set({ index: touchedIndex, offsetX: x - event.absoluteX, offsetY: y - event.absoluteY });
+            dragOrigin.set({ index: touchedIndex, offsetX: x - event.absoluteX, offsetY: y - event.absoluteY });
         })
         .onUpdate((event) => {
             'worklet';
-            const { index: draggedIndex, offsetX, offsetY } = grab.get();
+            const { index: draggedIndex, offsetX, offsetY } = dragOrigin.get();
             drag.set({ index: draggedIndex, x: event.absoluteX + offsetX, y: event.absoluteY + offsetY });
         })
         .onEnd((_, isCompleted) => {

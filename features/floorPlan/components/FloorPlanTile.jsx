@@ -10,7 +10,7 @@ import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
 import definition from '../definition';
 import useFloorPlan from '../hooks/useFloorPlan';
-import { fitImage, hasRoomForPins } from '../utils/planGeometry';
+import { fitImage, canFitPins } from '../utils/planGeometry';
 import LivePlan from './LivePlan';
 import PinList from './PinList';
 import PlanPreview from './PlanPreview';
@@ -32,7 +32,7 @@ export default function FloorPlanTile({ tile }) {
     const hasList = listBox.height >= LIST_MIN_HEIGHT && floorPlan.pins.length > 0;
     const showFullScreen = () => router.navigate({ pathname: '/floor-plan/[id]', params: { id: floorPlan.id } });
 
-    if (!hasRoomForPins(size)) {
+    if (!canFitPins(size)) {
         return (
             <TileFrame title={title} stateText={stateText} tint={tile.colour} onPress={showFullScreen}>
                 <PlanPreview floorPlan={floorPlan} title={title} detail={stateText} />

@@ -5,7 +5,7 @@ import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
 import { getDeviceName } from '../../access/hooks/useDeviceName';
-import { getPinState, listMemberIds } from '../pinState';
+import { getPinState, listStateSourceIds } from '../pinState';
 
 /** Fills `box` with the name and state of each of `pins`, the active ones first. */
 export default function PinList({ pins, box }) {
@@ -13,9 +13,9 @@ export default function PinList({ pins, box }) {
     const references = useConfigStore((config) => config.references);
     const settings = useConfigStore((config) => config.settings);
     const snapshots = useDevices(pins.map((pin) => pin.accessoryId));
-    const allMembers = useDevices(snapshots.flatMap(({ device }) => listMemberIds(device)));
+    const allMembers = useDevices(snapshots.flatMap(({ device }) => listStateSourceIds(device)));
     const items = snapshots.map((snapshot) => {
-        const memberSnapshots = listMemberIds(snapshot.device).map((id) =>
+        const memberSnapshots = listStateSourceIds(snapshot.device).map((id) =>
             allMembers.find((member) => member.id === id),
         );
         const { icon, color, isActive, stateText } = getPinState({ snapshot, memberSnapshots, theme, settings });

@@ -16,7 +16,7 @@ export function fitImage(aspectRatio, box, margin) {
     return { width, height: width / aspectRatio };
 }
 
-export function hasRoomForPins(size) {
+export function canFitPins(size) {
     return getMeanSide(size) >= MIN_INTERACTIVE_SIDE;
 }
 

@@ -1,24 +1,25 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import DeviceNotice from '../../../components/feedback/DeviceNotice';
 import ListSection from '../../../components/list/ListSection';
 import Sheet from '../../../components/overlay/Sheet';
 import useDevice from '../../../hooks/useDevice';
+import useSheetContentWidth from '../../../hooks/useSheetContentWidth';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
 import { readSample } from '../utils/series';
 import HistoryChart from './HistoryChart';
 
 const SHEET_WIDTH = 600;
-/** The padding of the sheet, and the padding and border of a card, on both sides. */
-const CHART_INSET = 74;
+/** The padding and border of a card, on both sides. */
+const CHART_INSET = 34;
 
 /** Shows the current value and the chart of each of `quantities` (see HistoryChart) of the device `id`. */
 export default function HistoryPanel({ id, title, quantities, onClose }) {
     const theme = useTheme();
     const snapshot = useDevice(id);
-    const chartWidth = Math.min(useWindowDimensions().width, SHEET_WIDTH) - CHART_INSET;
+    const chartWidth = useSheetContentWidth(SHEET_WIDTH) - CHART_INSET;
 
     return (
         <Sheet title={title} subtitle={getText('history.title')} maxWidth={SHEET_WIDTH} onClose={onClose}>

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 
-const TALL_MIN_HEIGHT = 150;
+import { TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
+
 const WIDE_MIN_WIDTH = 200;
 const MIN_STAT_WIDTH = 48;
 const STRIP_STAT_WIDTH = 60;

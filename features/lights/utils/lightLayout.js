@@ -1,7 +1,7 @@
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
+import { TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
 const ROW_MIN_WIDTH = 200;
-const TALL_MIN_HEIGHT = 150;
 const LARGE_ROW_MIN_ASPECT_RATIO = 1.6;
 
 /** Returns the sizes of the parts of a light tile from the metrics of useTile. */

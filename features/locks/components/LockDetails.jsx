@@ -12,10 +12,10 @@ import BoltDrawing from './BoltDrawing';
 import GateDrawing from './GateDrawing';
 
 const DRAWING_MIN_HEIGHT = 100;
-const FACTS_MIN_BOX = { width: 280, height: 260 };
-const FACTS_HEIGHT = 60;
+const ITEMS_MIN_BOX = { width: 280, height: 260 };
+const ITEMS_HEIGHT = 60;
 
-function listFacts({ device, values }) {
+function listDetailItems({ device, values }) {
     const battery = values.batteryLevel === undefined ? '' : formatPercent(values.batteryLevel);
     const actionNames = listLockActions(device).map(({ name }) => getText(`locks.actions.${name}`));
     return [
@@ -29,11 +29,11 @@ export default function LockDetails({ snapshot, color, box }) {
     const theme = useTheme();
     const Drawing = isGate(snapshot.device) ? GateDrawing : BoltDrawing;
     const drawingColor = color ?? theme.textSecondary;
-    const facts = listFacts(snapshot);
+    const items = listDetailItems(snapshot);
     const isStrip = box.height < DRAWING_MIN_HEIGHT;
-    const factsBox = isStrip ? { ...box, width: box.width * 0.6 } : { ...box, height: FACTS_HEIGHT };
-    const hasFacts =
-        facts.length > 0 && box.width >= FACTS_MIN_BOX.width && (isStrip || box.height >= FACTS_MIN_BOX.height);
+    const itemsBox = isStrip ? { ...box, width: box.width * 0.6 } : { ...box, height: ITEMS_HEIGHT };
+    const hasItems =
+        items.length > 0 && box.width >= ITEMS_MIN_BOX.width && (isStrip || box.height >= ITEMS_MIN_BOX.height);
 
     return (
         <View aria-hidden style={[styles.container, isStrip && styles.strip, box]}>
@@ -42,7 +42,7 @@ export default function LockDetails({ snapshot, color, box }) {
                     <Drawing values={snapshot.values} color={drawingColor} />
                 </Svg>
             </View>
-            {hasFacts && <TileItemGrid items={facts} box={factsBox} />}
+            {hasItems && <TileItemGrid items={items} box={itemsBox} />}
         </View>
     );
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import SegmentedControl from '../../../components/controls/SegmentedControl';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Sheet from '../../../components/overlay/Sheet';
+import { SHEET_PADDING } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
+import useSheetContentWidth from '../../../hooks/useSheetContentWidth';
 import { MUSIC_SECTIONS } from '../../../services/music/createMusic';
 import { getText } from '../../../utils/i18n';
 import usePlayer from '../hooks/usePlayer';
@@ -14,7 +16,6 @@ import PlayerControls from './PlayerControls';
 import TrackInfo from './TrackInfo';
 
 const MAX_SHEET_WIDTH = 760;
-const SHEET_PADDING = 20;
 const ARTWORK_SIZE = 84;
 const CONTROLS_WIDTH = 240;
 const CONTROLS_HEIGHT = 60;
@@ -24,7 +25,7 @@ export default function MusicPanel({ title, onClose }) {
     const player = usePlayer();
     const isPhone = useFormFactor() === 'phone';
     const [section, setSection] = useState(MUSIC_SECTIONS[0]);
-    const contentWidth = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH) - 2 * SHEET_PADDING;
+    const contentWidth = useSheetContentWidth(MAX_SHEET_WIDTH);
     const trackWidth = contentWidth - ARTWORK_SIZE - GAP - (isPhone ? 0 : CONTROLS_WIDTH + GAP);
     const options = MUSIC_SECTIONS.map((value) => ({ value, label: getText(`music.sections.${value}`) }));
 

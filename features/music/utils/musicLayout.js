@@ -2,9 +2,8 @@ import clamp from 'lodash/clamp';
 
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import { splitIntoColumns, splitIntoRows } from '../../../utils/frames';
+import { ONE_COLUMN_MAX_WIDTH, TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
-const ONE_ROW_MAX_HEIGHT = 150;
-const ONE_COLUMN_MAX_WIDTH = 185;
 const SIDE_BY_SIDE_MIN_WIDTH = 355;
 const BAR_MIN_WIDTH = 450;
 const SIDE_SHELF_MIN_WIDTH = 600;
@@ -23,7 +22,7 @@ function stackTrackAndControls(frame) {
 
 function layOutSideBySide(frame) {
     const gap = Math.max(GAP, frame.height * 0.08);
-    const isOneRow = frame.height < ONE_ROW_MAX_HEIGHT;
+    const isOneRow = frame.height < TALL_MIN_HEIGHT;
     const artworkWidth = isOneRow ? frame.height : Math.min(frame.height, frame.width - CONTROLS_WIDTH - gap);
     if (isOneRow && frame.width >= BAR_MIN_WIDTH) {
         return splitIntoColumns(frame, { artwork: artworkWidth, track: 'rest', controls: CONTROLS_WIDTH }, gap);
@@ -35,7 +34,7 @@ function layOutSideBySide(frame) {
 
 function layOutNarrow(frame) {
     const { width, height } = frame;
-    if (height < ONE_ROW_MAX_HEIGHT) {
+    if (height < TALL_MIN_HEIGHT) {
         const { top, track } = splitIntoRows(frame, { top: MIN_TARGET_SIZE, track: 'rest' }, 3);
         return { ...splitIntoColumns(top, { artwork: MIN_TARGET_SIZE, controls: 'rest' }, GAP), track };
     }
@@ -57,7 +56,7 @@ function layOutNarrow(frame) {
 /** Returns the frames of `artwork`, `track`, `controls` and, where there is room, a `shelf` of recently played items. */
 export function getMusicLayout(width, height) {
     const frame = { left: 0, top: 0, width, height };
-    const isOneRow = height < ONE_ROW_MAX_HEIGHT;
+    const isOneRow = height < TALL_MIN_HEIGHT;
     if (width < (isOneRow ? ONE_COLUMN_MAX_WIDTH : SIDE_BY_SIDE_MIN_WIDTH) || height > width) {
         return layOutNarrow(frame);
     }

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
@@ -9,22 +8,8 @@ import useTheme from '../../../hooks/useTheme';
 import { useServices } from '../../../services/ServicesContext';
 import { getText } from '../../../utils/i18n';
 import useBillingAction from '../hooks/useBillingAction';
+import useOffer from '../hooks/useOffer';
 import PremiumFeatureList from './PremiumFeatureList';
-
-function useOffer(billing) {
-    const [{ status, offer }, setResult] = useState({ status: billing ? 'loading' : 'unavailable' });
-
-    useEffect(() => {
-        if (status === 'loading') {
-            billing.getOffer().then(
-                (loadedOffer) => setResult({ status: 'loaded', offer: loadedOffer }),
-                () => setResult({ status: 'failed' }),
-            );
-        }
-    }, [billing, status]);
-
-    return { status, offer, reloadOffer: () => setResult({ status: 'loading' }) };
-}
 
 /** Closes with true once a purchase or a restore grants Premium. */
 export default function PaywallSheet({ feature, onClose }) {

@@ -7,40 +7,31 @@ import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
 import { estimateTextWidth, fitFontSize } from '../../../utils/textFit';
+import { arrangeSummary } from '../../../utils/tileLayout';
 
 const MIN_TITLE_SIZE = 14;
 /** The share of its lines that wrapped text fills, given that lines break between words. */
 const WRAP_EFFICIENCY = 0.85;
 
-function getArrangement(width, height) {
-    if (width >= 180 && width >= 1.6 * height) {
-        const chipSize = Math.round(Math.min(height * 0.62, width * 0.3));
-        const gap = Math.round(chipSize * 0.22);
-        return {
-            name: 'row',
-            chipSize,
-            gap,
-            textWidth: width - chipSize - gap,
-            maxTitleSize: height * 0.28,
-            lineCount: 2,
-        };
-    }
-    if (height >= 150) {
-        const chipSize = Math.round(Math.min(height * 0.32, width * 0.62));
-        const gap = Math.round(chipSize * 0.14);
-        return { name: 'centered', chipSize, gap, textWidth: width, maxTitleSize: height * 0.135, lineCount: 3 };
-    }
-    const chipSize = Math.round(height * 0.4);
-    return { name: 'compact', chipSize, gap: 0, textWidth: width, maxTitleSize: height * 0.205, lineCount: 2 };
-}
+/** By arrangement: the title's largest font size as a fraction of the height, and its number of lines. */
+const TITLE_METRICS = {
+    row: { maxFraction: 0.28, lineCount: 2 },
+    centered: { maxFraction: 0.135, lineCount: 3 },
+    compact: { maxFraction: 0.205, lineCount: 2 },
+};
 
 /** A scene's main value is its name, so this differs from TileSummary in wrapping the large text. */
 export default function SceneSummary({ icon, color, isActive, title, stateText }) {
     const theme = useTheme();
     const { scale, contentWidth, contentHeight } = useTile();
-    const { name, chipSize, gap, textWidth, maxTitleSize, lineCount } = getArrangement(contentWidth, contentHeight);
+    const { name, chipSize, gap, textWidth } = arrangeSummary({
+        width: contentWidth,
+        height: contentHeight,
+        centeredChipFraction: 0.32,
+    });
+    const { maxFraction, lineCount } = TITLE_METRICS[name];
     const longestWord = maxBy(title.split(/\s+/), (word) => estimateTextWidth(word, 1));
-    const wrappedSize = fitFontSize(title, textWidth * lineCount * WRAP_EFFICIENCY, maxTitleSize);
+    const wrappedSize = fitFontSize(title, textWidth * lineCount * WRAP_EFFICIENCY, contentHeight * maxFraction);
     const titleSize = Math.max(MIN_TITLE_SIZE, fitFontSize(longestWord, textWidth, wrappedSize));
     const stateSize = Math.max(12, Math.round(12.5 * scale));
     const textStyle = name === 'centered' && styles.centeredText;

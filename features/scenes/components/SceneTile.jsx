@@ -3,20 +3,20 @@ import TileItemGrid from '../../../components/tile/TileItemGrid';
 import TileSplit from '../../../components/tile/TileSplit';
 import useDevice from '../../../hooks/useDevice';
 import useDevices from '../../../hooks/useDevices';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import useTheme from '../../../hooks/useTheme';
 import useTileTitle from '../../../hooks/useTileTitle';
-import { useConfigStore } from '../../../stores/configStore';
+import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import definition from '../definition';
 import { pressScene } from '../pressScene';
 import { describeTarget } from '../utils/describeTarget';
 import { getSceneTargets, isSceneActive } from '../utils/sceneState';
 import SceneSummary from './SceneSummary';
-import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 
 export default function SceneTile({ tile }) {
     const theme = useTheme();
-    const unit = useConfigStore((config) => config.settings.tempUnit);
+    const unit = useTemperatureUnit();
     const snapshot = useDevice(tile.accessoryIds[0]);
     const targets = getSceneTargets(snapshot.device);
     const targetSnapshots = useDevices(Object.keys(targets)).filter(({ device }) => device);

@@ -8,9 +8,9 @@ import useTile from '../../../hooks/useTile';
 import useTileTitle from '../../../hooks/useTileTitle';
 import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
+import { TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 import LevelScale from './LevelScale';
 
-const TALL_MIN_HEIGHT = 150;
 const STRIP_MIN_WIDTH = 380;
 const STRIP_SUMMARY_WIDTH = 240;
 const STAT_WIDTH = 130;

@@ -3,18 +3,15 @@ import { StyleSheet } from 'react-native';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
 import ListRow from '../../../components/list/ListRow';
 import ListSection from '../../../components/list/ListSection';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import { useServices } from '../../../services/ServicesContext';
-import { updateSettings, useConfigStore } from '../../../stores/configStore';
+import { updateSettings } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
-
-const TEMPERATURE_UNITS = [
-    { value: 'C', label: '°C' },
-    { value: 'F', label: '°F' },
-];
+import { TEMPERATURE_UNIT_OPTIONS } from '../../../utils/temperature';
 
 export default function RegionSettings() {
     const { systemSettings } = useServices();
-    const tempUnit = useConfigStore((config) => config.settings.tempUnit);
+    const tempUnit = useTemperatureUnit();
 
     return (
         <>
@@ -33,7 +30,7 @@ export default function RegionSettings() {
                     trailing={
                         <SegmentedControl
                             label={getText('settings.region.temperature')}
-                            options={TEMPERATURE_UNITS}
+                            options={TEMPERATURE_UNIT_OPTIONS}
                             value={tempUnit}
                             onChange={(unit) => updateSettings({ tempUnit: unit })}
                             style={styles.units}

@@ -2,13 +2,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/controls/IconButton';
 import Touchable from '../../../components/controls/Touchable';
 import Icon from '../../../components/Icon';
+import ScreenHeader from '../../../components/screen/ScreenHeader';
 import { CONTROL_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
-import { navigateBack } from '../../../utils/navigation';
 import { SECTION_GROUPS } from '../settingsSections';
 
 export default function SettingsSidebar({ selectedSection, onSelect }) {
@@ -39,12 +38,7 @@ export default function SettingsSidebar({ selectedSection, onSelect }) {
         <View
             style={[styles.sidebar, { paddingTop: insets.top, backgroundColor: theme.card, borderColor: theme.border }]}
         >
-            <View style={styles.header}>
-                <IconButton icon="chevron-left" label={getText('common.back')} onPress={navigateBack} />
-                <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-                    {getText('settings.title')}
-                </AppText>
-            </View>
+            <ScreenHeader title={getText('settings.title')} />
             <ScrollView>
                 <View role="tablist" style={[styles.groups, { paddingBottom: insets.bottom + 16 }]}>
                     {SECTION_GROUPS.map((group) => (
@@ -58,7 +52,6 @@ export default function SettingsSidebar({ selectedSection, onSelect }) {
 
 const styles = StyleSheet.create({
     sidebar: { width: 310, borderRightWidth: 1 },
-    header: { paddingHorizontal: 16, paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
     groups: { paddingHorizontal: 14, paddingTop: 10, gap: 22 },
     row: {
         minHeight: 48,

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../components/AppText';
@@ -10,12 +9,6 @@ export default function Toast() {
     const theme = useTheme();
     const insets = useSafeAreaInsets();
     const text = useToastStore((state) => state.text);
-
-    useEffect(() => {
-        if (text) {
-            AccessibilityInfo.announceForAccessibility(text);
-        }
-    }, [text]);
 
     if (!text) {
         return null;

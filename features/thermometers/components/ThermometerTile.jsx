@@ -1,7 +1,7 @@
 import useDevice from '../../../hooks/useDevice';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import ReadingTile from '../../sensors/components/ReadingTile';
 import definition from '../definition';
-import useTemperatureUnit from '../hooks/useTemperatureUnit';
 import { readThermometer } from '../utils/thermometerReading';
 
 export default function ThermometerTile({ tile }) {

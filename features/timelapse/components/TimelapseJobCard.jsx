@@ -3,7 +3,7 @@ import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
 import ProgressBar from '../../../components/feedback/ProgressBar';
 import ListSection from '../../../components/list/ListSection';
-import { confirmAction } from '../../../components/overlay/confirmAction';
+import { confirmDeletion } from '../../../components/overlay/confirmAction';
 import useMinuteClock from '../../../hooks/useMinuteClock';
 import { useServices } from '../../../services/ServicesContext';
 import { reportError } from '../../../utils/errorReporting';
@@ -21,13 +21,8 @@ export default function TimelapseJobCard({ job }) {
     const canRetry = job.state === 'failed' && job.failure !== 'tooFewFrames';
     const date = formatDate(startTime, { day: 'numeric', month: 'short' });
 
-    async function confirmDelete() {
-        const question = {
-            title: getText('timelapse.deleteTitle'),
-            confirmLabel: getText('common.delete'),
-            isDestructive: true,
-        };
-        if (!canRetry || (await confirmAction(question))) {
+    async function deleteJob() {
+        if (!canRetry || (await confirmDeletion(getText('timelapse.deleteTitle')))) {
             deleteTimelapse(services, job).catch(reportError);
         }
     }
@@ -63,7 +58,7 @@ export default function TimelapseJobCard({ job }) {
                             onPress={() => exportTimelapse(services, job.id)}
                         />
                     )}
-                    <Button variant="destructive" label={getText('common.delete')} onPress={confirmDelete} />
+                    <Button variant="destructive" label={getText('common.delete')} onPress={deleteJob} />
                 </>
             )}
         </ListSection>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Touchable from '../../../components/controls/Touchable';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -7,8 +7,9 @@ import Notice from '../../../components/feedback/Notice';
 import ListSection from '../../../components/list/ListSection';
 import Sheet from '../../../components/overlay/Sheet';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
+import useSheetContentWidth from '../../../hooks/useSheetContentWidth';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import useTheme from '../../../hooks/useTheme';
-import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import useForecast, { retryForecast } from '../hooks/useForecast';
 import { describeDay, formatDayName, formatUpdateTime } from '../utils/weatherText';
@@ -18,7 +19,6 @@ import HourlyChart from './HourlyChart';
 import WeatherDetails from './WeatherDetails';
 
 const MAX_SHEET_WIDTH = 860;
-const SHEET_PADDING = 20;
 const CARD_PADDING = 16;
 const COLUMN_GAP = 20;
 const TWO_COLUMN_MIN_WIDTH = 700;
@@ -29,9 +29,9 @@ const CHART_HEIGHT = 190;
 export default function WeatherPanel({ title, onClose }) {
     const theme = useTheme();
     const { outlook, isOutdated } = useForecast();
-    const unit = useConfigStore((config) => config.settings.tempUnit);
+    const unit = useTemperatureUnit();
     const [selectedStartTime, setSelectedStartTime] = useState(null);
-    const contentWidth = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH) - 2 * SHEET_PADDING;
+    const contentWidth = useSheetContentWidth(MAX_SHEET_WIDTH);
 
     if (!outlook) {
         return (

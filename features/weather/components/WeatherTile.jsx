@@ -1,16 +1,16 @@
 import TileFrame from '../../../components/tile/TileFrame';
 import TileStatus from '../../../components/tile/TileStatus';
-import { useConfigStore } from '../../../stores/configStore';
+import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
+import { formatDegrees } from '../../../utils/temperature';
 import { openProtectedSheet } from '../../pin/protectedSheets';
 import definition from '../definition';
 import useForecast, { retryForecast } from '../hooks/useForecast';
 import { openPlaceSheet } from '../openPlaceSheet';
 import { formatUpdateTime, getConditionText } from '../utils/weatherText';
 import WeatherOverview from './WeatherOverview';
-import { formatDegrees } from '../../../utils/temperature';
 
 const WeatherPanel = createLazyComponent(() => import('./WeatherPanel'));
 
@@ -38,7 +38,7 @@ function getStatusProps(status) {
 
 export default function WeatherTile({ tile }) {
     const { status, outlook, isOutdated } = useForecast();
-    const unit = useConfigStore((config) => config.settings.tempUnit);
+    const unit = useTemperatureUnit();
     const title = tile.title || getText('kinds.weather');
 
     if (status !== 'ready') {

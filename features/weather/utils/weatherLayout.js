@@ -1,9 +1,8 @@
 import { splitIntoColumns, splitIntoRows } from '../../../utils/frames';
+import { ONE_COLUMN_MAX_WIDTH, TALL_MIN_HEIGHT } from '../../../utils/tileMetrics';
 
-const ONE_ROW_MAX_HEIGHT = 150;
 const TWO_ROW_MAX_HEIGHT = 275;
 const THREE_ROW_MAX_HEIGHT = 370;
-const ONE_COLUMN_MAX_WIDTH = 185;
 const STRIP_MIN_WIDTH = 360;
 const SPLIT_MIN_WIDTH = 475;
 const WIDE_STRIP_MIN_WIDTH = 620;
@@ -20,7 +19,7 @@ function stackSections(frame, heights) {
  */
 export function getWeatherLayout(width, height) {
     const frame = { left: 0, top: 0, width, height };
-    if (height < ONE_ROW_MAX_HEIGHT) {
+    if (height < TALL_MIN_HEIGHT) {
         const current = width >= WIDE_STRIP_MIN_WIDTH ? width * 0.38 : 116;
         return width < STRIP_MIN_WIDTH
             ? { current: frame }

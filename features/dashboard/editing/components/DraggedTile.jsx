@@ -7,8 +7,8 @@ import { CARD_RADIUS } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
 import { canAddTile } from '../../../premium/utils/gate';
 import TileContent from '../../components/TileContent';
+import useUsage from '../../hooks/useUsage';
 import { findPlacement } from '../../layout/geometry';
-import { useUsage } from '../../premiumAccess';
 import { clearDrag, useDragStore } from '../dragStore';
 
 const LIFT_SCALE = 0.04;

@@ -43,7 +43,7 @@ export default function RelinkSheet({ tile, onClose }) {
             onClose={onClose}
         >
             <View style={styles.body}>
-                <SearchField query={query} onChange={setQuery} />
+                <SearchField label={getText('picker.search')} query={query} onChange={setQuery} />
                 <OptionList
                     options={sortByRoom(searchOptions(unplacedOptions, query))}
                     emptyReason={getEmptyReason(allOptions, query)}

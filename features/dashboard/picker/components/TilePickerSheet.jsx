@@ -9,10 +9,11 @@ import { useServices } from '../../../../services/ServicesContext';
 import { listTiles } from '../../../../stores/configQueries';
 import { resolveDeviceId, useHomeStore } from '../../../../stores/homeStore';
 import { getText } from '../../../../utils/i18n';
+import { requirePremiumForKind } from '../../../premium/requirePremium';
 import { canUse } from '../../../premium/utils/gate';
 import { tileDefinitions } from '../../../tileDefinitions';
 import { useEditStore } from '../../editing/editStore';
-import { requirePremiumForKind, useUsage } from '../../premiumAccess';
+import useUsage from '../../hooks/useUsage';
 import { tileViews } from '../../tileViews';
 import { addOption, isOptionAllowed } from '../addOption';
 import {
@@ -82,7 +83,11 @@ export default function TilePickerSheet({ onClose }) {
                     onSelect={(nextCategory) => updateFilter({ category: nextCategory, query: '' })}
                 />
                 <View style={styles.results}>
-                    <SearchField query={filter.query} onChange={(nextQuery) => updateFilter({ query: nextQuery })} />
+                    <SearchField
+                        label={getText('picker.search')}
+                        query={filter.query}
+                        onChange={(nextQuery) => updateFilter({ query: nextQuery })}
+                    />
                     <OptionList
                         key={category}
                         options={options}
