@@ -1,4 +1,5 @@
-import { createBundlerProxy, findFreePort } from '../server/bundlerProxy';
+import { createBundlerProxy } from '../server/bundlerProxy';
+import { findFreePort } from '../server/findFreePort';
 import { runCommand } from '../server/runCommand';
 import { startServers } from '../server/startServers';
 import { runExpo } from './runExpo';

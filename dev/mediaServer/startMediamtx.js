@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { findFreePort } from '../server/bundlerProxy';
+import { findFreePort } from '../server/findFreePort';
 import { runCommand, startCommand } from './childProcesses';
 
 const HOST = '127.0.0.1';

@@ -3,11 +3,12 @@ import dgram from 'node:dgram';
 import net from 'node:net';
 import tls from 'node:tls';
 
+import { createNativeError } from '../standIns/networkCamera/nativeErrors';
+
 const MAX_QUEUED_DATAGRAMS = 2048;
 const UDP_RECEIVE_BUFFER_BYTES = 2 * 1024 * 1024;
 
-const createSocketError = (code, message) => Object.assign(new Error(message), { code });
-const createClosedError = () => createSocketError('ERR_CLOSED', 'The socket is closed');
+const createClosedError = () => createNativeError('ERR_CLOSED', 'The socket is closed');
 const convertToBytes = (buffer) => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 
 function assertBytes(bytes) {
@@ -57,7 +58,7 @@ export class TcpSocket {
                 }
                 this.#resumeRead?.();
             });
-            socket.on('error', (error) => (this.#error = createSocketError(errorCode, error.message || error.code)));
+            socket.on('error', (error) => (this.#error = createNativeError(errorCode, error.message || error.code)));
             socket.once('close', () => {
                 clearTimeout(timer);
                 this.#isClosed = true;
@@ -111,7 +112,7 @@ export class UdpSocket {
             this.#resumeReceive?.();
         });
         return new Promise((resolve, reject) => {
-            this.#socket.on('error', (error) => reject(createSocketError('ERR_CONNECTION_FAILED', error.message)));
+            this.#socket.on('error', (error) => reject(createNativeError('ERR_CONNECTION_FAILED', error.message)));
             this.#socket.once('close', () => reject(createClosedError()));
             this.#socket.bind(port, address, () => resolve(this.#socket.address().port));
         });
@@ -124,7 +125,7 @@ export class UdpSocket {
         return new Promise((resolve, reject) => {
             assertBytes(bytes);
             this.#socket.send(bytes, port, host, (error) =>
-                error ? reject(createSocketError('ERR_CONNECTION_FAILED', error.message)) : resolve(),
+                error ? reject(createNativeError('ERR_CONNECTION_FAILED', error.message)) : resolve(),
             );
         });
     }

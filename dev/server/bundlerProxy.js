@@ -8,14 +8,6 @@ import { formatMessageHead } from '../../services/rtsp/messageHead';
 const HOST = '127.0.0.1';
 const CONNECT_RETRY_INTERVAL_MS = 200;
 
-export async function findFreePort() {
-    const server = net.createServer().listen(0, HOST);
-    await once(server, 'listening');
-    const { port } = server.address();
-    await once(server.close(), 'close');
-    return port;
-}
-
 /** Retries until the bundler listens, so that a page opened early waits instead of failing. */
 async function connectToBundler(port) {
     const socket = net.connect(port, HOST);

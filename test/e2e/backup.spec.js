@@ -6,6 +6,7 @@ import omit from 'lodash/omit';
 import backup from '../fixtures/format1/backup.json';
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
 import { confirmRestore, downloadBackupFile, getRestoreSheet, pickBackupFile } from '../support/backupScreen';
+import { getButton } from '../support/panel';
 
 const FIXTURE_PATH = require.resolve('../fixtures/format1/backup.json');
 /** The widths in pixels of the fixture's background and floor plan. */
@@ -39,7 +40,7 @@ async function backUpFirstDevice(browser) {
 }
 
 const openFirstDeviceBackup = (page) => page.getByRole('button', { name: /^iPad mini/ }).tap();
-const returnToDashboard = (page) => page.getByRole('button', { name: 'Back', exact: true }).tap();
+const returnToDashboard = (page) => getButton(page, 'Back').tap();
 
 function expectFixtureImages(page) {
     const readWidths = () => page.evaluate(() => Array.from(document.images, (image) => image.naturalWidth));
@@ -90,7 +91,7 @@ test("another device's backup can be deleted", async ({ page, browser }) => {
     await openBackupSettings(page, { query: { cloudAccount } });
     await openFirstDeviceBackup(page);
     await page.getByRole('button', { name: 'Delete this backup' }).tap();
-    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+    await getButton(page, 'Delete').tap();
     await expect(page.getByText('No backups yet')).toBeVisible();
 });
 
@@ -132,7 +133,7 @@ test('a restore can be undone after a relaunch', async ({ page }) => {
     await confirmRestore(page);
     await page.reload();
     await page.getByRole('button', { name: /^Undo restore/ }).tap();
-    await page.getByRole('button', { name: 'Undo', exact: true }).tap();
+    await getButton(page, 'Undo').tap();
     await expect.poll(() => readStoredConfig(page)).toEqual(originalConfig);
 });
 

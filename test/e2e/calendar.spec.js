@@ -1,12 +1,13 @@
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
 import { PHONE } from '../support/browser';
+import { getDayColumns } from '../support/dashboard';
+import { getButton } from '../support/panel';
 
 const TILES = [{ kind: 'calendar' }];
 const SETTINGS = { calendarId: 'family', calendarReference: { title: 'Family', sourceName: 'iCloud' }, dimAfterSec: 0 };
 const COUNTDOWNS = [{ id: 'trip', title: 'Ski trip', date: '2027-01-20' }];
 
-const getTile = (page) => page.getByTestId('tile-tile-1');
-const getDayColumns = (page) => page.getByRole('button', { name: /, \d+ events?$/ });
+const getCalendarTile = (page) => page.getByTestId('tile-tile-1');
 const openCalendar = (page, options) => openApp(page, { tiles: TILES, settings: SETTINGS, ...options });
 const readCountdowns = async (page) => (await readStoredConfig(page)).countdowns;
 
@@ -30,7 +31,7 @@ test('an event made elsewhere appears without a touch', async ({ page }) => {
     await expect(getDayColumns(page)).toHaveCount(7);
     await callStandIn(page, 'calendar', 'addEvent', { title: 'Plumber', start: '2027-01-08 14:00' });
     await page.clock.fastForward('01:00');
-    await expect(getTile(page)).toContainText('Plumber');
+    await expect(getCalendarTile(page)).toContainText('Plumber');
 });
 
 test('a crowded day opens a list of all its events', async ({ page }) => {
@@ -59,12 +60,12 @@ test('a deleted calendar says so and offers the others', async ({ page }) => {
     await page.clock.fastForward('01:00');
     await page.getByRole('button', { name: /Calendar not found/ }).click();
     await page.getByRole('radio', { name: 'Work' }).click();
-    await expect(getTile(page)).toContainText('Team meeting');
+    await expect(getCalendarTile(page)).toContainText('Team meeting');
 });
 
 test('a calendar that was chosen on another device is found by its names', async ({ page }) => {
     await openCalendar(page, { settings: { ...SETTINGS, calendarId: 'id-on-another-device' } });
-    await expect(getTile(page)).toContainText('Piano lesson');
+    await expect(getCalendarTile(page)).toContainText('Piano lesson');
 });
 
 test('a countdown is added with a date chosen by touch', async ({ page }) => {
@@ -96,6 +97,6 @@ test('a countdown is deleted after a confirmation', async ({ page }) => {
     await openCalendar(page, { path: '/settings/calendar', countdowns: COUNTDOWNS });
     await page.getByRole('button', { name: /^Ski trip/ }).click();
     await page.getByRole('button', { name: 'Delete countdown' }).click();
-    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await getButton(page, 'Delete').click();
     await expect.poll(() => readCountdowns(page)).toEqual([]);
 });

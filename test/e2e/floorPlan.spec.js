@@ -1,5 +1,6 @@
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
 import { PHONE } from '../support/browser';
+import { getButton } from '../support/panel';
 import { dragTouch, getCenter } from '../support/touch';
 
 const PINS = [
@@ -10,7 +11,6 @@ const PINS = [
 const FLOOR_PLAN = { id: 'loft', name: 'Loft', imagePath: 'images/loft.png', aspectRatio: 1.5, pins: PINS };
 const PLAN_PATH = '/floor-plan/loft';
 
-const getButton = (parent, name) => parent.getByRole('button', { name, exact: true });
 const getEditorPin = (page, name) => page.getByRole('radio', { name });
 const readStoredPlan = async (page) => (await readStoredConfig(page))?.floorPlans[0];
 

@@ -1,13 +1,11 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
+import { getButton, listWrites } from '../support/panel';
 import { getCenter, startTouch } from '../support/touch';
 
 const LOCK_ID = 'front-door-lock';
 const LATCH_CONFIG = { latchAccessoryId: 'front-door-latch' };
 const UNLOCK_WRITE = { deviceId: LOCK_ID, characteristic: 'targetLockState', value: 0 };
 const UNLATCH_WRITE = { ...UNLOCK_WRITE, deviceId: 'front-door-latch' };
-
-const getButton = (parent, name) => parent.getByRole('button', { name, exact: true });
-const getWrites = (page) => callStandIn(page, 'home', 'getWrites');
 
 async function openMenu(page, { deviceId = LOCK_ID, config } = {}) {
     await openApp(page, { tiles: [{ id: 'lock', kind: 'lock', accessoryIds: [deviceId], config }] });
@@ -24,7 +22,7 @@ test('a double tap on Unlock sends one unlock', async ({ page }) => {
     await page.touchscreen.tap(x, y);
     await page.touchscreen.tap(x, y);
     await expect(menu.getByRole('status')).toHaveText('Unlocked');
-    expect(await getWrites(page)).toEqual([UNLOCK_WRITE]);
+    expect(await listWrites(page)).toEqual([UNLOCK_WRITE]);
 });
 
 test('an unlock that times out is not sent again', async ({ page }) => {
@@ -32,26 +30,26 @@ test('an unlock that times out is not sent again', async ({ page }) => {
     const menu = await openMenu(page);
     await callStandIn(page, 'home', 'setStalled', LOCK_ID);
     await getButton(menu, 'Unlock').tap();
-    await expect.poll(() => getWrites(page)).toHaveLength(1);
+    await expect.poll(() => listWrites(page)).toHaveLength(1);
     await page.clock.fastForward(10_000);
     await expect(menu.getByRole('alert')).toHaveText("That didn't go through");
     await callStandIn(page, 'home', 'setStalled', LOCK_ID, false);
     await page.clock.fastForward(60_000);
     await expect(menu.getByRole('status')).toHaveText('Unlocked');
-    expect(await getWrites(page)).toEqual([UNLOCK_WRITE]);
+    expect(await listWrites(page)).toEqual([UNLOCK_WRITE]);
 });
 
 test('an unlock is not replayed when the lock reconnects', async ({ page }) => {
     const menu = await openMenu(page);
     await callStandIn(page, 'home', 'setStalled', LOCK_ID);
     await getButton(menu, 'Unlock').tap();
-    await expect.poll(() => getWrites(page)).toHaveLength(1);
+    await expect.poll(() => listWrites(page)).toHaveLength(1);
     await callStandIn(page, 'home', 'setUnreachable', LOCK_ID);
     await callStandIn(page, 'home', 'setStalled', LOCK_ID, false);
     await expect(menu.getByRole('status')).toHaveText('No response');
     await callStandIn(page, 'home', 'setUnreachable', LOCK_ID, false);
     await expect(menu.getByRole('status')).toHaveText('Locked');
-    expect(await getWrites(page)).toEqual([UNLOCK_WRITE]);
+    expect(await listWrites(page)).toEqual([UNLOCK_WRITE]);
 });
 
 test('holding "Open door" pulls the latch once', async ({ page }) => {
@@ -60,7 +58,7 @@ test('holding "Open door" pulls the latch once', async ({ page }) => {
     await expect(page.getByText('Opening the door')).toBeVisible();
     await touch.release();
     await expect(getButton(menu, 'Open door')).toBeEnabled();
-    expect(await getWrites(page)).toEqual([UNLATCH_WRITE]);
+    expect(await listWrites(page)).toEqual([UNLATCH_WRITE]);
 });
 
 test('a tap on "Open door" pulls the latch only after a confirmation', async ({ page }) => {
@@ -68,9 +66,9 @@ test('a tap on "Open door" pulls the latch only after a confirmation', async ({ 
     await getButton(menu, 'Open door').tap();
     const confirmation = page.getByRole('alertdialog');
     await expect(confirmation).toBeVisible();
-    expect(await getWrites(page)).toEqual([]);
+    expect(await listWrites(page)).toEqual([]);
     await getButton(confirmation, 'Open door').tap();
-    await expect.poll(() => getWrites(page)).toEqual([UNLATCH_WRITE]);
+    await expect.poll(() => listWrites(page)).toEqual([UNLATCH_WRITE]);
 });
 
 test('linking a latch in tile settings adds "Open door" to the menu', async ({ page }) => {

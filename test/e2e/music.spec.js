@@ -1,6 +1,6 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
+import { getButton } from '../support/panel';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getTileButton = (page) => page.getByRole('button', { name: /^Music,/ });
 const listCommands = (page) => callStandIn(page, 'music', 'listCommands');
 const openMusic = (page, query) => openApp(page, { isPremium: true, tiles: [{ kind: 'music' }], query });

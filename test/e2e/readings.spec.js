@@ -1,4 +1,5 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
+import { getButton } from '../support/panel';
 
 const SOLAR_TILE = { kind: 'solar', accessoryIds: ['solar-production'] };
 
@@ -8,7 +9,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 /** Opens the settings sheet of the app's only tile. */
 async function openTileSettings(page, tile) {
     await openApp(page, { tiles: [tile] });
-    await page.getByRole('button', { name: 'Edit', exact: true }).tap();
+    await getButton(page, 'Edit').tap();
     await page.getByRole('button', { name: /^Edit ./ }).tap();
     return page.getByRole('dialog', { name: 'Tile settings' });
 }

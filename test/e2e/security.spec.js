@@ -1,6 +1,5 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
-
-const getButton = (parent, name) => parent.getByRole('button', { name, exact: true });
+import { getButton } from '../support/panel';
 
 async function openTile(page, kind, accessoryIds, fields) {
     await openApp(page, { tiles: [{ id: 'subject', kind, accessoryIds, ...fields }] });

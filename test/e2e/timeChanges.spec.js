@@ -1,4 +1,5 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
+import { getDayColumns } from '../support/dashboard';
 
 const TILES = [{ kind: 'clock' }, { kind: 'weather', y: 1 }, { kind: 'calendar', x: 3, h: 3 }];
 const SETTINGS = {
@@ -66,7 +67,6 @@ const CHANGES = [
 
 const getClock = (page) => page.getByRole('group', { name: /^Clock,/ });
 const getCalendar = (page) => page.getByTestId('tile-tile-3');
-const getDayColumns = (page) => page.getByRole('button', { name: /, \d+ events?$/ });
 const getFirstForecastDay = (page) =>
     page
         .getByTestId('tile-tile-2')

@@ -3,11 +3,11 @@ import { callStandIn, expect, openApp, readStoredConfig, test } from '../support
 const TILES = [{ kind: 'weather' }];
 const SETTINGS = { weatherLat: 52.52, weatherLon: 13.4, dimAfterSec: 0 };
 
-const getTile = (page) => page.getByRole('button', { name: /^Weather,/ });
+const getWeatherTile = (page) => page.getByRole('button', { name: /^Weather,/ });
 
 async function openPlaceSheet(page, query) {
     await openApp(page, { tiles: TILES, query });
-    await getTile(page).click();
+    await getWeatherTile(page).click();
 }
 
 async function reloadOffline(page, time) {
@@ -23,36 +23,36 @@ test('acceptance check 10: offline after a reload, the cached forecast shows wit
     page,
 }) => {
     await openApp(page, { tiles: TILES, settings: SETTINGS });
-    const rangeText = await getTile(page).getByText(/^H /).textContent();
+    const rangeText = await getWeatherTile(page).getByText(/^H /).textContent();
     await reloadOffline(page, '2027-01-08T13:00:00+01:00');
-    await expect(getTile(page)).toContainText('Updated 9:15 AM');
-    await expect(getTile(page)).toContainText(rangeText);
+    await expect(getWeatherTile(page)).toContainText('Updated 9:15 AM');
+    await expect(getWeatherTile(page)).toContainText(rangeText);
     await expect.poll(() => callStandIn(page, 'weather', 'listRequests')).toHaveLength(1);
 });
 
 test('the smallest tile also shows the update time while offline', async ({ page }) => {
     await openApp(page, { tiles: [{ kind: 'weather', w: 1, h: 1 }], settings: SETTINGS });
     await reloadOffline(page, '2027-01-08T13:00:00+01:00');
-    await expect(getTile(page)).toContainText('Updated 9:15 AM');
+    await expect(getWeatherTile(page)).toContainText('Updated 9:15 AM');
 });
 
 test('a forecast from an earlier day also shows its date', async ({ page }) => {
     await openApp(page, { tiles: TILES, settings: SETTINGS });
     await reloadOffline(page, '2027-01-11T13:00:00+01:00');
-    await expect(getTile(page)).toContainText('Updated 9:15 AM, Jan 8');
+    await expect(getWeatherTile(page)).toContainText('Updated 9:15 AM, Jan 8');
 });
 
 test('offline without a cache, the weather is unavailable until a retry succeeds', async ({ page }) => {
     await openApp(page, { tiles: TILES, settings: SETTINGS, query: { weather: 'offline' } });
-    await expect(getTile(page)).toContainText('Weather unavailable');
+    await expect(getWeatherTile(page)).toContainText('Weather unavailable');
     await callStandIn(page, 'weather', 'setFailure', null);
-    await getTile(page).click();
-    await expect(getTile(page)).toContainText('MET Norway');
+    await getWeatherTile(page).click();
+    await expect(getWeatherTile(page)).toContainText('MET Norway');
 });
 
 test('nothing is requested while no place is set', async ({ page }) => {
     await openApp(page, { tiles: TILES });
-    await expect(getTile(page)).toContainText('No place set');
+    await expect(getWeatherTile(page)).toContainText('No place set');
     expect(await callStandIn(page, 'weather', 'listRequests')).toEqual([]);
 });
 
@@ -60,7 +60,7 @@ test('a pasted pair of coordinates becomes the place of the forecast', async ({ 
     await openPlaceSheet(page);
     await page.getByLabel('Latitude').fill('33.8688° S, 151.2093° E');
     await page.getByRole('button', { name: 'Save' }).click();
-    await expect(getTile(page)).toContainText('Updated');
+    await expect(getWeatherTile(page)).toContainText('Updated');
     const [request] = await callStandIn(page, 'weather', 'listRequests');
     expect(request.url).toMatch(/\?lat=-33\.87&lon=151\.21$/);
 });
@@ -91,7 +91,7 @@ test('denied location access offers the system settings', async ({ page }) => {
 
 test('the panel shows the hours of the selected day', async ({ page }) => {
     await openApp(page, { tiles: TILES, settings: SETTINGS });
-    await getTile(page).click();
+    await getWeatherTile(page).click();
     const panel = page.getByRole('dialog', { name: 'Weather' });
     await expect(panel.getByRole('img').first()).toHaveAccessibleName(/^9\sAM/);
     await panel.getByRole('radio', { name: /^Sunday/ }).click();

@@ -1,4 +1,4 @@
-import { findFreePort } from '../../dev/server/bundlerProxy';
+import { findFreePort } from '../../dev/server/findFreePort';
 import { createTemporaryPath, decodeSamples, inspectCamera, listFrameChecksums, serveSource } from './support';
 
 const SECONDS = ['--seconds', '2'];

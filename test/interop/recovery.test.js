@@ -1,5 +1,5 @@
 import { openNodeStream, waitForStatus } from '../../dev/node/nodeStreams';
-import { findFreePort } from '../../dev/server/bundlerProxy';
+import { findFreePort } from '../../dev/server/findFreePort';
 import { serveSource } from './support';
 
 let stream;

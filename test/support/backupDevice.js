@@ -6,6 +6,7 @@ import { useUndoStore } from '../../features/backup/restore/undoStore';
 import { tileDefinitions } from '../../features/tileDefinitions';
 import { loadConfig, useConfigStore } from '../../stores/configStore';
 import { waitForStores } from '../../stores/createPersistedStore';
+import { createMemorySecrets } from './createMemorySecrets';
 
 function createInMemoryFiles() {
     const contents = new Map();
@@ -30,7 +31,6 @@ export async function installApp({ account = new Map(), deviceName = 'iPad' } = 
     await loadConfig(tileDefinitions);
 
     const files = createInMemoryFiles();
-    const keychain = new Map();
     return {
         account,
         files,
@@ -38,9 +38,6 @@ export async function installApp({ account = new Map(), deviceName = 'iPad' } = 
         device: { getId: async () => deviceName, getName: () => deviceName },
         documents: { saveDocument: jest.fn(), pickDocument: jest.fn() },
         network: { onReconnect: () => () => {} },
-        secrets: {
-            getSecret: async (key) => keychain.get(key) ?? null,
-            setSecret: async (key, value) => keychain.set(key, value),
-        },
+        secrets: createMemorySecrets(),
     };
 }

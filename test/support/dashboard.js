@@ -6,6 +6,7 @@ export const TABLET_PITCH = { x: 144, y: 121 };
 export const PHONE_PITCH = { x: 185, y: 124 };
 
 export const getTile = (page, id) => page.getByTestId(`tile-${id}`);
+export const getDayColumns = (page) => page.getByRole('button', { name: /, \d+ events?$/ });
 export const getCurrentPageDot = (page) =>
     page.getByRole('tablist', { name: 'Pages' }).getByRole('tab', { selected: true });
 

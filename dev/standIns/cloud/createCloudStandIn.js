@@ -2,12 +2,12 @@ import sumBy from 'lodash/sumBy';
 import mitt from 'mitt';
 
 import { CLOUD_QUOTA_EXCEEDED } from '../../../services/Cloud';
+import { decodeUtf8 } from '../../../utils/encoding';
 import { connectToAccount } from './connectToAccount';
 
 const MAX_ITEM_BYTES = 1024 * 1024;
 
 const encodeText = (text) => new TextEncoder().encode(text);
-const decodeText = (bytes) => new TextDecoder().decode(bytes);
 
 /**
  * A Cloud that every browser profile with the same `?cloudAccount=NAME` shares.
@@ -28,7 +28,7 @@ export function createCloudStandIn({ query, files, account = connectToAccount(qu
     }
 
     async function listItems() {
-        const readItem = async (key) => [key, decodeText(await account.get(`items/${key}`))];
+        const readItem = async (key) => [key, decodeUtf8(await account.get(`items/${key}`))];
         return Object.fromEntries(await Promise.all((await listKeys('items/')).map(readItem)));
     }
 
@@ -67,7 +67,7 @@ export function createCloudStandIn({ query, files, account = connectToAccount(qu
 
         async readText(cloudPath) {
             const bytes = await readFile(cloudPath);
-            return bytes ? decodeText(bytes) : null;
+            return bytes ? decodeUtf8(bytes) : null;
         },
 
         async downloadFile(cloudPath, path) {

@@ -2,6 +2,7 @@ import { savePin, startPin } from '../../../features/pin/pinStorage';
 import { openProtectedSheet } from '../../../features/pin/protectedSheets';
 import { dimPanel, wakePanel } from '../../../stores/displayStore';
 import { closeOverlay, openOverlay, useOverlayStore } from '../../../stores/overlayStore';
+import { createMemorySecrets } from '../../support/createMemorySecrets';
 
 const listOverlays = () => useOverlayStore.getState().overlays.map(({ key }) => (key === 'form' ? key : 'prompt'));
 
@@ -12,13 +13,7 @@ async function closeTopOverlay(result) {
 
 beforeEach(async () => {
     jest.useFakeTimers();
-    const entries = new Map();
-    startPin({
-        secrets: {
-            getSecret: async (key) => entries.get(key),
-            setSecret: async (key, value) => entries.set(key, value),
-        },
-    });
+    startPin({ secrets: createMemorySecrets() });
     await savePin('2468');
     openProtectedSheet('settings', () => openOverlay(() => null, {}, { key: 'form' }));
     await jest.advanceTimersByTimeAsync(0);

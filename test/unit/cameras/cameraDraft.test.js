@@ -1,5 +1,6 @@
 import { applyTestResult, createFormFields, resolveDraft } from '../../../features/cameras/utils/cameraDraft';
 import { saveCameraPassword } from '../../../services/camera/cameraPasswords';
+import { createMemorySecrets } from '../../support/createMemorySecrets';
 
 const SAVED_CAMERA = {
     id: 'porch',
@@ -11,11 +12,7 @@ const SAVED_CAMERA = {
 };
 
 async function resolveEdit(patch) {
-    const entries = new Map();
-    const secrets = {
-        getSecret: async (key) => entries.get(key) ?? null,
-        setSecret: async (key, value) => entries.set(key, value),
-    };
+    const secrets = createMemorySecrets();
     await saveCameraPassword(secrets, SAVED_CAMERA, 'stored');
     return resolveDraft(secrets, { ...createFormFields(SAVED_CAMERA), ...patch }, SAVED_CAMERA);
 }

@@ -41,7 +41,7 @@ test('names a probed camera after the brand in its login realm', async () => {
     expect(await listCameras()).toMatchObject([{ name: 'Axis' }]);
 });
 
-test('fault 9: lists a camera once although it also answers from its link-local address', async () => {
+test('lists a camera once although it also answers from its link-local address', async () => {
     const xml = buildProbeMatch({ urls: ['http://169.254.7.7/onvif/device_service', DEVICE_URL] });
     network.addProbeResponse(HOST, xml);
     network.addProbeResponse('169.254.7.7', xml);
@@ -49,7 +49,7 @@ test('fault 9: lists a camera once although it also answers from its link-local 
     expect(await listCameras()).toMatchObject([{ host: HOST }]);
 });
 
-test('fault 9: prefers the routable address when the link-local one answers first', async () => {
+test('prefers the routable address when the link-local one answers first', async () => {
     const xml = buildProbeMatch({ urls: ['http://169.254.7.7/onvif/device_service', DEVICE_URL] });
     network.addProbeResponse('169.254.7.7', xml);
     network.addProbeResponse(HOST, xml);
@@ -78,19 +78,19 @@ test.each([
     ['answers every request with an empty 200', () => ({})],
     ['describes audio only', () => ({ body: 'v=0\r\nm=audio 0 RTP/AVP 0\r\n' })],
     ['speaks HTTP', () => 'HTTP/1.1 401 Unauthorized\r\nWWW-Authenticate: Basic realm="router"\r\n\r\n'],
-])('fault 13: does not list a server that %s', async (_description, interceptRequest) => {
+])('does not list a server that %s', async (_description, interceptRequest) => {
     await network.addRtspCamera(HOST, { paths: [], interceptRequest });
 
     expect(await listCameras()).toEqual([]);
 });
 
-test('fault 13: lists one stream for a camera that accepts every path', async () => {
+test('lists one stream for a camera that accepts every path', async () => {
     await network.addRtspCamera(HOST, { paths: [], interceptRequest: () => ({ body: VIDEO_SDP }) });
 
     expect(await listCameras()).toHaveLength(1);
 });
 
-test('fault 14: marks a camera that answers 401 as needing a login', async () => {
+test('marks a camera that answers 401 as needing a login', async () => {
     await network.addRtspCamera(HOST, { paths: ['/stream1'], username: 'admin', password: 'admin' });
 
     expect(await listCameras()).toMatchObject([{ host: HOST, needsLogin: true }]);
@@ -104,21 +104,21 @@ test('guesses no password', async () => {
     expect(new Set(camera.listRequests().map(({ headers }) => headers.authorization))).toEqual(new Set([undefined]));
 });
 
-test('fault 19: finds an ONVIF camera by unicast when multicast is not permitted', async () => {
+test('finds an ONVIF camera by unicast when multicast is not permitted', async () => {
     network.allowsMulticast = false;
     network.addProbeResponse(HOST, buildProbeMatch({ urls: [DEVICE_URL] }));
 
     expect(await listCameras()).toMatchObject([{ host: HOST, source: 'onvif' }]);
 });
 
-test('fault 20: reports a denied permission instead of an empty list', async () => {
+test('reports a denied permission instead of an empty list', async () => {
     network.isDenied = true;
 
     await expect(listCameras()).rejects.toMatchObject({ code: 'ERR_LOCAL_NETWORK_DENIED' });
     expect(network.openSockets.size).toBe(0);
 });
 
-test('fault 20: checks the permission again on each request', async () => {
+test('checks the permission again on each request', async () => {
     const { requestLocalNetworkAccess } = createCameraDiscovery(network.platform);
     network.isDenied = true;
     expect(await requestLocalNetworkAccess()).toBe('denied');

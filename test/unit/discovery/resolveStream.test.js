@@ -34,27 +34,24 @@ describe('through ONVIF', () => {
         ['logs in with WS-Security', {}],
         ['logs in with HTTP Digest', { authentication: 'httpDigest' }],
         ['uses GetCapabilities where GetServices is missing', { hasGetServices: false }],
-        ['fault 7: stamps the login with a camera clock that is months behind', { clockOffsetMs: -3000 * HOUR_MS }],
+        ['stamps the login with a camera clock that is months behind', { clockOffsetMs: -3000 * HOUR_MS }],
         [
-            'fault 8: uses its own clock when the time needs a login',
+            'uses its own clock when the time needs a login',
             { buildTimeResponse: () => buildFault('ter:NotAuthorized') },
         ],
         [
-            'fault 8: uses its own clock when the time lacks UTC',
+            'uses its own clock when the time lacks UTC',
             { buildTimeResponse: (time) => buildTimeResponse(time + HOUR_MS, 'LocalDateTime') },
         ],
         [
-            'fault 8: retries on its own clock when local time is labelled UTC',
+            'retries on its own clock when local time is labelled UTC',
             { buildTimeResponse: (time) => buildTimeResponse(time + 8 * HOUR_MS) },
         ],
         [
-            'fault 11: prefers Media2',
+            'prefers Media2',
             { profilesByVersion: { 1: [{ token: 'sub', uri: `rtsp://${HOST}/onvif-sub` }], 2: [MAIN_PROFILE] } },
         ],
-        [
-            'fault 11: falls back to a Media1 profile that shows no encoder',
-            { profilesByVersion: { 1: [MAIN_PROFILE], 2: null } },
-        ],
+        ['falls back to a Media1 profile that shows no encoder', { profilesByVersion: { 1: [MAIN_PROFILE], 2: null } }],
         [
             'tries a JPEG profile last',
             {
@@ -78,7 +75,7 @@ describe('through ONVIF', () => {
         expect(await resolveStream(ONVIF_CAMERA, LOGIN)).toEqual(MAIN_RESULT);
     });
 
-    test('fault 7: asks for the time without a login', async () => {
+    test('asks for the time without a login', async () => {
         const camera = await network.addOnvifCamera(HOST);
 
         await resolveStream(ONVIF_CAMERA, LOGIN);
@@ -86,7 +83,7 @@ describe('through ONVIF', () => {
         expect(camera.listRequests()[0]).toEqual({ operation: 'GetSystemDateAndTime', hasLogin: false });
     });
 
-    test('fault 10: substitutes the host that was reached, and keeps port, path and query', async () => {
+    test('substitutes the host that was reached, and keeps port, path and query', async () => {
         const profilesByVersion = { 1: [{ token: 'main', uri: 'rtsp://127.0.0.1:7554/live?channel=1&type=0' }] };
         await network.addOnvifCamera(HOST, { serviceOrigin: 'http://203.0.113.5:8899' });
         await network.addOnvifCamera(HOST, { port: 8899, profilesByVersion });
@@ -114,15 +111,12 @@ describe('through ONVIF', () => {
         [1, 'WS-Security', {}],
         [1, 'HTTP Digest', { authentication: 'httpDigest' }],
         [2, 'a skewed clock', { clockOffsetMs: HOUR_MS }],
-    ])(
-        'fault 12: sends a wrong password once to RTSP and at most %i time(s) with %s',
-        async (count, _name, settings) => {
-            const camera = await network.addOnvifCamera(HOST, settings);
+    ])('sends a wrong password once to RTSP and at most %i time(s) with %s', async (count, _name, settings) => {
+        const camera = await network.addOnvifCamera(HOST, settings);
 
-            expect(await resolveStream(ONVIF_CAMERA, WRONG_LOGIN)).toEqual({ status: 'loginRefused' });
-            expect([countOnvifLogins(camera), countRtspLogins(rtspCamera)]).toEqual([count, 1]);
-        },
-    );
+        expect(await resolveStream(ONVIF_CAMERA, WRONG_LOGIN)).toEqual({ status: 'loginRefused' });
+        expect([countOnvifLogins(camera), countRtspLogins(rtspCamera)]).toEqual([count, 1]);
+    });
 });
 
 describe('by probing', () => {
@@ -131,14 +125,14 @@ describe('by probing', () => {
             ? undefined
             : { statusCode: 401, headers: { 'WWW-Authenticate': 'Basic realm="camera"' } };
 
-    test('fault 12: ends at the first refused login', async () => {
+    test('ends at the first refused login', async () => {
         const camera = await network.addRtspCamera(HOST, { paths: ['/live0'], interceptRequest: challengeEveryPath });
 
         expect(await resolveStream(PROBED_CAMERA, WRONG_LOGIN)).toEqual({ status: 'loginRefused' });
         expect(countRtspLogins(camera)).toBe(1);
     });
 
-    test('fault 12: ends when the camera drops the connection after a login', async () => {
+    test('ends when the camera drops the connection after a login', async () => {
         const interceptRequest = (request, socket) => {
             if (!request.headers.authorization) {
                 return challengeEveryPath(request);
@@ -153,7 +147,7 @@ describe('by probing', () => {
         expect(new Set(camera.listRequests().map(({ url }) => url)).size).toBe(1);
     });
 
-    test('fault 14: settles the path after the login when every path answers 401', async () => {
+    test('settles the path after the login when every path answers 401', async () => {
         await network.addRtspCamera(HOST, { paths: ['/live0'], interceptRequest: challengeEveryPath });
 
         expect(await resolveStream(PROBED_CAMERA, LOGIN)).toEqual({ status: 'ok', url: `rtsp://${HOST}:554/live0` });

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 
 import { getSnapshot, runScene, sendCommand, watchDevice, writeValues } from '../../../stores/deviceStore';
+import { advanceTime } from '../../support/advanceTime';
 import { startTestHome } from '../../support/startTestHome';
 
 const LAMP = 'kitchen-pendant';
 const LOCK = 'back-door-lock';
-
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 let controls;
 let native;

@@ -4,11 +4,11 @@ import { createEmptyConfig } from '../../../stores/configSchema';
 import { updateConfig, updateSettings, useConfigStore } from '../../../stores/configStore';
 import { getSnapshot, watchDevice } from '../../../stores/deviceStore';
 import { requestHomeAccess, resolveDeviceId, useHomeStore } from '../../../stores/homeStore';
+import { advanceTime } from '../../support/advanceTime';
 import { startTestHome } from '../../support/startTestHome';
 
 const SENSOR = 'hall-motion';
 
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const getReferences = () => useConfigStore.getState().references;
 
 let testHome;

@@ -47,7 +47,7 @@ test.each([
     expect(readMatches({ scopes })).toMatchObject([{ name }]);
 });
 
-test("fault 9: orders the sender's own address first", () => {
+test("orders the sender's own address first", () => {
     const urls = ['http://[fe80::1]:81/onvif', 'http://169.254.7.7:8080/onvif', `http://${HOST}:8080/onvif`];
 
     expect(readMatches({ urls })[0].deviceEndpoints).toMatchObject([

@@ -27,7 +27,7 @@ function openSession(respond) {
     return openOnvifSession(platform, { deviceEndpoint: ENDPOINT, username: 'admin', password: 'secret' });
 }
 
-test("fault 7: advances the camera's time on the monotonic clock", async () => {
+test("advances the camera's time on the monotonic clock", async () => {
     const respond = jest.fn((request) => {
         if (request.includes('GetSystemDateAndTime')) {
             return buildTimeResponse(Date.UTC(2000, 0, 1));
@@ -43,7 +43,7 @@ test("fault 7: advances the camera's time on the monotonic clock", async () => {
     expect(respond).toHaveBeenLastCalledWith(expect.stringContaining('>2000-01-01T00:01:30Z<'));
 });
 
-test('fault 12: stops sending a login that only ever gets unrecognized faults', async () => {
+test('stops sending a login that only ever gets unrecognized faults', async () => {
     const respond = jest.fn(() => buildFault('vendor:Error17'));
     const session = await openSession(respond);
     const sendRequest = () => session.sendRequest(ENDPOINT, DEVICE_REQUESTS.getServices());

@@ -7,11 +7,11 @@ import {
     verifyPin,
 } from '../../../features/pin/pinStorage';
 import { getLockoutMs } from '../../../features/pin/utils/pinRules';
+import { createMemorySecrets } from '../../support/createMemorySecrets';
 
 const PIN = '048261';
 const WRONG_PIN = '111111';
 
-let entries;
 let secrets;
 
 async function enterWrongPins(count) {
@@ -20,12 +20,7 @@ async function enterWrongPins(count) {
 
 beforeEach(async () => {
     jest.useFakeTimers({ now: Date.UTC(2027, 0, 8) });
-    entries = new Map();
-    secrets = {
-        getSecret: async (key) => entries.get(key) ?? null,
-        setSecret: async (key, value) => entries.set(key, value),
-        deleteSecret: async (key) => entries.delete(key),
-    };
+    secrets = createMemorySecrets();
     startPin({ secrets });
     await savePin(PIN);
 });
@@ -43,7 +38,10 @@ test.each([
 
 test('a record in the first released format is accepted', async () => {
     const hash = '73343173dc52b731e69f30e45190cd84d58ddc23a53d9790c69bab44006c7b1a';
-    entries.set(PIN_KEYCHAIN_KEY, `{"salt":"s1","hash":"${hash}","digitCount":4,"failureCount":0,"lockedUntil":0}`);
+    secrets.values.set(
+        PIN_KEYCHAIN_KEY,
+        `{"salt":"s1","hash":"${hash}","digitCount":4,"failureCount":0,"lockedUntil":0}`,
+    );
 
     expect(await verifyPin('2468')).toMatchObject({ isAccepted: true });
 });
@@ -99,7 +97,7 @@ test.each([
 });
 
 test.each(['', 'null', '{}', '{"salt":'])('the corrupt record "%s" is an error and not an unset PIN', async (json) => {
-    entries.set(PIN_KEYCHAIN_KEY, json);
+    secrets.values.set(PIN_KEYCHAIN_KEY, json);
 
     await expect(readPinStatus()).rejects.toThrow();
 });

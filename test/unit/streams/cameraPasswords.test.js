@@ -1,8 +1,8 @@
 import { getPasswordRef, loadCameraPassword, saveCameraPassword } from '../../../services/camera/cameraPasswords';
-import { createSecrets } from './support/testCameraStream';
+import { createMemorySecrets } from '../../support/createMemorySecrets';
 
 async function saveCamera(password) {
-    const secrets = createSecrets();
+    const secrets = createMemorySecrets();
     const camera = { id: 'porch', url: 'rtsp://cam/main', username: 'admin' };
     return { secrets, camera: { ...camera, passwordRef: await saveCameraPassword(secrets, camera, password) } };
 }

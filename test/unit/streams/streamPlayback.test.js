@@ -2,9 +2,10 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import { IDLE_DISCONNECT_MS } from '../../../services/camera/cameraConnection';
 import { createVideoPlayback, DECODE_TIMEOUT_MS, MAX_BUFFERED_FRAMES } from '../../../services/camera/videoPlayback';
+import { advanceTime } from '../../support/advanceTime';
 import { buildClip, FRAME_INTERVAL_MS } from './support/inMemoryCamera';
 import { H264_UNITS } from './support/rtpPackets';
-import { advanceTime, CAMERA, createTestCameraStream, getStatus, SpiedVideoDecoder } from './support/testCameraStream';
+import { CAMERA, createTestCameraStream, getStatus, SpiedVideoDecoder } from './support/testCameraStream';
 
 const getDecoder = (stream) => stream.getState().decoder;
 const advanceFrames = (frameCount) => advanceTime(frameCount * FRAME_INTERVAL_MS);

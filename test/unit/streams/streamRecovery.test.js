@@ -1,7 +1,8 @@
 import { saveCameraPassword } from '../../../services/camera/cameraPasswords';
 import { MAX_QUICK_RECONNECTS } from '../../../services/camera/retryPolicy';
+import { advanceTime } from '../../support/advanceTime';
 import { buildClip } from './support/inMemoryCamera';
-import { advanceTime, CAMERA, createTestCameraStream, getStatus } from './support/testCameraStream';
+import { CAMERA, createTestCameraStream, getStatus } from './support/testCameraStream';
 
 const HOUR_MS = 60 * 60_000;
 

@@ -1,6 +1,7 @@
+import { advanceTime } from '../../support/advanceTime';
 import { CAMERA_URL } from './support/inMemoryCamera';
 import { buildFragments, buildRtpPacket, H264_UNITS } from './support/rtpPackets';
-import { advanceTime, CAMERA, createTestCameraStream, getStatus } from './support/testCameraStream';
+import { CAMERA, createTestCameraStream, getStatus } from './support/testCameraStream';
 
 const interceptMethod = (method, getReply) => (request, socket) =>
     request.method === method ? getReply(request, socket) : undefined;

@@ -1,10 +1,11 @@
 import { NullVideoDecoder } from '../../../../dev/node/NullVideoDecoder';
 import { createCameraStream } from '../../../../services/camera/createCameraStream';
+import { advanceTime } from '../../../support/advanceTime';
+import { createMemorySecrets } from '../../../support/createMemorySecrets';
 import { CAMERA_URL, createInMemoryCamera } from './inMemoryCamera';
 
 export const CAMERA = { id: 'porch', url: CAMERA_URL, username: '', passwordRef: null };
 
-export const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 export const getStatus = (stream) => stream.getState().status;
 
 const openedStreams = [];
@@ -17,16 +18,6 @@ afterEach(() => {
     jest.advanceTimersByTime(0);
 });
 
-export function createSecrets() {
-    const values = new Map();
-    return {
-        values,
-        getSecret: async (key) => values.get(key) ?? null,
-        setSecret: async (key, value) => void values.set(key, value),
-        deleteSecret: async (key) => void values.delete(key),
-    };
-}
-
 export class SpiedVideoDecoder extends NullVideoDecoder {
     constructor() {
         super();
@@ -38,7 +29,7 @@ export class SpiedVideoDecoder extends NullVideoDecoder {
 export function createTestCameraStream(options) {
     jest.useFakeTimers({ now: 0 });
     const { platform, ...controls } = createInMemoryCamera(options);
-    const secrets = createSecrets();
+    const secrets = createMemorySecrets();
     const audioPlayer = { configure: jest.fn(), play: jest.fn(), release: jest.fn() };
     const native = { ...platform.native, VideoDecoder: SpiedVideoDecoder, AudioPlayer: jest.fn(() => audioPlayer) };
     const cameraStream = createCameraStream({ ...platform, native, secrets });

@@ -1,0 +1,11 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** Resolves to a TCP port that is unused on loopback. */
+export async function findFreePort() {
+    const server = net.createServer().listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const { port } = server.address();
+    await once(server.close(), 'close');
+    return port;
+}
