@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SWATCHES } from '../../constants/colors';
-import { getContrastingColor } from '../../utils/color';
 import { getText } from '../../utils/i18n';
+import ColorSwatch from './ColorSwatch';
 import IconButton from './IconButton';
 
 /** Chooses one of the app's colours. With `hasAutomatic` the first choice is null. */
@@ -19,14 +19,11 @@ export default function ColorSwatches({ label, value, hasAutomatic, onChange }) 
                 />
             )}
             {Object.entries(SWATCHES).map(([name, color]) => (
-                <IconButton
+                <ColorSwatch
                     key={name}
-                    role="radio"
                     label={getText(`colors.${name}`)}
-                    aria-checked={color === value}
-                    icon="check"
-                    color={color === value ? getContrastingColor(color) : 'transparent'}
-                    backgroundColor={color}
+                    color={color}
+                    isSelected={color === value}
                     onPress={() => onChange(color)}
                 />
             ))}

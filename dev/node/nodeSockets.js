@@ -3,19 +3,13 @@ import dgram from 'node:dgram';
 import net from 'node:net';
 import tls from 'node:tls';
 
-import { createNativeError } from '../standIns/networkCamera/nativeErrors';
+import { assertBytes, createNativeError } from '../standIns/networkCamera/nativeErrors';
 
 const MAX_QUEUED_DATAGRAMS = 2048;
 const UDP_RECEIVE_BUFFER_BYTES = 2 * 1024 * 1024;
 
 const createClosedError = () => createNativeError('ERR_CLOSED', 'The socket is closed');
 const convertToBytes = (buffer) => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
-
-function assertBytes(bytes) {
-    if (!(bytes instanceof Uint8Array)) {
-        throw new TypeError('bytes must be a Uint8Array');
-    }
-}
 
 /** The network camera module's TcpSocket on Node's `net` and `tls`. */
 export class TcpSocket {
@@ -84,7 +78,7 @@ export class TcpSocket {
 
     write(bytes) {
         return new Promise((resolve, reject) => {
-            assertBytes(bytes);
+            assertBytes(bytes, 'bytes');
             this.#socket.write(bytes, (error) => (error ? reject(createClosedError()) : resolve()));
         });
     }
@@ -123,7 +117,7 @@ export class UdpSocket {
             return Promise.reject(createClosedError());
         }
         return new Promise((resolve, reject) => {
-            assertBytes(bytes);
+            assertBytes(bytes, 'bytes');
             this.#socket.send(bytes, port, host, (error) =>
                 error ? reject(createNativeError('ERR_CONNECTION_FAILED', error.message)) : resolve(),
             );

@@ -12,7 +12,7 @@ export default function AirTile({ tile }) {
     const theme = useTheme();
     const snapshot = useDevice(tile.accessoryIds[0]);
     const { id, device, values } = snapshot;
-    const title = useTileTitle(tile, device);
+    const title = useTileTitle(tile);
     const headline = getAirHeadline(values);
     const quantities = listAirQuantities(device);
     const stats = listPollutants(values)

@@ -11,7 +11,7 @@ import AlarmModes from './AlarmModes';
 
 export default function AlarmTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const state = getAlarmState(snapshot);
     const { tint, ...appearance } = getStateAppearance(state, useTheme(), tile);
     const hasModes = listAlarmModes(snapshot.device).length > 0;

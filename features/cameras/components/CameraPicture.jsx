@@ -10,7 +10,7 @@ export default function CameraPicture({ source, feed, contentFit, onAspectRatioC
     const { CameraView } = home;
 
     return (
-        <View style={[styles.ground, { backgroundColor: useTheme().mediaGround }]}>
+        <View style={[styles.background, { backgroundColor: useTheme().mediaGround }]}>
             {feed.decoder && <VideoView decoder={feed.decoder} contentFit={contentFit} style={styles.picture} />}
             {source.device && (
                 <CameraView
@@ -26,6 +26,6 @@ export default function CameraPicture({ source, feed, contentFit, onAspectRatioC
 }
 
 const styles = StyleSheet.create({
-    ground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     picture: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export default function ThermostatTile({ tile }) {
     const theme = useTheme();
     const metrics = useTile();
     const snapshot = useDevice(tile.accessoryIds[0]);
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const unit = useTemperatureUnit(tile.config);
     const appearance = getClimateAppearance(snapshot, theme);
     const icon = tile.icon || appearance.icon;

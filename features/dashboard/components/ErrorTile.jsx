@@ -1,11 +1,10 @@
 import TileFrame from '../../../components/tile/TileFrame';
 import TileMessage from '../../../components/tile/TileMessage';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { getText } from '../../../utils/i18n';
-import useDefaultTitle from '../hooks/useDefaultTitle';
 
 export default function ErrorTile({ tile, onRetry }) {
-    const defaultTitle = useDefaultTitle(tile);
-    const title = tile.title || defaultTitle;
+    const title = useTileTitle(tile);
     const message = getText('dashboard.tileError');
 
     return (

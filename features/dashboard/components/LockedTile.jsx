@@ -1,15 +1,14 @@
 import TileFrame from '../../../components/tile/TileFrame';
 import TileMessage from '../../../components/tile/TileMessage';
 import useTheme from '../../../hooks/useTheme';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { getText } from '../../../utils/i18n';
 import { requirePremiumForKind } from '../../premium/requirePremium';
-import useDefaultTitle from '../hooks/useDefaultTitle';
 
 /** Replaces the view of a tile that the free tier does not cover, so that it subscribes to nothing. */
 export default function LockedTile({ tile }) {
     const theme = useTheme();
-    const defaultTitle = useDefaultTitle(tile);
-    const title = tile.title || defaultTitle;
+    const title = useTileTitle(tile);
     const message = getText('status.premiumRequired');
 
     return (

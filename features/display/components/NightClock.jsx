@@ -29,7 +29,7 @@ export default function NightClock() {
     const timeSize = Math.round(width * TIME_SIZE);
 
     return (
-        <View style={[styles.ground, { backgroundColor: theme.mediaGround }]}>
+        <View style={[styles.background, { backgroundColor: theme.mediaGround }]}>
             <StatusBar hidden />
             <View style={[styles.clock, { transform }]}>
                 <AppText isNumeric allowFontScaling={false} size={timeSize} color={color}>
@@ -44,6 +44,6 @@ export default function NightClock() {
 }
 
 const styles = StyleSheet.create({
-    ground: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    background: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     clock: { alignItems: 'center' },
 });

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ColorPicker, { Panel3 } from 'reanimated-color-picker';
 
-import IconButton from '../../../components/controls/IconButton';
+import ColorSwatch from '../../../components/controls/ColorSwatch';
 import ListSection from '../../../components/list/ListSection';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
-import { getContrastingColor } from '../../../utils/color';
 import { isResponding } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { setColor } from '../lightActions';
@@ -67,15 +66,12 @@ export default function ColorWheel({ id, snapshot }) {
                         const color = colord({ h, s, v: 100 }).toHex();
                         const isSelected = h === Math.round(hue) && s === Math.round(saturation);
                         return (
-                            <IconButton
+                            <ColorSwatch
                                 key={labelKey}
-                                role="radio"
-                                aria-checked={isSelected}
                                 label={getText(labelKey)}
-                                icon="check"
+                                color={color}
                                 size={presetSize}
-                                color={isSelected ? getContrastingColor(color) : 'transparent'}
-                                backgroundColor={color}
+                                isSelected={isSelected}
                                 isDisabled={isDisabled}
                                 onPress={() => setColor(id, h, s)}
                             />

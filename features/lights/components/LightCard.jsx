@@ -33,7 +33,7 @@ export default function LightCard({ tile }) {
     const metrics = useTile();
     const [id] = tile.accessoryIds;
     const { device, snapshots } = useLight(id);
-    const title = useTileTitle(tile, device);
+    const title = useTileTitle(tile);
     const { isRow, isTall, buttonSize, chipSize, gap, textWidth, valueSize, titleSize } = getLightLayout(metrics);
     const summary = summarizeLights(snapshots);
     const { isOn } = summary;

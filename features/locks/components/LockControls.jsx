@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Notice from '../../../components/feedback/Notice';
 import IconChip from '../../../components/IconChip';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { findTileConfig } from '../../../stores/findTileConfig';
-import { getText } from '../../../utils/i18n';
+import CommandErrorNotice from '../../access/components/CommandErrorNotice';
 import { useDeviceName } from '../../access/hooks/useDeviceName';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import definition from '../definition';
@@ -41,7 +40,7 @@ export default function LockControls({ deviceId, style }) {
                 </View>
             </View>
             <LockActions snapshot={snapshot} latchId={latchAccessoryId} isCompact />
-            {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+            <CommandErrorNotice snapshot={snapshot} />
         </View>
     );
 }

@@ -11,7 +11,7 @@ import LockDetails from './LockDetails';
 
 export default function LockTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const state = useLockState(snapshot);
     const { tint, ...appearance } = getStateAppearance(state, useTheme(), tile);
 

@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/controls/Touchable';
-import Notice from '../../../components/feedback/Notice';
 import Icon from '../../../components/Icon';
 import { confirmAction } from '../../../components/overlay/confirmAction';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
@@ -14,6 +13,7 @@ import { showToast } from '../../../stores/toastStore';
 import { applyAlpha } from '../../../utils/color';
 import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
+import CommandErrorNotice from '../../access/components/CommandErrorNotice';
 import usePendingCommand from '../../access/hooks/usePendingCommand';
 import { openDoor } from '../lockCommands';
 
@@ -76,7 +76,7 @@ export default function OpenDoorButton({ latchId, isCompact }) {
                 </AppText>
                 <Icon name="door-open" color={theme.getReadableColor(theme.tones.orange)} style={styles.icon} />
             </Touchable>
-            {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+            <CommandErrorNotice snapshot={snapshot} />
         </>
     );
 }

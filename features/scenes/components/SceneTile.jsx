@@ -20,7 +20,7 @@ export default function SceneTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);
     const targets = getSceneTargets(snapshot.device);
     const targetSnapshots = useDevices(Object.keys(targets)).filter(({ device }) => device);
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const color = tile.colour ?? theme.accent;
     const isActive = isSceneActive(snapshot.device, targetSnapshots);
     const stateText = definition.describeState([snapshot, ...targetSnapshots]);

@@ -4,8 +4,8 @@ import TileSplit from '../../../components/tile/TileSplit';
 import TileSummary from '../../../components/tile/TileSummary';
 import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { isResponding } from '../../../utils/deviceStatus';
-import { getText } from '../../../utils/i18n';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import useMembers from '../hooks/useMembers';
 import { openSecuritySheet } from '../openSecuritySheet';
@@ -14,7 +14,7 @@ import { getSecurityState } from '../utils/securityState';
 export default function SecurityTile({ tile }) {
     const snapshots = useDevices(tile.accessoryIds);
     const members = useMembers(snapshots);
-    const title = tile.title || (members.length === 1 ? members[0].title : getText('kinds.security'));
+    const title = useTileTitle(tile);
     const state = getSecurityState(snapshots);
     const { tint, ...appearance } = getStateAppearance(state, useTheme(), tile);
     // Unreachable members read "?", so TileFrame must not see them and show "No response" instead.

@@ -26,7 +26,7 @@ function listSensorStats({ device, values: { batteryLevel } }) {
 export default function ReadingTile({ tile, snapshot, reading, defaultIcon }) {
     const theme = useTheme();
     const { contentWidth, contentHeight, scale } = useTile();
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const { text, detail, toneName, isActive, isDetected } = reading;
     // A hazard keeps its red whichever colour the owner gave the tile.
     const color = (toneName !== 'red' && tile.colour) || theme.tones[toneName];

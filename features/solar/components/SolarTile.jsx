@@ -8,7 +8,7 @@ import { describeSolar, getSolarAppearance, getSolarQuantity } from '../utils/so
 
 export default function SolarTile({ tile }) {
     const snapshot = useDevice(tile.accessoryIds[0]);
-    const title = useTileTitle(tile, snapshot.device);
+    const title = useTileTitle(tile);
     const { icon, color, isActive } = getSolarAppearance(snapshot.values, tile.config, useTheme());
     const valueText = describeSolar(snapshot.values, tile.config);
     const quantity = getSolarQuantity(tile.config);

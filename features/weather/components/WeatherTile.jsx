@@ -1,6 +1,7 @@
 import TileFrame from '../../../components/tile/TileFrame';
 import TileStatus from '../../../components/tile/TileStatus';
 import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
@@ -39,7 +40,7 @@ function getStatusProps(status) {
 export default function WeatherTile({ tile }) {
     const { status, outlook, isOutdated } = useForecast();
     const unit = useTemperatureUnit();
-    const title = tile.title || getText('kinds.weather');
+    const title = useTileTitle(tile);
 
     if (status !== 'ready') {
         return <TileStatus title={title} icon={tile.icon || definition.icon} {...getStatusProps(status)} />;

@@ -6,8 +6,8 @@ import Touchable from '../../../../components/controls/Touchable';
 import Icon from '../../../../components/Icon';
 import { CARD_RADIUS, MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
+import useTileTitle from '../../../../hooks/useTileTitle';
 import { getText } from '../../../../utils/i18n';
-import useDefaultTitle from '../../hooks/useDefaultTitle';
 import { TILE_GAP } from '../../layout/geometry';
 import { openTileSettings } from '../../openSheets';
 import { trackDrag } from '../dragGesture';
@@ -24,8 +24,7 @@ const HANDLE_ARC = 'M 37 17 A 20 20 0 0 1 17 37';
 export default function TileEditControls({ placement, formFactor, viewport, motion, isDragged }) {
     const theme = useTheme();
     const { tile } = placement;
-    const defaultTitle = useDefaultTitle(tile);
-    const title = tile.title || defaultTitle;
+    const title = useTileTitle(tile);
     const isPhone = formFactor === 'phone';
 
     function createGesture(mode, immediatePan) {

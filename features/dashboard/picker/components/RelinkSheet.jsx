@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import SearchField from '../../../../components/controls/SearchField';
 import Sheet from '../../../../components/overlay/Sheet';
 import useFormFactor from '../../../../hooks/useFormFactor';
+import useTileTitle from '../../../../hooks/useTileTitle';
 import { findLayout, listTiles } from '../../../../stores/configQueries';
 import { useConfigStore } from '../../../../stores/configStore';
 import { resolveDeviceId, useHomeStore } from '../../../../stores/homeStore';
 import { getText } from '../../../../utils/i18n';
 import { getTileDefinition } from '../../../tileDefinitions';
-import useDefaultTitle from '../../hooks/useDefaultTitle';
 import { findTile, updateTile } from '../../layout/layoutEdits';
 import { saveLayout } from '../../saveLayouts';
 import { getEmptyReason, listSourceOptions, omitPlacedOptions, searchOptions, sortByRoom } from '../pickerOptions';
@@ -20,7 +20,7 @@ export default function RelinkSheet({ tile, onClose }) {
     const formFactor = useFormFactor();
     const config = useConfigStore();
     const devices = useHomeStore((state) => state.devices);
-    const defaultTitle = useDefaultTitle(tile);
+    const title = useTileTitle(tile);
     const [query, setQuery] = useState('');
     const allOptions = listSourceOptions(getTileDefinition(tile.kind), { devices, cameras: config.cameras });
     const placedTiles = listTiles({ layouts: [findLayout(config, formFactor)] });
@@ -38,7 +38,7 @@ export default function RelinkSheet({ tile, onClose }) {
     return (
         <Sheet
             title={getText('status.relink')}
-            subtitle={getText('picker.relinkHint', { title: tile.title || defaultTitle })}
+            subtitle={getText('picker.relinkHint', { title })}
             hasOwnList
             onClose={onClose}
         >
