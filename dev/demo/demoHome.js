@@ -51,6 +51,7 @@ export function createDemoHome() {
         ],
         groups: [
             { id: 'living-lights', name: 'Living Room Lights', serviceIds: ['living-floor-lamp', 'living-ceiling'] },
+            { id: 'upstairs-blinds', name: 'Upstairs Blinds', serviceIds: ['bedroom-shade', 'office-shutter'] },
         ],
         scenes: createScenes(),
     });

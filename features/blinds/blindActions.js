@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { getSnapshot, sendCommand, writeValues } from '../../stores/deviceStore';
+import { listBlindMemberIds } from './utils/blindGroups';
 import { AXES, convertFromPercent, readBlind } from './utils/blindState';
 
 /** How long a requested target is shown although the blind has not reported that it moves. */
@@ -18,23 +19,34 @@ function clearRequest(key) {
     useBlindRequestStore.setState({ [key]: undefined });
 }
 
-/** Sends the axis `axisName` ('position' or 'tilt') of the blind `id` to `percent`. */
+function listBlindSnapshots(id) {
+    const memberIds = listBlindMemberIds(getSnapshot(id).device);
+    return (memberIds.length > 0 ? memberIds : [id]).map(getSnapshot);
+}
+
+/** Sends the axis `axisName` ('position' or 'tilt') of the blind or group `id` to `percent`. */
 export function moveBlind(id, config, axisName, percent) {
-    const axis = readBlind(getSnapshot(id), config)[axisName];
-    if (!axis) {
-        return;
+    for (const snapshot of listBlindSnapshots(id)) {
+        const axis = readBlind(snapshot, config)[axisName];
+        if (axis?.isWritable) {
+            writeValues(snapshot.id, { [AXES[axisName].targetName]: convertFromPercent(percent, axis) });
+        }
     }
     const key = getRequestKey(id, axisName);
-    writeValues(id, { [AXES[axisName].targetName]: convertFromPercent(percent, axis) });
     clearTimeout(useBlindRequestStore.getState()[key]);
     useBlindRequestStore.setState({ [key]: setTimeout(() => clearRequest(key), REQUEST_DURATION_MS) });
 }
 
-/** Stops the blind. One that has no stop command is sent to the position that it last reported. */
-export function stopBlind(id) {
-    const { device, values } = getSnapshot(id);
-    clearRequest(getRequestKey(id, 'position'));
-    return device?.characteristics.holdPosition?.isWritable
+/** A blind that has no stop command is sent to the position that it last reported. */
+function stopMotor({ id, device, values }) {
+    return device.characteristics.holdPosition?.isWritable
         ? sendCommand(id, 'holdPosition', true)
         : writeValues(id, { targetPosition: values.currentPosition });
+}
+
+/** Stops the blind or group `id`. */
+export function stopBlind(id) {
+    clearRequest(getRequestKey(id, 'position'));
+    const coverings = listBlindSnapshots(id).filter(({ device }) => device?.type === 'windowCovering');
+    return Promise.all(coverings.map(stopMotor));
 }

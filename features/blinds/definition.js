@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { BLIND_TYPES, listBlindMemberIds, readBlinds } from './utils/blindGroups';
 
-import { describeBlind, readBlind } from './utils/blindState';
+import { describeBlind } from './utils/blindState';
 
 export default {
     kind: 'blind',
@@ -13,6 +14,6 @@ export default {
         isPositionInverted: z.boolean().default(false),
         isTiltInverted: z.boolean().default(false),
     }),
-    acceptsDevice: (device) => device.type === 'windowCovering' || device.type === 'slats',
-    describeState: ([snapshot], { config }) => describeBlind(readBlind(snapshot, config)),
+    acceptsDevice: (device) => BLIND_TYPES.includes(device.type) || listBlindMemberIds(device).length > 0,
+    describeState: (snapshots, { config }) => describeBlind(readBlinds(snapshots, config)),
 };

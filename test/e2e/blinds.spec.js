@@ -53,3 +53,10 @@ test('an inverted blind opens to position 0', async ({ page }) => {
     await page.getByRole('button', { name: 'Open fully' }).tap();
     await expect.poll(() => listWrittenValues(page, 'targetPosition')).toEqual([0]);
 });
+
+test('the tile of a group moves each of its blinds', async ({ page }) => {
+    await openApp(page, { tiles: [{ kind: 'blind', accessoryIds: ['upstairs-blinds'] }] });
+    await expect(page.getByRole('button', { name: 'Upstairs Blinds, 70%–100% open' })).toBeVisible();
+    await page.getByRole('button', { name: 'Close fully' }).tap();
+    await expect.poll(() => listWrittenValues(page, 'targetPosition')).toEqual([0, 0]);
+});

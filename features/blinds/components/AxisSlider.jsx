@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/controls/IconButton';
 import Slider from '../../../components/controls/Slider';
 import useTheme from '../../../hooks/useTheme';
-import { formatPercent } from '../../../utils/format';
 import { getText } from '../../../utils/i18n';
-import { findAdjacentPercent } from '../utils/blindState';
+import { findAdjacentPercent, formatAxis } from '../utils/blindState';
 
 const BUTTON_SIZE = 52;
 const BUTTONS = [
@@ -16,9 +15,9 @@ const BUTTONS = [
 /** The slider of one axis of the blind of `control` (see useBlind), with buttons that move it by one percent. */
 export default function AxisSlider({ control, axisName }) {
     const theme = useTheme();
-    const { snapshot, blind, previewAxis, moveAxis } = control;
+    const { blind, isUnreachable, previewAxis, moveAxis } = control;
     const axis = blind[axisName];
-    const isDisabled = !axis.isWritable || snapshot.status === 'unreachable';
+    const isDisabled = !axis.isWritable || isUnreachable;
 
     return (
         <View style={styles.row}>
@@ -26,7 +25,7 @@ export default function AxisSlider({ control, axisName }) {
                 <Slider
                     label={getText(`blinds.${axisName}.label`)}
                     value={axis.percent}
-                    valueText={axis.percent === undefined ? getText('status.unknown') : formatPercent(axis.percent)}
+                    valueText={axis.percent === undefined ? getText('status.unknown') : formatAxis(axis)}
                     color={theme.tones.blue}
                     isDisabled={isDisabled}
                     onChange={(percent) => previewAxis(axisName, percent)}

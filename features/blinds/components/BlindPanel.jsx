@@ -18,9 +18,9 @@ const DRAWING_HEIGHT = 220;
 export default function BlindPanel({ id, title, config, onClose }) {
     const drawingWidth = DRAWING_WIDTHS[useFormFactor()];
     const control = useBlind(id, config);
-    const { snapshot, blind, moveAxis, stopMovement } = control;
+    const { device, snapshots, blind, isUnreachable, moveAxis, stopMovement } = control;
     const conditionText = describeCondition(blind);
-    const subtitle = [snapshot.device?.roomName, conditionText].filter(Boolean).join(' · ');
+    const subtitle = [device?.roomName, conditionText].filter(Boolean).join(' · ');
     const buttons = [
         { action: 'open', icon: 'arrow-up', onPress: () => moveAxis('position', 100) },
         { action: 'stop', icon: 'stop', onPress: stopMovement },
@@ -29,7 +29,7 @@ export default function BlindPanel({ id, title, config, onClose }) {
 
     return (
         <Sheet title={title} subtitle={subtitle} maxWidth={500} onClose={onClose}>
-            <DeviceNotice snapshots={[snapshot]} />
+            <DeviceNotice snapshots={snapshots} />
             {blind.isBlocked && <Notice severity="warning" message={getText('blinds.blockedHint')} />}
             <View style={styles.window}>
                 <PositionSurface control={control} axis="vertical" length={DRAWING_HEIGHT}>
@@ -42,7 +42,7 @@ export default function BlindPanel({ id, title, config, onClose }) {
                                 key={action}
                                 label={getText(`blinds.actions.${action}`)}
                                 size={64}
-                                isDisabled={snapshot.status === 'unreachable'}
+                                isDisabled={isUnreachable}
                                 {...buttonProps}
                             />
                         ))}

@@ -1,11 +1,11 @@
 import ListSection from '../../../components/list/ListSection';
 import SwitchRow from '../../../components/list/SwitchRow';
-import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { AXES, readBlind } from '../utils/blindState';
+import useBlind from '../hooks/useBlind';
+import { AXES } from '../utils/blindState';
 
 export default function BlindSettingsRows({ tile, onChange }) {
-    const blind = readBlind(useDevice(tile.accessoryIds[0]), tile.config);
+    const { blind } = useBlind(tile.accessoryIds[0], tile.config);
     const axes = Object.entries(AXES).filter(([axisName]) => blind[axisName]);
 
     if (axes.length === 0) {

@@ -24,15 +24,15 @@ export default function BlindTile({ tile }) {
     const metrics = useTile();
     const [id] = tile.accessoryIds;
     const control = useBlind(id, tile.config);
-    const { snapshot, blind } = control;
-    const title = useTileTitle(tile, snapshot.device);
+    const { device, snapshots, blind } = control;
+    const title = useTileTitle(tile, device);
     const layout = getBlindLayout(metrics, blind.position?.isWritable === true);
     const { gap, textWidth, drawingHeight } = layout;
     const conditionText = describeCondition(blind);
     const valueText = blind.isBlocked ? conditionText : formatBlindValue(blind);
     const tiltText = blind.position && textWidth >= TILT_MIN_TEXT_WIDTH && describeTilt(blind);
     const caption = [!blind.isBlocked && conditionText, title, tiltText].filter(Boolean).join(' · ');
-    const hasIndicator = !layout.isRow && hasTileIndicator(snapshot);
+    const hasIndicator = !layout.isRow && snapshots.some(hasTileIndicator);
 
     return (
         <PositionSurface
@@ -45,7 +45,7 @@ export default function BlindTile({ tile }) {
             <TileFrame
                 title={title}
                 stateText={describeBlind(blind)}
-                snapshots={[snapshot]}
+                snapshots={snapshots}
                 tint={blind.isBlocked ? theme.tones.red : undefined}
                 hasControls
                 onPress={() => openBlindPanel({ id, title, config: tile.config })}

@@ -91,26 +91,31 @@ export function readBlind(snapshot, config, requestedAxes = {}) {
     };
 }
 
+export function formatAxis({ percent, spread = [percent] }) {
+    return spread.map((value) => formatPercent(value)).join('–');
+}
+
 /** Returns the main value of a blind: "Open", "Closed" or a percentage, which is the tilt for slats alone. */
 export function formatBlindValue({ position, tilt }) {
-    const percent = (position ?? tilt)?.percent;
+    const { percent, spread } = position ?? tilt ?? {};
     if (percent === undefined) {
         return getText('status.unknown');
     }
-    if (position && (percent === 0 || percent === 100)) {
+    if (position && !spread && (percent === 0 || percent === 100)) {
         return getText(percent === 0 ? 'blinds.states.closed' : 'blinds.states.open');
     }
-    return formatPercent(percent);
+    return formatAxis(position ?? tilt);
 }
 
-export function describeCondition({ condition }) {
-    return condition && getText(`blinds.states.${condition}`);
+export function describeCondition({ condition, unresponsiveCount }) {
+    if (condition) {
+        return getText(`blinds.states.${condition}`);
+    }
+    return unresponsiveCount > 0 ? getText('lights.notResponding', { count: unresponsiveCount }) : undefined;
 }
 
 export function describeTilt({ tilt }) {
-    return tilt?.percent === undefined
-        ? undefined
-        : getText('blinds.states.tilt', { percent: formatPercent(tilt.percent) });
+    return tilt?.percent === undefined ? undefined : getText('blinds.states.tilt', { percent: formatAxis(tilt) });
 }
 
 function describePosition(blind) {

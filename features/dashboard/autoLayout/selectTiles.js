@@ -7,6 +7,7 @@ import { createTile, getTileDefinition } from '../../tileDefinitions';
 
 /** The kinds that are arranged by room, in display order. */
 const ROOM_KINDS = ['thermostat', 'air', 'blind', 'light', 'thermometer', 'sensor'];
+const GROUPABLE_KINDS = ['light', 'blind'];
 const MAX_TILES_PER_KIND = 60;
 
 /** Orders `devices` one from each room in turn, larger rooms first, so that a limit spreads over the rooms. */
@@ -19,10 +20,10 @@ function interleaveRooms(devices) {
 
 /** Drops devices that would make a poor tile, and lists groups first, each in the room of its first member. */
 function listCandidates(devices) {
-    const { acceptsDevice: isLight } = getTileDefinition('light');
     const devicesById = new Map(devices.map((device) => [device.id, device]));
     const groupedIds = new Set(devices.flatMap((device) => device.memberIds ?? []));
-    const isGroupedLight = (device) => groupedIds.has(device.id) && isLight(device);
+    const isInGroupTile = (device) =>
+        groupedIds.has(device.id) && GROUPABLE_KINDS.some((kind) => getTileDefinition(kind).acceptsDevice(device));
     const locks = devices.filter(({ type }) => type === 'lock');
     const locksByAccessory = groupBy(locks, 'accessoryId');
     // A lock's second service is its latch, and a light sensor is often a solar meter: both need the owner's choice.
@@ -30,7 +31,7 @@ function listCandidates(devices) {
         device.type === 'lightSensor' || (device.type === 'lock' && locksByAccessory[device.accessoryId][0] !== device);
 
     return sortBy(devices, (device) => !device.memberIds)
-        .filter((device) => !isGroupedLight(device) && !isAmbiguous(device))
+        .filter((device) => !isInGroupTile(device) && !isAmbiguous(device))
         .map((device) =>
             device.memberIds ? { ...device, roomName: devicesById.get(device.memberIds[0])?.roomName } : device,
         );

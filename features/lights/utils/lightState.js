@@ -1,4 +1,5 @@
 import mean from 'lodash/mean';
+import { listGroupMemberIds } from '../../../utils/deviceGroups';
 
 import { isResponding } from '../../../utils/deviceStatus';
 import { formatPercent } from '../../../utils/format';
@@ -10,7 +11,7 @@ const BRIGHTNESS_TOLERANCE = 2;
 
 /** Returns the ids of the lamps, switches and outlets in a group, or an empty array for any other `device`. */
 export function listMemberIds(device) {
-    return device?.memberIds?.filter((_, index) => LIGHT_TYPES.includes(device.memberTypes[index])) ?? [];
+    return listGroupMemberIds(device, LIGHT_TYPES);
 }
 
 export function canWrite({ device }, characteristicName) {
