@@ -12,8 +12,11 @@ export const useOverlayStore = create(() => ({ overlays: [] }));
  * Shows `Component` over the screens with `props` and an `onClose(result)` prop, and resolves to that result.
  *
  * `layer` is 'sheet', 'doorbell' or 'alert'. Without it the overlay joins the layer of the top overlay, so a menu
- * opened from the doorbell appears above the doorbell. While an overlay with the same `key` (by default the
- * component) is open in that layer, the call resolves to undefined at once: a double tap continues only once.
+ * opened from the doorbell appears above the doorbell. A sheet that opens after a purchase or a system picker passes
+ * 'sheet', so that it does not cover a ring or an alert that arrived meanwhile.
+ *
+ * While an overlay with the same `key` (by default the component) is open in that layer, the call resolves to
+ * undefined at once: a double tap continues only once.
  */
 export function openOverlay(Component, props = {}, { layer, key = Component } = {}) {
     const { overlays } = useOverlayStore.getState();
@@ -45,4 +48,13 @@ export function closeOverlay(idOrKey, result) {
 /** Whether an overlay of a layer above `layer` is open. */
 export function isLayerCovered({ overlays }, layer) {
     return overlays.some((overlay) => LAYER_ORDER.indexOf(overlay.layer) > LAYER_ORDER.indexOf(layer));
+}
+
+/** Calls `listener` each time an overlay opens above all others. Returns an unsubscribe function. */
+export function subscribeToNewTopOverlay(listener) {
+    return useOverlayStore.subscribe(({ overlays }, previousState) => {
+        if (overlays.length > 0 && !previousState.overlays.includes(overlays.at(-1))) {
+            listener();
+        }
+    });
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { CONTROL_RADIUS } from '../../constants/metrics';
 import { FONT_FAMILIES } from '../../constants/typography';
 import useTheme from '../../hooks/useTheme';
+import { recordTouch } from '../../stores/displayStore';
 import AppText from '../AppText';
 
 /** A labelled TextInput with its `error`, or else its `hint`, below it. */
@@ -27,6 +28,8 @@ export default function TextField({ label, isLabelHidden, error, hint, style, ..
                 selectionColor={theme.accent}
                 keyboardAppearance={theme.scheme}
                 style={[styles.input, colors]}
+                // The app receives no touches from the system keyboard, so typing must restart the idle timers.
+                onChange={recordTouch}
                 {...inputProps}
             />
             {error || hint ? (

@@ -12,5 +12,6 @@ export function showCamera(id) {
 
 /** Opens the form for `camera`, or for a new camera. Resolves to the saved record, or undefined. */
 export function openCameraForm({ camera, canDelete = false } = {}) {
-    return openOverlay(CameraFormSheet, { camera, canDelete });
+    // A saved camera can also be edited from the doorbell.
+    return openOverlay(CameraFormSheet, { camera, canDelete }, { layer: camera ? undefined : 'sheet' });
 }

@@ -7,7 +7,8 @@ const FloorPlanEditor = createLazyComponent(() => import('./components/FloorPlan
 
 /** Opens the editor on a new or stored `floorPlan`. Resolves to whether the owner saved it. */
 export async function editFloorPlan(floorPlan) {
-    const editedPlan = (await requirePremium('floorPlan')) && (await openOverlay(FloorPlanEditor, { floorPlan }));
+    const editedPlan =
+        (await requirePremium('floorPlan')) && (await openOverlay(FloorPlanEditor, { floorPlan }, { layer: 'sheet' }));
     if (editedPlan) {
         updateConfig(({ floorPlans }) => ({
             floorPlans: [...floorPlans.filter(({ id }) => id !== floorPlan.id), editedPlan],

@@ -10,6 +10,6 @@ export async function openTimelapseSheet(camera) {
     const { jobs } = useTimelapseStore.getState();
     const hasUnsavedJob = jobs.some((job) => job.cameraId === camera.id && job.state !== 'saved');
     if (hasUnsavedJob || (await requirePremium('timelapse'))) {
-        openOverlay(TimelapseSheet, { camera });
+        openOverlay(TimelapseSheet, { camera }, { layer: 'sheet' });
     }
 }

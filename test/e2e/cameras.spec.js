@@ -1,5 +1,6 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
 import { expectMovingVideo, getStandInCameras, openAppWithCamera } from '../support/cameras';
+import { AWAKE_BRIGHTNESS, expectBrightness } from '../support/panel';
 import { dragTouch, startTouch } from '../support/touch';
 
 const HOME_CAMERA_IDS = ['front-door-camera', 'garden-camera'];
@@ -25,8 +26,8 @@ function readZoom(page) {
     });
 }
 
-async function startTalking(page) {
-    await openApp(page, { tiles: HOME_CAMERA_TILES });
+async function startTalking(page, settings) {
+    await openApp(page, { tiles: HOME_CAMERA_TILES, settings });
     await page.getByRole('button', { name: /^Doorbell/ }).tap();
     await page.getByRole('switch', { name: 'Talk' }).tap();
     await expect.poll(() => callStandIn(page, 'home', 'isMicrophoneOpen')).toBe(true);
@@ -88,6 +89,23 @@ test('Live switches every home camera from snapshots to video', async ({ page })
 test('leaving the detail view closes the microphone', async ({ page }) => {
     await startTalking(page);
     await page.getByRole('button', { name: 'Back' }).tap();
+    await expect.poll(() => callStandIn(page, 'home', 'isMicrophoneOpen')).toBe(false);
+});
+
+test('the dim timeout does not end a conversation', async ({ page }) => {
+    await page.clock.install();
+    await startTalking(page);
+    await page.clock.fastForward('04:00');
+
+    await expectBrightness(page, AWAKE_BRIGHTNESS);
+    expect(await callStandIn(page, 'home', 'isMicrophoneOpen')).toBe(true);
+});
+
+test('a microphone that was left open closes on a panel that never dims', async ({ page }) => {
+    await page.clock.install();
+    await startTalking(page, { dimAfterSec: 0 });
+    await page.clock.fastForward('05:01');
+
     await expect.poll(() => callStandIn(page, 'home', 'isMicrophoneOpen')).toBe(false);
 });
 

@@ -92,6 +92,20 @@ for (const [routeName, requestAccess] of Object.entries(ACCESS_ROUTES)) {
     });
 }
 
+for (const [firstRouteName, secondRouteName] of [
+    ['a lock tile', 'the doorbell'],
+    ['an alarm tile', 'an alarm alert'],
+]) {
+    test(`${secondRouteName} takes over from the open prompt of ${firstRouteName}`, async ({ page }) => {
+        await ACCESS_ROUTES[firstRouteName](page);
+        await enterPin(page, '2');
+        await ACCESS_ROUTES[secondRouteName](page);
+        await enterPin(page);
+
+        await expect.poll(() => listCommands(page)).toHaveLength(1);
+    });
+}
+
 test('a cancelled prompt sends nothing', async ({ page }) => {
     await requestUnlockFromTile(page);
     await getButton(page, 'Cancel').tap();

@@ -1,8 +1,8 @@
 import Notice from '../../../components/feedback/Notice';
 import Sheet from '../../../components/overlay/Sheet';
+import TapGuard from '../../../components/overlay/TapGuard';
 import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
 import { useDeviceName } from '../../access/hooks/useDeviceName';
 import { getAlarmState } from '../utils/alarmState';
@@ -17,7 +17,7 @@ export default function AlarmPanel({ deviceId, tile, onClose }) {
     const { statusFault, statusTampered } = snapshot.values;
 
     return (
-        <DoubleTapGuard>
+        <TapGuard>
             <Sheet title={tile?.title || name} subtitle={snapshot.device?.roomName} maxWidth={460} onClose={onClose}>
                 <StateBanner state={getAlarmState(snapshot)} tile={tile} />
                 {statusFault && <Notice severity="warning" message={getText('alarm.fault')} />}
@@ -25,6 +25,6 @@ export default function AlarmPanel({ deviceId, tile, onClose }) {
                 {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
                 <AlarmModes snapshot={snapshot} tile={tile} box={MODES_BOX} />
             </Sheet>
-        </DoubleTapGuard>
+        </TapGuard>
     );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
 import Button from '../../../components/controls/Button';
+import TapGuard from '../../../components/overlay/TapGuard';
 import { WHITE } from '../../../constants/colors';
 import { ThemeContext } from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';
@@ -29,29 +30,31 @@ export default function AlertScreen() {
     return (
         <ThemeContext value={ALERT_THEME}>
             <StatusBar style="light" />
-            <View
-                role="alertdialog"
-                aria-label={getText(`alerts.${kind}.title`)}
-                style={[
-                    styles.screen,
-                    {
-                        backgroundColor: ALERT_THEME.mediaGround,
-                        paddingTop: insets.top,
-                        paddingBottom: insets.bottom + 28,
-                    },
-                ]}
-            >
-                <LinearGradient
-                    colors={[applyAlpha(color, 0.62), applyAlpha(color, 0.2)]}
-                    style={StyleSheet.absoluteFill}
-                />
-                <ScrollView contentContainerStyle={styles.content}>
-                    {alerts.map((alert, index) => (
-                        <AlertDetails key={alert.id} alert={alert} isProminent={index === 0} />
-                    ))}
-                </ScrollView>
-                <Button label={getText('common.dismiss')} onPress={dismissAlerts} style={styles.dismiss} />
-            </View>
+            <TapGuard>
+                <View
+                    role="alertdialog"
+                    aria-label={getText(`alerts.${kind}.title`)}
+                    style={[
+                        styles.screen,
+                        {
+                            backgroundColor: ALERT_THEME.mediaGround,
+                            paddingTop: insets.top,
+                            paddingBottom: insets.bottom + 28,
+                        },
+                    ]}
+                >
+                    <LinearGradient
+                        colors={[applyAlpha(color, 0.62), applyAlpha(color, 0.2)]}
+                        style={StyleSheet.absoluteFill}
+                    />
+                    <ScrollView contentContainerStyle={styles.content}>
+                        {alerts.map((alert, index) => (
+                            <AlertDetails key={alert.id} alert={alert} isProminent={index === 0} />
+                        ))}
+                    </ScrollView>
+                    <Button label={getText('common.dismiss')} onPress={dismissAlerts} style={styles.dismiss} />
+                </View>
+            </TapGuard>
         </ThemeContext>
     );
 }

@@ -1,8 +1,23 @@
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '../../../constants/time';
 
 import { useServices } from '../../../services/ServicesContext';
+import { holdPanelAwake, startIdleTimer } from '../../../stores/displayStore';
 import { subscribeToBackground } from '../../../utils/appState';
+import { combineStopFunctions } from '../../../utils/combineStopFunctions';
 import useCameraFeed from './useCameraFeed';
+
+/** A conversation needs no touch, but a microphone that was left open must still close. */
+export const TALKING_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Keeps the panel awake, and calls `onAbandoned` on the timeout or on leaving the app. Returns a stop function. */
+function watchConversation(onAbandoned) {
+    return combineStopFunctions([
+        subscribeToBackground(onAbandoned),
+        startIdleTimer(TALKING_TIMEOUT_MS, onAbandoned),
+        holdPanelAwake(),
+    ]);
+}
 
 /** Plays `source` with sound while `isShown`, and holds the state of the mute and talk buttons. */
 export default function useCameraCall(source, isShown) {
@@ -23,7 +38,7 @@ export default function useCameraCall(source, isShown) {
 
     useEffect(() => {
         if (isTalking) {
-            return subscribeToBackground(() => setAudioMode('listen'));
+            return watchConversation(() => setAudioMode('listen'));
         }
     }, [isTalking]);
 

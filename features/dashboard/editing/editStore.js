@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { create } from 'zustand';
 
 import { useConfigStore } from '../../../stores/configStore';
@@ -11,6 +12,14 @@ const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null, baseLayout: nu
 /** `draft` is the layout being edited, or null outside Edit mode. It is independent of what is mounted. */
 export const useEditStore = create(() => NOT_EDITING);
 
+// A link can open Settings above Edit mode. Saving a draft that predates a restore there would overwrite the restore.
+useConfigStore.subscribe(({ layouts }) => {
+    const { baseLayout } = useEditStore.getState();
+    if (baseLayout && !layouts.some((layout) => isEqual(layout, baseLayout))) {
+        useEditStore.setState(NOT_EDITING);
+    }
+});
+
 export function getDraft() {
     return useEditStore.getState().draft;
 }
@@ -19,7 +28,7 @@ export function getDraft() {
 export function startDraft(layout) {
     const { baseLayout, suspendedDraft } = useEditStore.getState();
     useEditStore.setState(
-        suspendedDraft && baseLayout === layout
+        suspendedDraft && isEqual(baseLayout, layout)
             ? { draft: suspendedDraft, suspendedDraft: null }
             : { ...NOT_EDITING, draft: layout, baseLayout: layout },
     );

@@ -17,7 +17,7 @@ import CallButton from '../../cameras/components/CallButton';
 import CallControls from '../../cameras/components/CallControls';
 import CameraStage from '../../cameras/components/CameraStage';
 import FeedBadge from '../../cameras/components/FeedBadge';
-import useCameraCall from '../../cameras/hooks/useCameraCall';
+import useCameraCall, { TALKING_TIMEOUT_MS } from '../../cameras/hooks/useCameraCall';
 import useCameraSource from '../../cameras/hooks/useCameraSource';
 import useIsLayerShown from '../../cameras/hooks/useIsLayerShown';
 import { findPairedCamera } from '../doorbellRules';
@@ -25,8 +25,6 @@ import DoorLockList from './DoorLockList';
 import RingWithoutCamera from './RingWithoutCamera';
 
 const IDLE_TIMEOUT_MS = MINUTE_MS;
-/** A conversation needs no touch, but a microphone that was left open must still close. */
-const TALKING_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export default function DoorbellCall({ ring, onDismiss }) {
     const theme = useTheme();

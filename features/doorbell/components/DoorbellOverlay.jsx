@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import TapGuard from '../../../components/overlay/TapGuard';
 
 import ThemeProvider from '../../../components/ThemeProvider';
 import { holdPanelAwake } from '../../../stores/displayStore';
@@ -14,7 +15,9 @@ export default function DoorbellOverlay({ onClose }) {
     return (
         <ThemeProvider scheme="dark">
             <StatusBar style="light" />
-            <DoorbellCall key={ring.deviceId} ring={ring} onDismiss={() => onClose()} />
+            <TapGuard key={ring.deviceId}>
+                <DoorbellCall ring={ring} onDismiss={() => onClose()} />
+            </TapGuard>
         </ThemeProvider>
     );
 }

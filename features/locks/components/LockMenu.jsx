@@ -1,9 +1,9 @@
 import Notice from '../../../components/feedback/Notice';
 import Sheet from '../../../components/overlay/Sheet';
+import TapGuard from '../../../components/overlay/TapGuard';
 import useDevice from '../../../hooks/useDevice';
 import { findTileConfig } from '../../../stores/findTileConfig';
 import { getText } from '../../../utils/i18n';
-import DoubleTapGuard from '../../access/components/DoubleTapGuard';
 import StateBanner from '../../access/components/StateBanner';
 import { useDeviceName } from '../../access/hooks/useDeviceName';
 import definition from '../definition';
@@ -19,7 +19,7 @@ export default function LockMenu({ deviceId, tile, onClose }) {
     const state = useLockState(snapshot);
 
     return (
-        <DoubleTapGuard>
+        <TapGuard>
             <Sheet title={tile?.title || name} subtitle={snapshot.device?.roomName} maxWidth={460} onClose={onClose}>
                 <StateBanner state={state} tile={tile} />
                 {FAULT_STATE_NAMES.includes(state.name) && (
@@ -29,6 +29,6 @@ export default function LockMenu({ deviceId, tile, onClose }) {
                 {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
                 <LockActions snapshot={snapshot} latchId={latchAccessoryId} />
             </Sheet>
-        </DoubleTapGuard>
+        </TapGuard>
     );
 }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
 import { useServices } from '../../../services/ServicesContext';
+import { subscribeToNewTopOverlay } from '../../../stores/overlayStore';
 import { reportError } from '../../../utils/errorReporting';
 import { getText } from '../../../utils/i18n';
 import useUnattended from '../hooks/useUnattended';
@@ -24,6 +25,11 @@ export default function PinPrompt({ purpose, status, isPersistent, onClose }) {
 
     // Otherwise the next person to enter the PIN would complete a command that someone else started.
     useUnattended(cancelPrompt, !isPersistent);
+    // Its pending command would block the Unlock or Disarm button of a ring or an alert that covers the prompt.
+    useEffect(
+        () => (isPersistent ? undefined : subscribeToNewTopOverlay(() => onClose(false))),
+        [isPersistent, onClose],
+    );
 
     function showError(problemName, error) {
         reportError(error);

@@ -89,3 +89,20 @@ test('a suspended draft does not replace a layout that was saved since', () => {
 
     expect(getDraft()).toBe(restoredLayout);
 });
+
+test('replacing the saved layout ends its draft', () => {
+    applyEdit(removeTile(getDraft(), 'clock'));
+    useConfigStore.setState(buildConfig({ tiles: [{ kind: 'weather' }] }));
+
+    expect(getDraft()).toBeNull();
+});
+
+test('a suspended draft resumes after a save that left its layout equal', () => {
+    applyEdit(removeTile(getDraft(), 'clock'));
+    const draft = getDraft();
+    suspendDraft();
+    updateConfig(() => ({ layouts: [{ ...savedLayout }] }));
+    startDraft(getConfig().layouts[0]);
+
+    expect(getDraft()).toBe(draft);
+});

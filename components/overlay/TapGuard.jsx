@@ -1,14 +1,17 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+const GUARD_DURATION_MS = 400;
 
-/** Absorbs the second half of a double tap on a tile, which would press whatever action slid in under the finger. */
-export default function DoubleTapGuard({ children }) {
+/**
+ * Absorbs taps just after an overlay appears. The second half of a double tap, or a tap that was aimed at the screen
+ * beneath a ring or an alert, would otherwise press whichever action is now under the finger.
+ */
+export default function TapGuard({ children }) {
     const [isGuarding, setIsGuarding] = useState(true);
 
     useEffect(() => {
-        const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_INTERVAL_MS);
+        const timer = setTimeout(() => setIsGuarding(false), GUARD_DURATION_MS);
         return () => clearTimeout(timer);
     }, []);
 
