@@ -54,7 +54,9 @@ module.exports = {
             {
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                // expo-location links Core Motion, and App Store Connect then rejects a build without this string.
+                // iOS never shows it, so it is not translated.
+                motionUsagePermission: 'Sconce does not read motion or fitness activity.',
             },
         ],
         ['react-native-cloud-storage', { enableKeyValueStorage: true }],

@@ -33,7 +33,7 @@ afterAll(() => rmSync(projectCopy, { recursive: true }));
 
 test("Info.plist has the app's usage strings and no others", () => {
     const usageStrings = pickBy(readPlist('Info.plist'), (_, key) => key.endsWith('UsageDescription'));
-    expect(usageStrings).toEqual(english.infoPlist);
+    expect(usageStrings).toEqual({ ...english.infoPlist, NSMotionUsageDescription: expect.stringContaining('Sconce') });
 });
 
 test('the app is full screen on an iPad, which the orientation lock needs', () => {

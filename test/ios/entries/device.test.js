@@ -1,10 +1,11 @@
 // eslint-disable-next-line import/order -- It registers the native modules that the other imports require.
 import { native } from './support/nativeModules';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { registerDevMenuItems } from 'expo-dev-client';
 
 import { listTiles } from '../../../stores/configQueries';
+import { startIdleTimer } from '../../../stores/displayStore';
 import { buildEveryKindConfig } from './support/everyKindConfig';
 import { createLauncher, pressButton, settleApp } from './support/launchApp';
 
@@ -45,6 +46,21 @@ describe('the device entry, which starts with Premium', () => {
         await pressButton('Edit');
         await pressButton(/^Edit /);
         expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+    });
+
+    test('typing restarts the idle timers', async () => {
+        await launchWithTile('clock');
+        await pressButton('Edit');
+        await pressButton(/^Edit /);
+        const onIdle = jest.fn();
+        const stopTimer = startIdleTimer(1000, onIdle);
+
+        await act(() => jest.advanceTimersByTimeAsync(900));
+        fireEvent(screen.getByLabelText('Title'), 'change', { nativeEvent: { text: 'H' } });
+        await act(() => jest.advanceTimersByTimeAsync(900));
+        stopTimer();
+
+        expect(onIdle).not.toHaveBeenCalled();
     });
 
     test('a Shortcut runs a scene', async () => {
