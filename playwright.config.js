@@ -5,8 +5,20 @@ import { getLaunchOptions, TABLET } from './test/support/browser';
 const PORT = process.env.PORT ?? '8190';
 /** SCONCE_URL points the tests at a running `npm run dev` or `npm run demo` instead of a new export. */
 const existingServerUrl = process.env.SCONCE_URL;
-// The timeout is longer than the 30 s after which a camera is tried again.
-const SOAK_OPTIONS = { testDir: 'test/soak', expect: { timeout: 60_000 } };
+const launchOptions = getLaunchOptions();
+const SOAK_OPTIONS = {
+    testDir: 'test/soak',
+    // Longer than the 30 s after which a camera is tried again.
+    expect: { timeout: 60_000 },
+    // These tests read no pixels, so Chromium draws them as cheaply as it can.
+    use: {
+        deviceScaleFactor: 0.5,
+        launchOptions: {
+            ...launchOptions,
+            args: [...launchOptions.args, '--disable-gpu', '--disable-software-rasterizer'],
+        },
+    },
+};
 
 export default defineConfig({
     testMatch: '*.spec.js',
@@ -31,7 +43,7 @@ export default defineConfig({
         locale: 'en-US',
         timezoneId: 'Europe/Berlin',
         actionTimeout: 20_000,
-        launchOptions: getLaunchOptions(),
+        launchOptions,
     },
     webServer: existingServerUrl
         ? undefined

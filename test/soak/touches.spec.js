@@ -69,7 +69,11 @@ test.beforeEach(async ({ page }) => {
     page.on('filechooser', (chooser) => chooser.setFiles(PICKED_FILE_PATH));
     await page.addInitScript(() => {
         // A link must not leave the app.
-        window.open = () => null;
+        window.navigation.addEventListener('navigate', (event) => {
+            if (new URL(event.destination.url).origin !== location.origin) {
+                event.preventDefault();
+            }
+        });
         // An iOS app has no page zoom or history swipe. Blur is off because it is slow to draw without a GPU.
         const styleSheet = new CSSStyleSheet();
         styleSheet.insertRule('html { touch-action: pan-x pan-y }');

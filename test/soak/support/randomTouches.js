@@ -60,6 +60,10 @@ export async function createTouchPerformer(page) {
             const secondFinger = { x: start.x - offset.x / 2 - x, y: start.y - offset.y / 2 - y };
             return [{ x: start.x + x, y: start.y + y }, ...(gesture === 'pinch' ? [secondFinger] : [])];
         }
+        if (gesture === 'tap') {
+            await Promise.all([dispatchTouch('touchStart', [start]), dispatchTouch('touchEnd')]);
+            return;
+        }
         await dispatchTouch('touchStart', getPoints(0));
         if (['hold', 'holdAndDrag'].includes(gesture)) {
             await sleep(HOLD_DURATION_MS);
