@@ -1,11 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Between the widest iPhone (440 points) and the iPad mini (744 points). */
-const TABLET_MIN_SHORT_SIDE = 600;
+/** The smallest window that holds a tablet page. Each side exceeds the short side of any iPhone (440 points). */
+const TABLET_MIN_SIZE = { width: 740, height: 500 };
 
 /** Returns 'tablet' or 'phone' for a window of the given size. */
 export function getFormFactor({ width, height }) {
-    return Math.min(width, height) >= TABLET_MIN_SHORT_SIDE ? 'tablet' : 'phone';
+    return width >= TABLET_MIN_SIZE.width && height >= TABLET_MIN_SIZE.height ? 'tablet' : 'phone';
 }
 
 export default function useFormFactor() {

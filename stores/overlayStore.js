@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createId } from '../utils/createId';
 
 const LAYER_ORDER = ['sheet', 'doorbell', 'alert'];
+const TILE_SHEET_KEY = 'tileSheet';
 
 /** Open overlays, from bottom to top. */
 export const useOverlayStore = create(() => ({ overlays: [] }));
@@ -57,4 +58,13 @@ export function subscribeToNewTopOverlay(listener) {
             listener();
         }
     });
+}
+
+/** Opens the sheet with the controls or details of a tile. It holds no draft, so closeTileSheet may close it. */
+export function openTileSheet(Component, props) {
+    return openOverlay(Component, props, { layer: 'sheet', key: TILE_SHEET_KEY });
+}
+
+export function closeTileSheet() {
+    closeOverlay(TILE_SHEET_KEY);
 }

@@ -6,6 +6,8 @@ export function emulateTouchScreen() {
     let hasMoved = false;
 
     document.body.style.userSelect = 'none';
+    // A sideways swipe on a trackpad would otherwise go back in the browser's history.
+    document.documentElement.style.overscrollBehavior = 'none';
     addEventListener('dragstart', (event) => event.preventDefault());
     addEventListener('pointerdown', (event) => (startPoint = event), true);
     addEventListener(

@@ -4,10 +4,12 @@ import { createStore } from 'zustand';
 import { getFormFactor } from '../../hooks/useFormFactor';
 import { useConfigStore } from '../../stores/configStore';
 import { dimPanel, startIdleTimer, useDisplayStore, wakePanel } from '../../stores/displayStore';
+import { closeTileSheet } from '../../stores/overlayStore';
 import { startStoreEffect } from '../../stores/startStoreEffect';
 import { subscribeToAppState } from '../../utils/appState';
 import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { reportError } from '../../utils/errorReporting';
+import { hasRunningJob, useTimelapseStore } from '../timelapse/timelapseStore';
 import { createBrightnessController } from './createBrightnessController';
 import { getDimTimeoutSec, shouldKeepAwake } from './utils/dimTimeout';
 import { startCameraWake, startSensorWake } from './wakeSources';
@@ -48,8 +50,12 @@ function startBrightnessSync(environmentStore, display) {
 
 function startScreenSync(environmentStore, display) {
     return startStoreEffect(
-        [useConfigStore, environmentStore],
-        ({ settings }, { formFactor }) => ({ formFactor, keepsAwake: shouldKeepAwake(settings, formFactor) }),
+        [useConfigStore, environmentStore, useTimelapseStore],
+        ({ settings }, { formFactor }, timelapseState) => ({
+            formFactor,
+            // Auto-Lock suspends the app, which would end a time-lapse.
+            keepsAwake: shouldKeepAwake(settings, formFactor) || hasRunningJob(timelapseState),
+        }),
         ({ formFactor, keepsAwake }) => {
             display.setKeepAwake(keepsAwake).catch(reportError);
             display.lockOrientation(formFactor === 'tablet' ? 'landscape' : 'portrait').catch(reportError);
@@ -70,5 +76,7 @@ export function startDisplay({ display, presence }) {
         startScreenSync(environmentStore, display),
         startCameraWake(presence),
         startSensorWake(),
+        // A sheet that was left open would hide the dashboard from everyone who passes.
+        useDisplayStore.subscribe(({ isDimmed }) => isDimmed && closeTileSheet()),
     ]);
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useConfigStore } from '../../stores/configStore';
 import { dimPanel, useDisplayStore, wakePanel } from '../../stores/displayStore';
 import { useHomeStore } from '../../stores/homeStore';
-import { useOverlayStore } from '../../stores/overlayStore';
+import { useOverlayStore, closeTileSheet } from '../../stores/overlayStore';
 import { showPage, usePageStore } from '../../stores/pageStore';
 import { showCamera } from '../cameras/navigation';
 import { activateScene } from '../scenes/activateScene';
@@ -11,8 +11,9 @@ import { waitForHome } from './launchConditions';
 import { ShortcutRefusal } from './ShortcutRefusal';
 import { findTarget, listCameraTargets, listSceneTargets } from './utils/shortcutTargets';
 
-/** An overlay would hide the new screen, and closing it could lose a draft, a ring or an alert. */
-function requireNoOverlay() {
+/** An overlay would hide the new screen. Closing any but a tile's sheet could lose a draft, a ring or an alert. */
+function uncoverScreen() {
+    closeTileSheet();
     if (useOverlayStore.getState().overlays.length > 0) {
         throw new ShortcutRefusal('overlayOpen');
     }
@@ -26,7 +27,7 @@ function returnToDashboard() {
 }
 
 function showPageByNumber(pageNumber) {
-    requireNoOverlay();
+    uncoverScreen();
     if (!showPage(Number(pageNumber) - 1)) {
         throw new ShortcutRefusal('pageNotFound', { page: pageNumber, lastPage: usePageStore.getState().pageCount });
     }
@@ -46,7 +47,7 @@ async function showCameraByName(name) {
     if (!camera) {
         throw new ShortcutRefusal('cameraNotFound', { name });
     }
-    requireNoOverlay();
+    uncoverScreen();
     returnToDashboard();
     showCamera(camera.id);
 }

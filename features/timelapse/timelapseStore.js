@@ -45,6 +45,10 @@ export function isCameraRecording({ jobs }, cameraId) {
     return jobs.some((job) => job.cameraId === cameraId && job.state === 'recording');
 }
 
+export function hasRunningJob({ jobs }) {
+    return jobs.some(({ state }) => state === 'recording' || state === 'encoding');
+}
+
 export function useIsRecording(cameraId) {
     return useTimelapseStore((state) => isCameraRecording(state, cameraId));
 }

@@ -65,6 +65,17 @@ test('a discovered camera needs only its login', async ({ page }) => {
     await expectMovingVideo(form);
 });
 
+test('closing the login of a discovered camera asks before it discards what was typed', async ({ page }) => {
+    const form = await openNewCameraForm(page);
+    await form.getByRole('button', { name: 'Discover' }).tap();
+    await page.getByRole('button', { name: /^Porch, 127.0.0.1/ }).tap();
+    const login = page.getByRole('dialog', { name: 'Porch' });
+    await login.getByLabel('Password').fill('porch-demo');
+    await login.getByRole('button', { name: 'Close' }).tap();
+
+    await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+});
+
 test('discovery without local network access links to Settings', async ({ page }) => {
     const form = await openNewCameraForm(page, { query: { localNetwork: 'denied' } });
     await form.getByRole('button', { name: 'Discover' }).tap();

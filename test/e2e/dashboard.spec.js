@@ -1,5 +1,12 @@
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
-import { createClock, createLight, getCurrentPageDot, getTile, readStoredTiles } from '../support/dashboard';
+import {
+    createClock,
+    createLight,
+    getCurrentPageDot,
+    getTile,
+    readStoredTiles,
+    enterEditMode,
+} from '../support/dashboard';
 import { getButton } from '../support/panel';
 import { dragTouch } from '../support/touch';
 
@@ -85,6 +92,16 @@ test('Relink points a "Not found" tile at another device', async ({ page }) => {
     await getButton(page, 'Pendant, Kitchen').tap();
 
     await expect(getTile(page, 'removed-lamp')).toContainText('80%');
+});
+
+test('an Edit mode that nobody uses ends by itself', async ({ page }) => {
+    await page.clock.install();
+    await openApp(page, { pages: TWO_PAGES });
+    await enterEditMode(page);
+
+    await page.clock.fastForward(61_000);
+
+    await expect(getButton(page, 'Settings')).toBeVisible();
 });
 
 test('separate layouts start after the Paywall', async ({ page }) => {

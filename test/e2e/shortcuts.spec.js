@@ -76,3 +76,11 @@ test("Shortcuts is offered the home's cameras and scenes", async ({ page }) => {
             scenes: expect.arrayContaining(['Evening', 'Good Night']),
         });
 });
+
+test("showPage closes a tile's sheet that was left open", async ({ page }) => {
+    await openPanel(page, { pages: [[{ kind: 'lock', accessoryIds: ['back-door-lock'] }], PAGES[1]] });
+    await page.getByRole('button', { name: 'Back Door, Locked' }).tap();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    expect(await runIntent(page, 'showPage', '2')).toBeNull();
+    await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -3,7 +3,7 @@ import TileSections from '../../../components/tile/TileSections';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
-import { openOverlay } from '../../../stores/overlayStore';
+import { openTileSheet } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import useSchedule from '../hooks/useSchedule';
@@ -40,7 +40,7 @@ export default function CalendarTile({ tile }) {
         dayCount: days.length,
         countdownCount: countdowns.length,
     });
-    const openDay = (initialDayTime) => openOverlay(CalendarPanel, { title, color: tile.colour, initialDayTime });
+    const openDay = (initialDayTime) => openTileSheet(CalendarPanel, { title, color: tile.colour, initialDayTime });
     const renderers = {
         date: (size) => <TodayDate todayTime={todayTime} colors={colors} {...size} />,
         strip: (size) => <DayStrip days={days} colors={colors} {...size} />,

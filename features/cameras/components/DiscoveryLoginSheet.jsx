@@ -40,7 +40,13 @@ export default function DiscoveryLoginSheet({ camera, onClose }) {
     }
 
     return (
-        <Sheet title={camera.name || getText('kinds.camera')} subtitle={camera.host} isFullHeight onClose={onClose}>
+        <Sheet
+            title={camera.name || getText('kinds.camera')}
+            subtitle={camera.host}
+            isFullHeight
+            hasUnsavedChanges={login.username !== '' || login.password !== ''}
+            onClose={onClose}
+        >
             <AppText isSecondary>{getText('discovery.loginHint')}</AppText>
             <LoginFields
                 {...login}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import IconButton from '../../../components/controls/IconButton';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
-import { openOverlay } from '../../../stores/overlayStore';
+import { openTileSheet } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 
@@ -21,7 +21,7 @@ export default function LightPanelButton({ id, title, size, isOn }) {
             size={size}
             color={isOn ? theme.text : theme.textSecondary}
             backgroundColor="transparent"
-            onPress={() => openOverlay(LightPanel, { id, title })}
+            onPress={() => openTileSheet(LightPanel, { id, title })}
             style={[styles.button, { top: inset, right: inset }]}
         />
     );

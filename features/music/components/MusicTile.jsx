@@ -4,7 +4,7 @@ import TileFrame from '../../../components/tile/TileFrame';
 import TileSections from '../../../components/tile/TileSections';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
-import { openOverlay } from '../../../stores/overlayStore';
+import { openTileSheet } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import usePlayer from '../hooks/usePlayer';
@@ -57,7 +57,7 @@ export default function MusicTile({ tile }) {
             title={title}
             stateText={[playbackText, track?.title, track?.subtitle].filter(Boolean).join(', ')}
             hasControls
-            onPress={() => openOverlay(MusicPanel, { title })}
+            onPress={() => openTileSheet(MusicPanel, { title })}
         >
             <TileSections frames={getMusicLayout(contentWidth, contentHeight)} renderers={renderers} />
         </TileFrame>

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { getUnavailableTextKey } from '../../../utils/deviceStatus';
 import { getText } from '../../../utils/i18n';
 import { DOOR_STATES } from '../../access/utils/accessStates';
+import { findSensorProblem } from '../../sensors/utils/sensorReading';
 
 const DOOR_ICONS = { open: 'door-open', closed: 'door-closed' };
 const WINDOW_ICONS = { open: 'window-open-variant', closed: 'window-closed-variant' };
@@ -37,10 +38,14 @@ export function getMemberState(snapshot) {
     const { characteristic, closedValue, icons } = MEMBER_TYPES[snapshot.device?.type] ?? {};
     const value = snapshot.values[characteristic];
     const unavailableTextKey = getUnavailableTextKey(snapshot);
-    if (unavailableTextKey || value === undefined) {
-        return { name: 'unknown', text: getText(unavailableTextKey ?? 'status.unknown'), icon: 'help', toneName: null };
+    const isOpen = value !== undefined && value !== closedValue;
+    // A sensor that reports a fault keeps its last value, which cannot prove that it is closed.
+    const problem = isOpen ? null : findSensorProblem(value, snapshot.values);
+    if (unavailableTextKey || problem) {
+        const text = unavailableTextKey ? getText(unavailableTextKey) : problem.text;
+        return { name: 'unknown', text, icon: 'help', toneName: null };
     }
-    const name = value === closedValue ? 'closed' : 'open';
+    const name = isOpen ? 'open' : 'closed';
     return { ...APPEARANCES[name], name, text: getText(`security.memberStates.${name}`), icon: icons[name] };
 }
 

@@ -2,7 +2,7 @@ import TileFrame from '../../../components/tile/TileFrame';
 import TileStatus from '../../../components/tile/TileStatus';
 import useTemperatureUnit from '../../../hooks/useTemperatureUnit';
 import useTileTitle from '../../../hooks/useTileTitle';
-import { openOverlay } from '../../../stores/overlayStore';
+import { openTileSheet } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import { formatDegrees } from '../../../utils/temperature';
@@ -55,7 +55,7 @@ export default function WeatherTile({ tile }) {
             title={title}
             stateText={stateText}
             tint={tile.colour}
-            onPress={() => openOverlay(WeatherPanel, { title })}
+            onPress={() => openTileSheet(WeatherPanel, { title })}
         >
             <WeatherOverview outlook={outlook} unit={unit} title={tile.title} isOutdated={isOutdated} />
         </TileFrame>

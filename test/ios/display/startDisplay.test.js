@@ -4,10 +4,12 @@ import { createDisplayStandIn } from '../../../dev/standIns/createDisplayStandIn
 import { createInMemoryFrontCamera } from '../../../dev/standIns/createInMemoryFrontCamera';
 import { useBrightnessStore } from '../../../features/display/createBrightnessController';
 import { startDisplay } from '../../../features/display/startDisplay';
+import { addJob, updateJob, useTimelapseStore } from '../../../features/timelapse/timelapseStore';
 import { createPresence } from '../../../services/platform/createPresence';
 import { createEmptyConfig } from '../../../stores/configSchema';
 import { updateSettings } from '../../../stores/configStore';
 import { dimPanel, holdPanelAwake, recordTouch, useDisplayStore, wakePanel } from '../../../stores/displayStore';
+import { openOverlay, openTileSheet, useOverlayStore } from '../../../stores/overlayStore';
 import { createMemoryBacklight } from '../../support/createMemoryBacklight';
 
 const TABLET = { width: 1180, height: 820 };
@@ -46,6 +48,8 @@ beforeEach(() => {
     display = createDisplayStandIn({ backlight });
     camera = createInMemoryFrontCamera();
     useBrightnessStore.setState({ savedBrightness: null });
+    useOverlayStore.setState({ overlays: [] });
+    useTimelapseStore.setState({ jobs: [] });
     wakePanel();
 });
 
@@ -159,6 +163,16 @@ describe('brightness', () => {
 describe.each([
     ['a tablet', {}, { orientation: 'landscape', isKeptAwake: true, isDimmed: true }],
     ['a tablet set to never dim', { dimAfterSec: 0 }, { orientation: 'landscape', isKeptAwake: true, isDimmed: false }],
+    [
+        'a low, wide window',
+        { windowSize: { width: 1280, height: 560 } },
+        { orientation: 'landscape', isKeptAwake: true, isDimmed: true },
+    ],
+    [
+        'a phone on its side',
+        { windowSize: { width: 956, height: 440 } },
+        { orientation: 'portrait', isKeptAwake: false, isDimmed: false },
+    ],
     ['a phone', { windowSize: PHONE }, { orientation: 'portrait', isKeptAwake: false, isDimmed: false }],
     [
         'a phone with a dim timeout',
@@ -173,4 +187,37 @@ describe.each([
         const { getOrientation, isKeptAwake } = display.controls;
         expect({ orientation: getOrientation(), isKeptAwake: isKeptAwake(), isDimmed: isDimmed() }).toEqual(expected);
     });
+});
+
+test('a phone is kept awake until its time-lapse is saved', async () => {
+    await startPanel({ windowSize: PHONE });
+    addJob({
+        id: 'job',
+        cameraId: 'porch',
+        durationMin: 60,
+        intervalSec: 5,
+        state: 'recording',
+        frames: 0,
+        startedAt: new Date().toISOString(),
+        isEncoded: false,
+        failure: null,
+    });
+    expect(display.controls.isKeptAwake()).toBe(true);
+
+    updateJob('job', { state: 'saved' });
+    expect(display.controls.isKeptAwake()).toBe(false);
+});
+
+test("dimming closes a tile's sheet", async () => {
+    openTileSheet('LockMenu');
+    await startDimmedPanel();
+
+    expect(useOverlayStore.getState().overlays).toEqual([]);
+});
+
+test('dimming keeps a form open', async () => {
+    openOverlay('Form');
+    await startDimmedPanel();
+
+    expect(useOverlayStore.getState().overlays).toHaveLength(1);
 });
