@@ -3,12 +3,18 @@ import { setRegion } from '../../utils/format';
 import { setLanguage } from '../../utils/i18n';
 
 const LANGUAGES = ['en', ...Object.keys(translationLoaders)];
+/** Norwegian without a written standard, and Nynorsk, get Bokmål. */
+const LANGUAGE_CODE_ALIASES = { no: 'nb', nn: 'nb' };
 
 const getLanguageCode = (language) => language.split('-')[0];
 
+function findLanguage(deviceCode) {
+    const code = LANGUAGE_CODE_ALIASES[deviceCode] ?? deviceCode;
+    return LANGUAGES.find((language) => getLanguageCode(language) === code);
+}
+
 /** Returns the first of the device's preferred languages that the app has, or English. */
 function selectLanguage(locale) {
-    const findLanguage = (code) => LANGUAGES.find((language) => getLanguageCode(language) === code);
     return locale.listLanguageCodes().map(findLanguage).find(Boolean) ?? 'en';
 }
 
