@@ -12,13 +12,19 @@ module.exports = function transformMetroSyntax({ template }) {
         );
     }
 
+    /** As in Metro, a JSON or CommonJS module is its own default export. */
+    function buildImport([specifier]) {
+        return template.expression.ast`Promise.resolve()
+            .then(() => require(${specifier}))
+            .then((loaded) => (loaded.__esModule ? loaded : { ...loaded, default: loaded }))`;
+    }
+
     return {
         visitor: {
             CallExpression(call, { filename }) {
                 const callee = call.get('callee');
                 if (callee.isImport()) {
-                    const [specifier] = call.node.arguments;
-                    call.replaceWith(template.expression.ast`Promise.resolve().then(() => require(${specifier}))`);
+                    call.replaceWith(buildImport(call.node.arguments));
                 } else if (callee.matchesPattern('require.context') && !filename.includes('node_modules')) {
                     call.replaceWith(buildContext(filename, call.node.arguments));
                 }
