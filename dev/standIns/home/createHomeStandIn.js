@@ -7,11 +7,15 @@ import { buildHome, prefixHomeIds } from './rawHomeBuilders';
 const DEFAULT_LATENCY_MS = 20;
 
 function createHomes(query) {
-    if (query.get('home') === 'none') return [];
+    if (query.get('home') === 'none') {
+        return [];
+    }
     const isGenerated = query.get('home') === 'generated';
     const firstHome = isGenerated ? buildHome({ id: 'generated', name: 'Generated Home' }) : createDemoHome();
     const homes = [growHome(firstHome, Number(query.get('homeSize')))];
-    if (query.get('home') === 'several') homes.push(createSecondDemoHome());
+    if (query.get('home') === 'several') {
+        homes.push(createSecondDemoHome());
+    }
     const idPrefix = query.get('idPrefix');
     return idPrefix ? homes.map((home) => prefixHomeIds(home, idPrefix)) : homes;
 }
