@@ -26,6 +26,8 @@ export default function App({ services }) {
             setIsStarted(true);
             return stopBackgroundTasks;
         });
+        // Evaluates the routes' modules while the fonts and the stored state are being read.
+        routes.keys().forEach((routePath) => routes(routePath));
         return () => {
             startup.then((stopBackgroundTasks) => stopBackgroundTasks());
         };

@@ -19,16 +19,21 @@ export function dismissAlerts() {
 }
 
 function watchDevices(deviceIds) {
-    function updateAlerts() {
+    const snapshotsById = new Map();
+
+    function updateAlerts(changedSnapshots) {
+        changedSnapshots.forEach((snapshot) => snapshotsById.set(snapshot.id, snapshot));
         const previousAlerts = useAlertStore.getState().alerts;
-        const alerts = listAlerts(deviceIds.map(getSnapshot), previousAlerts, Date.now());
+        const alerts = listAlerts([...snapshotsById.values()], previousAlerts, Date.now());
         if (!shallow(alerts, previousAlerts)) {
             useAlertStore.setState({ alerts });
         }
     }
 
-    const unsubscribeFunctions = deviceIds.map((deviceId) => watchDevice(deviceId, updateAlerts));
-    updateAlerts();
+    const unsubscribeFunctions = deviceIds.map((deviceId) =>
+        watchDevice(deviceId, (snapshot) => updateAlerts([snapshot])),
+    );
+    updateAlerts(deviceIds.map(getSnapshot));
     return combineStopFunctions(unsubscribeFunctions);
 }
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import TileFrame from '../../../components/tile/TileFrame';
 import TileMessage from '../../../components/tile/TileMessage';
+import useIsTileVisible from '../../../hooks/useIsTileVisible';
 import useTile from '../../../hooks/useTile';
 import { getText } from '../../../utils/i18n';
 import { useIsRecording } from '../../timelapse/timelapseStore';
@@ -16,7 +17,8 @@ import FeedBadge from './FeedBadge';
 import MediaBadge from './MediaBadge';
 
 export default function CameraTile({ tile }) {
-    const { scale, isVisible } = useTile();
+    const { scale } = useTile();
+    const isVisible = useIsTileVisible();
     const id = tile.config.cameraId ?? tile.accessoryIds[0];
     const source = useCameraSource(id);
     const isShown = useIsLayerShown('sheet') && isVisible;

@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 
 import ErrorBoundary from '../../../components/ErrorBoundary';
+import { TileVisibilityContext } from '../../../hooks/useIsTileVisible';
 import { TileContext } from '../../../hooks/useTile';
 import { getTileMetrics } from '../../../utils/tileMetrics';
 import { openRelink } from '../openSheets';
@@ -13,7 +14,6 @@ export default function TileContent({ tile, width, height, formFactor, isVisible
     const TileView = isLocked ? LockedTile : tileViews[tile.kind].Tile;
     const environment = {
         ...getTileMetrics(width, height),
-        isVisible,
         isEditing,
         sliderAxis: formFactor === 'phone' ? 'horizontal' : 'vertical',
         onRelink: () => openRelink(tile),
@@ -21,11 +21,13 @@ export default function TileContent({ tile, width, height, formFactor, isVisible
 
     return (
         <TileContext value={environment}>
-            <ErrorBoundary renderFallback={(retry) => <ErrorTile tile={tile} onRetry={retry} />}>
-                <Suspense>
-                    <TileView tile={tile} />
-                </Suspense>
-            </ErrorBoundary>
+            <TileVisibilityContext value={isVisible}>
+                <ErrorBoundary renderFallback={(retry) => <ErrorTile tile={tile} onRetry={retry} />}>
+                    <Suspense>
+                        <TileView tile={tile} />
+                    </Suspense>
+                </ErrorBoundary>
+            </TileVisibilityContext>
         </TileContext>
     );
 }

@@ -10,7 +10,7 @@ import { applyEdit, discardDraft, getDraft, startDraft } from '../../../features
 import { removeTile } from '../../../features/dashboard/layout/layoutEdits';
 import { tileViews } from '../../../features/dashboard/tileViews';
 import { usePinStore } from '../../../features/pin/pinStorage';
-import useTile from '../../../hooks/useTile';
+import useIsTileVisible from '../../../hooks/useIsTileVisible';
 import { ServicesContext } from '../../../services/ServicesContext';
 import { useConfigStore } from '../../../stores/configStore';
 import { useDisplayStore } from '../../../stores/displayStore';
@@ -28,7 +28,7 @@ const recordRender = jest.fn();
 let testHome;
 
 function ProfiledLightTile({ tile }) {
-    const { isVisible } = useTile();
+    const isVisible = useIsTileVisible();
     return (
         <Profiler id={tile.id} onRender={() => recordRender(tile.id, isVisible)}>
             <LightTile tile={tile} />
