@@ -2,12 +2,14 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import useIsTileEditing from './useIsTileEditing';
+
 const ACTIVATION_DISTANCE = 8;
 
 /**
  * Returns a pan gesture that changes `value` by the distance dragged along `axis` ('horizontal' or 'vertical', where
  * up increases). A drag of `length` points covers `min` to `max`. The gesture fails when the finger moves along the
- * other axis first, so a page swipe or a scroll never changes the value.
+ * other axis first, so a page swipe or a scroll never changes the value. It is off in a tile in Edit mode.
  */
 export default function useSliderGesture({
     axis,
@@ -20,6 +22,7 @@ export default function useSliderGesture({
     onChange,
     onChangeEnd,
 }) {
+    const isTileEditing = useIsTileEditing();
     const startValue = useSharedValue(0);
     const latestValue = useSharedValue(0);
     const isHorizontal = axis === 'horizontal';
@@ -29,7 +32,7 @@ export default function useSliderGesture({
         : Gesture.Pan().activeOffsetY(offsetRange).failOffsetX(offsetRange);
 
     return pan
-        .enabled(!isDisabled && length > 0)
+        .enabled(!isDisabled && !isTileEditing && length > 0)
         .onStart(() => {
             'worklet';
             startValue.set(value ?? min);

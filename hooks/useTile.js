@@ -4,7 +4,7 @@ export const TileContext = createContext(null);
 
 /**
  * Returns the environment of the tile being rendered: the fields of getTileMetrics, and
- * `isEditing`, `sliderAxis` ('vertical' or 'horizontal') and `onRelink`.
+ * `sliderAxis` ('vertical' or 'horizontal') and `onRelink`.
  */
 export default function useTile() {
     return useContext(TileContext);

@@ -39,7 +39,6 @@ export default function BlindTile({ tile }) {
             control={control}
             axis={metrics.sliderAxis}
             length={Math.max(MIN_DRAG_LENGTH, metrics.sliderAxis === 'vertical' ? drawingHeight : metrics.contentWidth)}
-            isDisabled={metrics.isEditing}
             style={styles.surface}
         >
             <TileFrame

@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 
 import ErrorBoundary from '../../../components/ErrorBoundary';
+import { TileEditingContext } from '../../../hooks/useIsTileEditing';
 import { TileVisibilityContext } from '../../../hooks/useIsTileVisible';
 import { TileContext } from '../../../hooks/useTile';
 import { getTileMetrics } from '../../../utils/tileMetrics';
@@ -14,7 +15,6 @@ export default function TileContent({ tile, width, height, formFactor, isVisible
     const TileView = isLocked ? LockedTile : tileViews[tile.kind].Tile;
     const environment = {
         ...getTileMetrics(width, height),
-        isEditing,
         sliderAxis: formFactor === 'phone' ? 'horizontal' : 'vertical',
         onRelink: () => openRelink(tile),
     };
@@ -22,11 +22,13 @@ export default function TileContent({ tile, width, height, formFactor, isVisible
     return (
         <TileContext value={environment}>
             <TileVisibilityContext value={isVisible}>
-                <ErrorBoundary renderFallback={(retry) => <ErrorTile tile={tile} onRetry={retry} />}>
-                    <Suspense>
-                        <TileView tile={tile} />
-                    </Suspense>
-                </ErrorBoundary>
+                <TileEditingContext value={isEditing}>
+                    <ErrorBoundary renderFallback={(retry) => <ErrorTile tile={tile} onRetry={retry} />}>
+                        <Suspense>
+                            <TileView tile={tile} />
+                        </Suspense>
+                    </ErrorBoundary>
+                </TileEditingContext>
             </TileVisibilityContext>
         </TileContext>
     );

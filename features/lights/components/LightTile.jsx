@@ -28,7 +28,7 @@ function createDragHandlers(id) {
 
 /** The gesture reports an offset and holds no live value, so a change of brightness renders only LightCard. */
 export default function LightTile({ tile }) {
-    const { width, height, sliderAxis, isEditing } = useTile();
+    const { width, height, sliderAxis } = useTile();
     const [id] = tile.accessoryIds;
     const isVertical = sliderAxis === 'vertical';
     const dragHandlers = useMemo(() => createDragHandlers(id), [id]);
@@ -38,7 +38,6 @@ export default function LightTile({ tile }) {
         value: 0,
         min: -100,
         max: 100,
-        isDisabled: isEditing,
         ...dragHandlers,
     });
 

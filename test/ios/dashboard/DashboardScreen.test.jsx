@@ -11,9 +11,11 @@ import { removeTile } from '../../../features/dashboard/layout/layoutEdits';
 import { tileViews } from '../../../features/dashboard/tileViews';
 import { usePinStore } from '../../../features/pin/pinStorage';
 import useIsTileVisible from '../../../hooks/useIsTileVisible';
+import useTile from '../../../hooks/useTile';
 import { ServicesContext } from '../../../services/ServicesContext';
 import { useConfigStore } from '../../../stores/configStore';
 import { useDisplayStore } from '../../../stores/displayStore';
+import { showPage } from '../../../stores/pageStore';
 import { buildConfig } from '../../support/configFixtures';
 import { startTestHome } from '../../support/startTestHome';
 
@@ -71,6 +73,7 @@ beforeEach(async () => {
     usePinStore.setState({ isPinSet: false });
     useDisplayStore.setState({ isDimmed: false });
     discardDraft();
+    showPage(0);
     testHome = await startTestHome();
 });
 
@@ -83,6 +86,20 @@ test('a change of one value renders that tile alone', async () => {
     await act(async () => testHome.controls.setValue('hall-light', 'on', true));
 
     expect(Object.keys(getRenderedTiles())).toEqual(['hall-light']);
+});
+
+test.each([
+    ['a change of page', () => showPage(1)],
+    ['entering Edit mode', () => startDraft(useConfigStore.getState().layouts[0])],
+])('%s does not render the contents of a tile', async (_, changeState) => {
+    const ClockTile = jest.spyOn(tileViews.clock, 'Tile').mockImplementation(function EmptyTile() {
+        useTile();
+    });
+    await renderDashboard({ pages: [[{ kind: 'clock' }], [LIGHTS[0]]] });
+
+    await act(async () => changeState());
+
+    expect(ClockTile).toHaveBeenCalledTimes(1);
 });
 
 test('a tile on the next page is mounted but not visible', async () => {
