@@ -1,11 +1,11 @@
 const UNREACHABLE_RETRY_MS = 10_000;
-const PARTIAL_READ_RETRY_MS = 30_000;
+const POLLING_INTERVAL_MS = 30_000;
 
 /**
  * Holds the confirmed values and the status ('loading', 'ready' or 'unreachable') of one device.
- * While started, it repeats a read that failed in whole or in part.
+ * While started, it repeats a read that failed in whole or in part, and every read while `needsPolling()`.
  */
-export function createDeviceReader({ getCachedValues, readValues, onChange }) {
+export function createDeviceReader({ getCachedValues, needsPolling, readValues, onChange }) {
     let values = getCachedValues();
     let status = 'loading';
     let isStarted = false;
@@ -34,8 +34,8 @@ export function createDeviceReader({ getCachedValues, readValues, onChange }) {
         status = 'ready';
         values = nextValues;
         const isPartial = Object.keys(getCachedValues()).some((name) => !(name in values));
-        if (isPartial) {
-            scheduleRead(PARTIAL_READ_RETRY_MS);
+        if (isPartial || needsPolling()) {
+            scheduleRead(POLLING_INTERVAL_MS);
         }
     }
 

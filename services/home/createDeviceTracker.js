@@ -17,6 +17,7 @@ export function createDeviceTracker({ home, id, onChange }) {
     const writeQueue = createWriteQueue({ sendBatch, onSettled: onChange });
     const reader = createDeviceReader({
         getCachedValues: () => home.getCachedValues(id),
+        needsPolling: () => home.needsPolling(id),
         readValues: () => monitorRequest('read', home.read(id)),
         onChange,
     });
@@ -79,7 +80,7 @@ export function createDeviceTracker({ home, id, onChange }) {
         return failure;
     }
 
-    function handleEvent({ values = {}, isReachable = true }) {
+    function handleEvent({ values = {}, isReachable = true, isStale = false }) {
         for (const [name, value] of Object.entries(values)) {
             const needsVerification = value !== reader.getValues()[name] && echoFilter.isPossibleEcho(name, value);
             if (needsVerification) {
@@ -88,7 +89,7 @@ export function createDeviceTracker({ home, id, onChange }) {
                 reader.confirmValues({ [name]: value });
             }
         }
-        if (hasUnconfirmedWrite && Object.keys(values).length > 0) {
+        if (isStale || (hasUnconfirmedWrite && Object.keys(values).length > 0)) {
             hasUnconfirmedWrite = false;
             reader.scheduleRead(READ_BACK_DELAY_MS);
         }

@@ -20,7 +20,7 @@ function listReadableEntries(device) {
  */
 export function createHomeSystem(native) {
     const emitter = mitt();
-    const notifications = createNotificationRegistry(native);
+    const notifications = createNotificationRegistry(native, handleMissedEvents);
     const listenersByDeviceId = new Map();
     let index = createEmptyHomeIndex();
 
@@ -65,6 +65,12 @@ export function createHomeSystem(native) {
         const event = { values: { [entry.name]: coerceValue(entry.name, value) } };
         for (const deviceId of entry.deviceIds) {
             emitDeviceEvent(deviceId, event);
+        }
+    }
+
+    function handleMissedEvents(characteristicId) {
+        for (const deviceId of index.characteristics.get(characteristicId)?.deviceIds ?? []) {
+            emitDeviceEvent(deviceId, { isStale: true });
         }
     }
 
@@ -122,6 +128,12 @@ export function createHomeSystem(native) {
             return values;
         },
 
+        /** Returns whether the device has a value whose changes raise no event. */
+        needsPolling: (id) =>
+            listReadableEntries(index.devices.get(id)).some(
+                ([, characteristic]) => !index.characteristics.get(characteristic.id).supportsEvents,
+            ),
+
         /** Resolves to the device's values, without those whose read failed. Rejects if no primary value is read. */
         async read(id) {
             const device = getDevice(id);
@@ -151,7 +163,7 @@ export function createHomeSystem(native) {
             await limitRequestTime(native.writeValue(device.characteristics[characteristic].id, Number(preparedValue)));
         },
 
-        /** Calls `listener` with `{values}` or `{isReachable}` until the returned function is called. */
+        /** Calls `listener` with `{values}`, `{isReachable}` or `{isStale}` until the returned function is called. */
         subscribe(id, listener) {
             if (!listenersByDeviceId.has(id)) {
                 listenersByDeviceId.set(id, new Set());

@@ -2,23 +2,29 @@ import { limitRequestTime } from './limitRequestTime';
 
 const RETRY_INTERVAL_MS = 30_000;
 
-/** Keeps HomeKit's notifications enabled for each retained characteristic id, and retries those that fail. */
-export function createNotificationRegistry(native) {
+/**
+ * Keeps HomeKit's notifications enabled for each retained characteristic id, and retries those that fail.
+ * `onEventsMissed(id)` is called at each timed retry and when a retry succeeds, as the value may have changed unseen.
+ */
+export function createNotificationRegistry(native, onEventsMissed) {
     const referenceCounts = new Map();
     const failedIds = new Set();
     let retryTimer = null;
 
     async function updateNotification(id) {
-        failedIds.delete(id);
+        const isRetry = failedIds.delete(id);
         try {
             await limitRequestTime(native.setNotificationEnabled(id, referenceCounts.has(id)));
+            if (isRetry) {
+                onEventsMissed(id);
+            }
         } catch {
             // A notification that stays enabled is harmless: its events have no listener.
             if (!referenceCounts.has(id)) {
                 return;
             }
             failedIds.add(id);
-            retryTimer ??= setTimeout(retryAll, RETRY_INTERVAL_MS);
+            retryTimer ??= setTimeout(handleRetryTimer, RETRY_INTERVAL_MS);
         }
     }
 
@@ -30,6 +36,11 @@ export function createNotificationRegistry(native) {
     function retryAll() {
         cancelRetry();
         [...failedIds].forEach(updateNotification);
+    }
+
+    function handleRetryTimer() {
+        failedIds.forEach((id) => onEventsMissed(id));
+        retryAll();
     }
 
     return {
