@@ -48,7 +48,7 @@ export const PALETTES = {
 /** Colours that are equal in both schemes: the backdrop of overlays, and anything drawn over video. */
 export const FIXED_COLORS = {
     backdrop: 'rgba(0, 0, 0, 0.5)',
-    mediaGround: BLACK,
+    mediaBackground: BLACK,
     mediaScrim: 'rgba(0, 0, 0, 0.62)',
     mediaText: WHITE,
     knob: WHITE,

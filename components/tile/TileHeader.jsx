@@ -4,11 +4,11 @@ import useTile from '../../hooks/useTile';
 import AppText from '../AppText';
 import IconChip from '../IconChip';
 
-export function getTileHeaderHeight(scale) {
+function getTileHeaderHeight(scale) {
     return Math.round(33 * Math.sqrt(scale));
 }
 
-/** The top row of a large tile: the icon chip beside `title` and `subtitle`. It is getTileHeaderHeight high. */
+/** The top row of a large tile: the icon chip beside `title` and `subtitle`. */
 export default function TileHeader({ icon, color, isActive, title, subtitle }) {
     const height = getTileHeaderHeight(useTile().scale);
 

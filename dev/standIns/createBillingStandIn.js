@@ -32,7 +32,7 @@ export function createBillingStandIn({ storage, startsWithPremium, initialFailur
         return { premium, expiresAt, inTrial: premium && inTrial };
     }
 
-    async function respond(getResult) {
+    async function answerRequest(getResult) {
         if (failure === 'fail') {
             throw new Error('The billing stand-in is set to fail');
         }
@@ -64,10 +64,10 @@ export function createBillingStandIn({ storage, startsWithPremium, initialFailur
     };
 
     return {
-        getOffer: () => respond(() => ({ price: '$19.99', hasTrial: !loadSubscription() })),
-        purchase: () => respond(completePurchase),
-        restore: () => respond(getEntitlement),
-        entitlement: () => respond(getEntitlement),
+        getOffer: () => answerRequest(() => ({ price: '$19.99', hasTrial: !loadSubscription() })),
+        purchase: () => answerRequest(completePurchase),
+        restore: () => answerRequest(getEntitlement),
+        entitlement: () => answerRequest(getEntitlement),
         controls,
         debugActions: [
             { label: 'End Premium now', run: controls.lapseSubscription },

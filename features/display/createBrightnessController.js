@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createPersistedStore, saveStore } from '../../stores/createPersistedStore';
 import { reportError } from '../../utils/errorReporting';
 
-export const DIM_BRIGHTNESS = 0.1;
+const DIM_BRIGHTNESS = 0.1;
 const BRIGHTNESS_TOLERANCE = 0.02;
 
 /** The brightness before dimming. It is stored first, so the next launch can restore it after a crash. */

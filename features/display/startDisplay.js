@@ -77,6 +77,10 @@ export function startDisplay({ display, presence }) {
         startCameraWake(presence),
         startSensorWake(),
         // A sheet that was left open would hide the dashboard from everyone who passes.
-        useDisplayStore.subscribe(({ isDimmed }) => isDimmed && closeTileSheet()),
+        useDisplayStore.subscribe(({ isDimmed }) => {
+            if (isDimmed) {
+                closeTileSheet();
+            }
+        }),
     ]);
 }

@@ -3,7 +3,7 @@ import { getSnapshot } from '../../stores/deviceStore';
 import { showToast } from '../../stores/toastStore';
 import { isResponding } from '../../utils/deviceStatus';
 import { getText } from '../../utils/i18n';
-import { getDeviceName } from '../access/hooks/useDeviceName';
+import { getDeviceName } from '../access/utils/getDeviceName';
 import { describePin } from './pinState';
 import { findPinKind } from './pinViews';
 

@@ -9,7 +9,7 @@ import { ShortcutRefusal } from './ShortcutRefusal';
 
 // A shortcut can launch the app, and then arrives before the screens and the home have loaded.
 
-export const LAUNCH_TIMEOUT_MS = 10_000;
+const LAUNCH_TIMEOUT_MS = 10_000;
 
 /** Resolves once `isSatisfied()` holds, checking at each event of `subscribe`. Refuses with `reason` on timeout. */
 async function waitOrRefuse(subscribe, isSatisfied, reason) {

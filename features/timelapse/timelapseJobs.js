@@ -2,7 +2,7 @@ import { createId } from '../../utils/createId';
 import { reportError } from '../../utils/errorReporting';
 import { exportTimelapse } from './exportTimelapse';
 import { recordFrames } from './recordFrames';
-import { addJob, isCameraRecording, removeJob, updateJob, useTimelapseStore } from './timelapseStore';
+import { addJob, isCameraRecording, isJobRunning, removeJob, updateJob, useTimelapseStore } from './timelapseStore';
 import { getJobDirectory } from './utils/timelapseRules';
 
 /** Records and saves a time-lapse. Resolves when the job is saved or has failed. */
@@ -41,6 +41,6 @@ export async function deleteTimelapse({ files }, job) {
 /** Exports the jobs that were in progress when the app was last closed. */
 export function startTimelapseRecovery(services) {
     const { jobs } = useTimelapseStore.getState();
-    const interruptedJobs = jobs.filter(({ state }) => state === 'recording' || state === 'encoding');
+    const interruptedJobs = jobs.filter(isJobRunning);
     interruptedJobs.forEach((job) => exportTimelapse(services, job.id));
 }

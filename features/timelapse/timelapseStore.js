@@ -45,8 +45,12 @@ export function isCameraRecording({ jobs }, cameraId) {
     return jobs.some((job) => job.cameraId === cameraId && job.state === 'recording');
 }
 
+export function isJobRunning({ state }) {
+    return state === 'recording' || state === 'encoding';
+}
+
 export function hasRunningJob({ jobs }) {
-    return jobs.some(({ state }) => state === 'recording' || state === 'encoding');
+    return jobs.some(isJobRunning);
 }
 
 export function useIsRecording(cameraId) {

@@ -17,20 +17,20 @@ export function playCamera({ secrets, ...platform }, camera, callbacks) {
     let isStopped = false;
     let wasLoginAccepted = false;
 
-    function stop() {
+    function stopPlayback() {
         isStopped = true;
         stopStream?.();
     }
 
-    function fail(error) {
+    function failPlayback(error) {
         if (isStopped) {
             return;
         }
-        stop();
+        stopPlayback();
         callbacks.onError(convertToRtspError(error), wasLoginAccepted);
     }
 
-    async function start() {
+    async function startPlayback() {
         const address = parseCameraAddress(camera.url);
         if (address.error) {
             throw new RtspError('notFound', `The camera URL is invalid: ${address.error}`);
@@ -59,9 +59,13 @@ export function playCamera({ secrets, ...platform }, camera, callbacks) {
             password: login.password || address.password,
             certificateFingerprint: camera.certificateFingerprint,
         };
-        stopStream = playStream(platform, target, { ...callbacks, onVideoFrame: handleVideoFrame, onError: fail });
+        stopStream = playStream(platform, target, {
+            ...callbacks,
+            onVideoFrame: handleVideoFrame,
+            onError: failPlayback,
+        });
     }
 
-    start().catch(fail);
-    return stop;
+    startPlayback().catch(failPlayback);
+    return stopPlayback;
 }

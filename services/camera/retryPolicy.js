@@ -2,12 +2,12 @@ import { HOUR_MS } from '../../constants/time';
 
 export const RECONNECT_DELAY_MS = 500;
 export const RETRY_DELAY_MS = 30_000;
-export const LOGIN_RETRY_DELAY_MS = HOUR_MS;
+const LOGIN_RETRY_DELAY_MS = HOUR_MS;
 export const MAX_QUICK_RECONNECTS = 3;
 
 const STABLE_STREAM_MS = 15_000;
 
-export const isLoginFailure = (status) => status === 'loginRefused' || status === 'passwordNeeded';
+const isLoginFailure = (status) => status === 'loginRefused' || status === 'passwordNeeded';
 
 /**
  * Returns a function that decides when one camera is tried again after a failure. Its `playedMs` is the time since the

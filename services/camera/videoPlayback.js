@@ -4,7 +4,7 @@ import { createWatchdog } from '../rtsp/watchdog';
 import { CODEC_NAMES } from './codecNames';
 
 export const MAX_BUFFERED_FRAMES = 300;
-export const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 export const DECODE_TIMEOUT_MS = 8000;
 
 /**

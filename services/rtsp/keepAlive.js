@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 import { getHeaderValue } from './messageHead';
 import { isSuccessful } from './RtspError';
 
-export const MAX_KEEP_ALIVE_INTERVAL_MS = 10_000;
+const MAX_KEEP_ALIVE_INTERVAL_MS = 10_000;
 export const MAX_BACKLOG_MS = 2000;
 
 const MIN_KEEP_ALIVE_INTERVAL_MS = 500;

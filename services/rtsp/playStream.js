@@ -9,7 +9,7 @@ import { createWatchdog } from './watchdog';
 /** Leaves time to remove "Live" within 5 s. */
 export const STALL_TIMEOUT_MS = 4000;
 /** Cameras with a "smart" codec send a keyframe only every 10 to 20 s. */
-export const KEYFRAME_TIMEOUT_MS = 30_000;
+const KEYFRAME_TIMEOUT_MS = 30_000;
 
 /**
  * Plays a stream until it fails or is stopped. It does not reconnect.
@@ -22,12 +22,16 @@ export const KEYFRAME_TIMEOUT_MS = 30_000;
  * @returns {() => void} Stops the stream.
  */
 export function playStream(platform, target, { onDescription, onVideoFrame, onAudioFrame, onError }) {
-    const session = createRtspSession(platform, target, fail);
-    const packetWatchdog = createWatchdog(() => fail(new RtspError('unreachable', 'Timed out waiting for video')));
-    const frameWatchdog = createWatchdog(() => fail(new RtspError('unreachable', 'Timed out waiting for a keyframe')));
+    const session = createRtspSession(platform, target, failPlayback);
+    const packetWatchdog = createWatchdog(() =>
+        failPlayback(new RtspError('unreachable', 'Timed out waiting for video')),
+    );
+    const frameWatchdog = createWatchdog(() =>
+        failPlayback(new RtspError('unreachable', 'Timed out waiting for a keyframe')),
+    );
     let isStopped = false;
 
-    function stop() {
+    function stopPlayback() {
         if (isStopped) {
             return;
         }
@@ -37,11 +41,11 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
         session.close();
     }
 
-    function fail(error) {
+    function failPlayback(error) {
         if (isStopped) {
             return;
         }
-        stop();
+        stopPlayback();
         onError(convertToRtspError(error));
     }
 
@@ -73,7 +77,7 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
         return createRtpReader(track.payloadType, depacketizer);
     }
 
-    async function start() {
+    async function startPlayback() {
         const description = await session.describe();
         if (isStopped) {
             return;
@@ -87,6 +91,6 @@ export function playStream(platform, target, { onDescription, onVideoFrame, onAu
 
     packetWatchdog.restart(CONNECT_TIMEOUT_MS);
     frameWatchdog.restart(KEYFRAME_TIMEOUT_MS);
-    start().catch(fail);
-    return stop;
+    startPlayback().catch(failPlayback);
+    return stopPlayback;
 }

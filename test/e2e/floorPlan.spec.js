@@ -1,6 +1,6 @@
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
 import { PHONE } from '../support/browser';
-import { getButton } from '../support/panel';
+import { getButton, listWrites } from '../support/panel';
 import { dragTouch, getCenter } from '../support/touch';
 
 const PINS = [
@@ -118,16 +118,14 @@ test('a tap between two close pins controls the nearer one', async ({ page }) =>
     const nearer = await getCenter(getButton(page, 'Hall Light, Off'));
     const further = await getCenter(getButton(page, 'Bedside Lamp, Off'));
     await page.touchscreen.tap(nearer.x, nearer.y + (further.y - nearer.y) * 0.35);
-    await expect
-        .poll(() => callStandIn(page, 'home', 'getWrites'))
-        .toEqual([{ deviceId: 'hall-light', characteristic: 'on', value: true }]);
+    await expect.poll(() => listWrites(page)).toEqual([{ deviceId: 'hall-light', characteristic: 'on', value: true }]);
 });
 
 test('the pin of a lock opens its menu and sends nothing', async ({ page }) => {
     await openPlan(page);
     await getButton(page, 'Front Door, Locked').tap();
     await expect(page.getByRole('dialog', { name: 'Front Door' })).toBeVisible();
-    expect(await callStandIn(page, 'home', 'getWrites')).toEqual([]);
+    expect(await listWrites(page)).toEqual([]);
 });
 
 test('a refused tap on a pin names the device', async ({ page }) => {

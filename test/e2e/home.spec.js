@@ -2,6 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { callStandIn, expect, openApp, readStoredConfig, test } from '../support/app';
 import { defineAccessory, defineService, defineWritable } from '../support/hapDumps';
+import { setDeviceValue } from '../support/panel';
 
 const LAMP = 'hall-light';
 
@@ -45,7 +46,7 @@ test('a change that was missed while offline is shown after the network returns'
     const tile = await openLampTile(page);
     await page.waitForLoadState('networkidle');
     await context.setOffline(true);
-    await callStandIn(page, 'home', 'setValue', LAMP, 'on', true, { isSilent: true });
+    await setDeviceValue(page, LAMP, 'on', true, { isSilent: true });
     await context.setOffline(false);
     await expect(tile).toContainText('On');
 });

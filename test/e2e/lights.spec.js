@@ -1,6 +1,7 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
 import { PHONE } from '../support/browser';
 import { listWrittenValues } from '../support/homeControls';
+import { listWrites } from '../support/panel';
 import { dragTouch, getCenter, startTouch } from '../support/touch';
 
 const LAMP_ID = 'living-floor-lamp';
@@ -45,7 +46,7 @@ test('an unreachable lamp says "No response" and ignores a tap and a drag', asyn
     await expect(page.getByText('No response')).toBeVisible();
     await page.touchscreen.tap(center.x, center.y);
     await dragTouch(page, center, { x: center.x, y: center.y + 80 });
-    expect(await callStandIn(page, 'home', 'getWrites')).toEqual([]);
+    expect(await listWrites(page)).toEqual([]);
 });
 
 test('an unreachable lamp recovers by itself', async ({ page }) => {
@@ -72,7 +73,7 @@ for (const tile of [LAMP_TILE, { kind: 'blind', accessoryIds: ['bedroom-shade'] 
         const start = await getCenter(page.getByRole('button', { name: /^(Floor Lamp|Roller Shade)/ }));
         await dragTouch(page, start, { x: start.x - 750, y: start.y + 90 });
         await expect(page.getByRole('button', { name: /^Hall Light/ })).toBeInViewport();
-        expect(await callStandIn(page, 'home', 'getWrites')).toEqual([]);
+        expect(await listWrites(page)).toEqual([]);
     });
 }
 
@@ -104,9 +105,7 @@ test('a group says that a member does not respond, and switches the others', asy
     await openApp(page, { tiles: [{ kind: 'light', accessoryIds: ['living-lights'] }] });
     await callStandIn(page, 'home', 'setUnreachable', 'living-ceiling');
     await page.getByRole('button', { name: 'Living Room Lights, On, 60%, 1 not responding' }).tap();
-    await expect
-        .poll(() => callStandIn(page, 'home', 'getWrites'))
-        .toEqual([{ deviceId: LAMP_ID, characteristic: 'on', value: false }]);
+    await expect.poll(() => listWrites(page)).toEqual([{ deviceId: LAMP_ID, characteristic: 'on', value: false }]);
 });
 
 test('colour is behind the Paywall, and is there after a purchase', async ({ page }) => {
@@ -147,6 +146,6 @@ test.describe('on a phone', () => {
     test('a scroll over the lamp writes nothing', async ({ page }) => {
         const { x, y } = await getCenter(await openLamp(page));
         await dragTouch(page, { x, y: y + 80 }, { x: x + 15, y: y - 80 });
-        expect(await callStandIn(page, 'home', 'getWrites')).toEqual([]);
+        expect(await listWrites(page)).toEqual([]);
     });
 });

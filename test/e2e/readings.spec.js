@@ -1,5 +1,5 @@
-import { callStandIn, expect, openApp, test } from '../support/app';
-import { getButton } from '../support/panel';
+import { expect, openApp, test } from '../support/app';
+import { getButton, setDeviceValue } from '../support/panel';
 
 const SOLAR_TILE = { kind: 'solar', accessoryIds: ['solar-production'] };
 
@@ -52,14 +52,14 @@ test("a thermometer's own unit overrides Settings", async ({ page }) => {
 test('a sensor follows its device', async ({ page }) => {
     await openApp(page, { tiles: [{ kind: 'sensor', accessoryIds: ['hall-motion'] }] });
     await expect(page.getByRole('group', { name: 'Hall Motion, No motion' })).toBeVisible();
-    await callStandIn(page, 'home', 'setValue', 'hall-motion', 'motionDetected', true);
+    await setDeviceValue(page, 'hall-motion', 'motionDetected', true);
     await expect(page.getByRole('group', { name: 'Hall Motion, Motion' })).toBeVisible();
 });
 
 test('the air chart keeps its readings over a relaunch', async ({ page }) => {
     await page.clock.install({ time: new Date('2027-01-08T12:01:00Z') });
     await openApp(page, { tiles: [{ kind: 'air', accessoryIds: ['living-air'] }], settings: { dimAfterSec: 0 } });
-    await callStandIn(page, 'home', 'setValue', 'living-air', 'carbonDioxideLevel', 900);
+    await setDeviceValue(page, 'living-air', 'carbonDioxideLevel', 900);
     await expect(page.getByText('900', { exact: true })).toBeVisible();
     await expect(async () => {
         await page.clock.fastForward('15:00');

@@ -1,5 +1,5 @@
 import { callStandIn, expect, openApp, test } from '../support/app';
-import { getButton } from '../support/panel';
+import { getButton, setDeviceValue } from '../support/panel';
 
 async function openTile(page, kind, accessoryIds, fields) {
     await openApp(page, { tiles: [{ id: 'subject', kind, accessoryIds, ...fields }] });
@@ -8,9 +8,9 @@ async function openTile(page, kind, accessoryIds, fields) {
 
 test('acceptance check 7: a security tile reads "Open" until its open window is closed', async ({ page }) => {
     const tile = await openTile(page, 'security', ['front-door-contact', 'kitchen-window', 'garage-door']);
-    await callStandIn(page, 'home', 'setValue', 'kitchen-window', 'contactState', 1);
+    await setDeviceValue(page, 'kitchen-window', 'contactState', 1);
     await expect(tile.getByText('Open', { exact: true })).toBeVisible();
-    await callStandIn(page, 'home', 'setValue', 'kitchen-window', 'contactState', 0);
+    await setDeviceValue(page, 'kitchen-window', 'contactState', 0);
     await expect(tile.getByText('All closed')).toBeVisible();
 });
 
@@ -22,7 +22,7 @@ test('a security tile whose only member is unreachable reads "?"', async ({ page
 
 test('a tap on a security tile lists the open members first', async ({ page }) => {
     const tile = await openTile(page, 'security', ['garage-door', 'kitchen-window']);
-    await callStandIn(page, 'home', 'setValue', 'kitchen-window', 'contactState', 1);
+    await setDeviceValue(page, 'kitchen-window', 'contactState', 1);
     await tile.tap();
     await expect(page.getByRole('dialog')).toHaveText(/Kitchen Window.*Open.*Garage Door.*Closed/);
 });
@@ -62,6 +62,6 @@ test('one tap runs a scene, which then shows as active', async ({ page }) => {
 test('a scene stops being active when one of its devices changes', async ({ page }) => {
     const tile = await openTile(page, 'scene', ['scene-evening']);
     await expect(tile.getByText('Active')).toBeVisible();
-    await callStandIn(page, 'home', 'setValue', 'porch-light', 'on', false);
+    await setDeviceValue(page, 'porch-light', 'on', false);
     await expect(tile.getByText('Active')).toBeHidden();
 });

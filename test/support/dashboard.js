@@ -2,7 +2,7 @@ import { expect, readStoredConfig } from './app';
 import { getButton } from './panel';
 
 /** Cell pitches in points at the TABLET and PHONE viewports. */
-export const TABLET_PITCH = { x: 144, y: 121 };
+const TABLET_PITCH = { x: 144, y: 121 };
 export const PHONE_PITCH = { x: 185, y: 124 };
 
 export const getTile = (page, id) => page.getByTestId(`tile-${id}`);

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 const MOVE_STEP_COUNT = 12;
 
 /** Returns the centre of `locator` once the element has stopped moving. */
@@ -38,11 +36,5 @@ export async function startTouch(page, ...startPoints) {
 export async function dragTouch(page, startPoint, endPoint) {
     const touch = await startTouch(page, startPoint);
     await touch.moveTo(endPoint);
-    await touch.release();
-}
-
-export async function holdTouch(page, point, durationMs = 900) {
-    const touch = await startTouch(page, point);
-    await sleep(durationMs);
     await touch.release();
 }

@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import { getFraction, hashCell, sampleFractalNoise, sampleNoise } from './noise';
 import { interpolate, scale } from './vectors';
 
-export function toLinearColor(hex) {
+function toLinearColor(hex) {
     const { r, g, b } = colord(hex).toRgb();
     return [r, g, b].map((channel) => (channel / 255) ** 2.2);
 }
@@ -26,7 +26,7 @@ function shadeCourses(u, v, jointU, jointV) {
 export const createSiding = (hex) =>
     createMaterial(hex, { getShade: ([, y]) => (getFraction(y / 0.17) > 0.88 ? 0.5 : 1) });
 
-export const createLeaves = (hexColors) => hexColors.map((hex) => createMaterial(hex, { sway: 0.05 }));
+const createLeaves = (hexColors) => hexColors.map((hex) => createMaterial(hex, { sway: 0.05 }));
 
 const DARK_GRASS = toLinearColor('#4a7030');
 const LIGHT_GRASS = toLinearColor('#8ba548');

@@ -31,7 +31,7 @@ export function createInMemoryMusic({ authorizationStatus, hasSubscription, hasQ
         updatePlayer(patch);
     }
 
-    async function respond(value) {
+    async function answerRequest(value) {
         if (failure === 'offline' || account.authorizationStatus !== 'authorized') {
             throw new Error('The Apple Music request failed');
         }
@@ -52,9 +52,9 @@ export function createInMemoryMusic({ authorizationStatus, hasSubscription, hasQ
             }
             return account.authorizationStatus === 'authorized';
         },
-        hasSubscription: () => respond(account.hasSubscription),
+        hasSubscription: () => answerRequest(account.hasSubscription),
         getPlayback: async () => ({ isPlaying: player.isPlaying, track: player.tracks[player.index] ?? null }),
-        listItems: (section) => respond(ITEMS_BY_SECTION[section]),
+        listItems: (section) => answerRequest(ITEMS_BY_SECTION[section]),
         playItem: async (itemId) => runCommand(`playItem ${itemId}`, createQueue(itemId)),
         play: () => runCommand('play', { isPlaying: true }),
         pause: () => runCommand('pause', { isPlaying: false }),

@@ -1,11 +1,6 @@
 import { useConfigStore } from '../../../stores/configStore';
-import { getText } from '../../../utils/i18n';
+import { getDeviceName } from '../utils/getDeviceName';
 
-/** Returns the name of the device of `snapshot`, or the name in `references` while the device is not found. */
-export function getDeviceName({ id, device }, references) {
-    return (device ?? references[id])?.name ?? getText('access.unknownDevice');
-}
-
-export function useDeviceName(snapshot) {
+export default function useDeviceName(snapshot) {
     return useConfigStore((config) => getDeviceName(snapshot, config.references));
 }

@@ -3,8 +3,9 @@ import Sheet from '../../../components/overlay/Sheet';
 import TapGuard from '../../../components/overlay/TapGuard';
 import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
+import CommandErrorNotice from '../../access/components/CommandErrorNotice';
 import StateBanner from '../../access/components/StateBanner';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import { getAlarmState } from '../utils/alarmState';
 import AlarmModes from './AlarmModes';
 
@@ -22,7 +23,7 @@ export default function AlarmPanel({ deviceId, tile, onClose }) {
                 <StateBanner state={getAlarmState(snapshot)} tile={tile} />
                 {statusFault && <Notice severity="warning" message={getText('alarm.fault')} />}
                 {statusTampered && <Notice severity="warning" message={getText('alarm.tampered')} />}
-                {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+                <CommandErrorNotice snapshot={snapshot} />
                 <AlarmModes snapshot={snapshot} tile={tile} box={MODES_BOX} />
             </Sheet>
         </TapGuard>

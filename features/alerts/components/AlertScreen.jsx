@@ -37,7 +37,7 @@ export default function AlertScreen() {
                     style={[
                         styles.screen,
                         {
-                            backgroundColor: ALERT_THEME.mediaGround,
+                            backgroundColor: ALERT_THEME.mediaBackground,
                             paddingTop: insets.top,
                             paddingBottom: insets.bottom + 28,
                         },

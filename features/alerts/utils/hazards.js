@@ -1,7 +1,7 @@
 import { ALARM_STATES } from '../../access/utils/accessStates';
 
 /** What raises an alert, most urgent first. */
-export const HAZARDS = [
+const HAZARDS = [
     { kind: 'smoke', characteristic: 'smokeDetected', trippedValue: true, icon: 'fire', toneName: 'red' },
     {
         kind: 'carbonMonoxide',

@@ -3,8 +3,8 @@ import TileSections from '../../../components/tile/TileSections';
 import useFormFactor from '../../../hooks/useFormFactor';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { openTileSheet } from '../../../stores/overlayStore';
-import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
 import useSchedule from '../hooks/useSchedule';
 import { getCalendarColors } from '../utils/calendarColors';
@@ -27,7 +27,7 @@ export default function CalendarTile({ tile }) {
     const colors = getCalendarColors(useTheme(), tile.colour);
     const isPhone = useFormFactor() === 'phone';
     const { status, todayTime, events, nextEvent, days: allDays, countdowns } = useSchedule();
-    const title = tile.title || getText('kinds.calendar');
+    const title = useTileTitle(tile);
 
     if (status !== 'ready') {
         return <CalendarStatusTile title={title} status={status} countdowns={countdowns} />;

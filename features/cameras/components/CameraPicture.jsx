@@ -10,7 +10,7 @@ export default function CameraPicture({ source, feed, contentFit, onAspectRatioC
     const { CameraView } = home;
 
     return (
-        <View style={[styles.background, { backgroundColor: useTheme().mediaGround }]}>
+        <View style={[styles.background, { backgroundColor: useTheme().mediaBackground }]}>
             {feed.decoder && <VideoView decoder={feed.decoder} contentFit={contentFit} style={styles.picture} />}
             {source.device && (
                 <CameraView

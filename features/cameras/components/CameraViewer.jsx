@@ -20,7 +20,11 @@ export default function CameraViewer({ source }) {
     const isFocused = useIsFocused();
     const call = useCameraCall(source, useIsLayerShown('sheet') && isFocused);
     const isRecording = useIsRecording(source.camera?.id);
-    const screenStyle = { backgroundColor: theme.mediaGround, paddingTop: insets.top, paddingBottom: insets.bottom };
+    const screenStyle = {
+        backgroundColor: theme.mediaBackground,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+    };
 
     return (
         <View style={[styles.screen, screenStyle]}>

@@ -4,7 +4,7 @@ import { RETRY_DELAY_MS } from '../../../services/camera/retryPolicy';
 import { reportError } from '../../../utils/errorReporting';
 
 export const SNAPSHOT_INTERVAL_MS = 10_000;
-export const RESTART_DELAY_MS = 2000;
+const RESTART_DELAY_MS = 2000;
 
 /**
  * Runs the snapshots or the stream of one home camera. `demand` is 'play', 'snapshot' or 'idle'.

@@ -5,7 +5,7 @@ import { createHomeCameraSession } from './createHomeCameraSession';
 // A feed is `{ getState, subscribe, applyOptions({ demand, audioMode }), retry, close }` for either kind of camera.
 // `audioMode` is 'muted', 'listen' or 'talk'.
 
-export const IDLE_OPTIONS = { demand: 'idle', audioMode: 'muted' };
+const IDLE_OPTIONS = { demand: 'idle', audioMode: 'muted' };
 
 const getSessionLookup = memoize((home) =>
     memoize((cameraId) => ({ session: createHomeCameraSession(home, cameraId), consumers: new Set() })),

@@ -1,4 +1,4 @@
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 export const UNZOOMED = { scale: 1, x: 0, y: 0 };
 
 function clampOffset(offset, pictureLength, viewLength) {

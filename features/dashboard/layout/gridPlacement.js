@@ -53,7 +53,7 @@ export function listFreePositions(rectangle, obstacles, { columnCount, rowCount 
 }
 
 /** Adds each of `tiles` to `fixedTiles` at the free position nearest its own. Returns null if one does not fit. */
-export function placeAtNearestFree(tiles, fixedTiles, grid) {
+function placeAtNearestFree(tiles, fixedTiles, grid) {
     const placedTiles = [...fixedTiles];
     for (const tile of sortBy(tiles, (candidate) => -getArea(candidate))) {
         const positions = listFreePositions(tile, placedTiles, grid);

@@ -29,7 +29,7 @@ export default function NightClock() {
     const timeSize = Math.round(width * TIME_SIZE);
 
     return (
-        <View style={[styles.background, { backgroundColor: theme.mediaGround }]}>
+        <View style={[styles.background, { backgroundColor: theme.mediaBackground }]}>
             <StatusBar hidden />
             <View style={[styles.clock, { transform }]}>
                 <AppText isNumeric allowFontScaling={false} size={timeSize} color={color}>

@@ -9,7 +9,7 @@ export default function WakeHint() {
 
     return (
         <View style={[styles.hint, { backgroundColor: theme.mediaText }]}>
-            <AppText variant="title" color={theme.mediaGround} style={styles.text}>
+            <AppText variant="title" color={theme.mediaBackground} style={styles.text}>
                 {getText('display.holdToWake')}
             </AppText>
         </View>

@@ -36,7 +36,11 @@ export default function DoorbellCall({ ring, onDismiss }) {
     const source = useCameraSource(cameraId);
     const call = useCameraCall(source, useIsLayerShown('doorbell'));
     const timeoutMs = call.isTalking ? TALKING_TIMEOUT_MS : IDLE_TIMEOUT_MS;
-    const screenStyle = { backgroundColor: theme.mediaGround, paddingTop: insets.top, paddingBottom: insets.bottom };
+    const screenStyle = {
+        backgroundColor: theme.mediaBackground,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+    };
 
     useEffect(() => startIdleTimer(timeoutMs, onDismiss), [timeoutMs, onDismiss, ring]);
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Touchable from '../../../components/controls/Touchable';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import usePin from '../hooks/usePin';
 import usePressLocation from '../hooks/usePressLocation';
 import { findTouchedPinIndex } from '../utils/planGeometry';

@@ -6,7 +6,7 @@ import IconButton from '../../../components/controls/IconButton';
 import ListSection from '../../../components/list/ListSection';
 import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import { pickPinDevice } from '../pickers';
 import { nudgePin, relinkPin, removePin } from '../utils/pinLayout';
 import PinMarker from './PinMarker';

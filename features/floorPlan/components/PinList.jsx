@@ -4,7 +4,7 @@ import TileItemGrid from '../../../components/tile/TileItemGrid';
 import useDevices from '../../../hooks/useDevices';
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
-import { getDeviceName } from '../../access/hooks/useDeviceName';
+import { getDeviceName } from '../../access/utils/getDeviceName';
 import { getPinState, listStateSourceIds } from '../pinState';
 
 /** Fills `box` with the name and state of each of `pins`, the active ones first. */

@@ -3,7 +3,7 @@ import ListSection from '../../../components/list/ListSection';
 import { pickDevice } from '../../../components/overlay/pickDevice';
 import useDevice from '../../../hooks/useDevice';
 import { getText } from '../../../utils/i18n';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import { canBeLatch } from '../utils/lockState';
 
 export default function LatchSettings({ tile, onChange }) {

@@ -7,7 +7,7 @@ import useDevice from '../../../hooks/useDevice';
 import useTheme from '../../../hooks/useTheme';
 import { findTileConfig } from '../../../stores/findTileConfig';
 import CommandErrorNotice from '../../access/components/CommandErrorNotice';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import definition from '../definition';
 import useLockState from '../hooks/useLockState';

@@ -4,8 +4,9 @@ import TapGuard from '../../../components/overlay/TapGuard';
 import useDevice from '../../../hooks/useDevice';
 import { findTileConfig } from '../../../stores/findTileConfig';
 import { getText } from '../../../utils/i18n';
+import CommandErrorNotice from '../../access/components/CommandErrorNotice';
 import StateBanner from '../../access/components/StateBanner';
-import { useDeviceName } from '../../access/hooks/useDeviceName';
+import useDeviceName from '../../access/hooks/useDeviceName';
 import definition from '../definition';
 import useLockState from '../hooks/useLockState';
 import LockActions from './LockActions';
@@ -26,7 +27,7 @@ export default function LockMenu({ deviceId, tile, onClose }) {
                     <Notice severity="warning" message={getText(`locks.advice.${state.name}`)} />
                 )}
                 {snapshot.values.lowBattery && <Notice severity="warning" message={getText('status.lowBattery')} />}
-                {snapshot.error && <Notice severity="error" message={getText(`status.${snapshot.error}`)} />}
+                <CommandErrorNotice snapshot={snapshot} />
                 <LockActions snapshot={snapshot} latchId={latchAccessoryId} />
             </Sheet>
         </TapGuard>

@@ -4,6 +4,7 @@ import TileFrame from '../../../components/tile/TileFrame';
 import TileSections from '../../../components/tile/TileSections';
 import useTheme from '../../../hooks/useTheme';
 import useTile from '../../../hooks/useTile';
+import useTileTitle from '../../../hooks/useTileTitle';
 import { openTileSheet } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
 import { createLazyComponent } from '../../../utils/lazyComponent';
@@ -29,7 +30,7 @@ export default function MusicTile({ tile }) {
     const { contentWidth, contentHeight } = useTile();
     const player = usePlayer();
     const { status, track } = player;
-    const title = tile.title || getText('kinds.music');
+    const title = useTileTitle(tile);
 
     if (status !== 'ready') {
         return <MusicStatusTile title={title} status={status} />;

@@ -53,7 +53,7 @@ function matchesValue({ device, values }, name, targetValue) {
 }
 
 /** Whether the device of `snapshot` is at `targetValues`. Returns null if none of them can be read back. */
-export function matchesTarget(snapshot, targetValues) {
+function matchesTarget(snapshot, targetValues) {
     if (!snapshot.device || !isResponding(snapshot)) {
         return false;
     }

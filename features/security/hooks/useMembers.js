@@ -1,6 +1,6 @@
 import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
-import { getDeviceName } from '../../access/hooks/useDeviceName';
+import { getDeviceName } from '../../access/utils/getDeviceName';
 import { getStateAppearance } from '../../access/utils/stateAppearance';
 import { listMembers } from '../utils/securityState';
 

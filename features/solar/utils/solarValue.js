@@ -16,7 +16,7 @@ export const SOLAR_ROLES = {
 const MAX_ZERO_LUX = 0.00011;
 
 /** Converts a sensor's `lux` to the `unit` of a solar tile. */
-export function convertLux(lux, { unit, scale }) {
+function convertLux(lux, { unit, scale }) {
     const value = lux <= MAX_ZERO_LUX ? 0 : lux * scale;
     if (unit === '%') {
         return clamp(value, 0, 100);

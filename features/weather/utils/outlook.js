@@ -8,7 +8,7 @@ import sumBy from 'lodash/sumBy';
 import { HOUR_MS } from '../../../constants/time';
 import { getCondition, isNightSymbol, isWetCondition } from './conditions';
 
-export const FORECAST_DAY_COUNT = 6;
+const FORECAST_DAY_COUNT = 6;
 const UPCOMING_HOUR_COUNT = 24;
 const DAYTIME_START_HOUR = 7;
 const DAYTIME_END_HOUR = 20;

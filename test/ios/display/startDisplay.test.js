@@ -10,13 +10,13 @@ import { createEmptyConfig } from '../../../stores/configSchema';
 import { updateSettings } from '../../../stores/configStore';
 import { dimPanel, holdPanelAwake, recordTouch, useDisplayStore, wakePanel } from '../../../stores/displayStore';
 import { openOverlay, openTileSheet, useOverlayStore } from '../../../stores/overlayStore';
+import { advanceTime } from '../../support/advanceTime';
 import { createMemoryBacklight } from '../../support/createMemoryBacklight';
 
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 390, height: 844 };
 const DIM_TIMEOUT_MS = 120_000;
 
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const isDimmed = () => useDisplayStore.getState().isDimmed;
 
 let backlight;

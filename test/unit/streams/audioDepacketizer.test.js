@@ -13,7 +13,7 @@ const buildAacPayload = (sizes, data) => [
 ];
 
 /** Sends each array of payloads with a marker on the last. */
-function depacketize(track, ...payloadGroups) {
+function depacketizeAudio(track, ...payloadGroups) {
     const frames = [];
     const { readPayload } = createAudioDepacketizer(track, (frame) => frames.push([...frame]));
     for (const payloads of payloadGroups) {
@@ -25,24 +25,24 @@ function depacketize(track, ...payloadGroups) {
 }
 
 test('G.711 samples pass unchanged', () => {
-    expect(depacketize({ codec: 'pcma' }, [[1, 2, 3]])).toEqual([[1, 2, 3]]);
+    expect(depacketizeAudio({ codec: 'pcma' }, [[1, 2, 3]])).toEqual([[1, 2, 3]]);
 });
 
 test('an AAC packet is split into its frames', () => {
-    expect(depacketize(AAC_TRACK, [buildAacPayload([2, 1], [1, 2, 3])])).toEqual([[1, 2], [3]]);
+    expect(depacketizeAudio(AAC_TRACK, [buildAacPayload([2, 1], [1, 2, 3])])).toEqual([[1, 2], [3]]);
 });
 
 test('a fragmented AAC frame is joined', () => {
-    expect(depacketize(AAC_TRACK, [buildAacPayload([3], [1, 2]), buildAacPayload([3], [3])])).toEqual([[1, 2, 3]]);
+    expect(depacketizeAudio(AAC_TRACK, [buildAacPayload([3], [1, 2]), buildAacPayload([3], [3])])).toEqual([[1, 2, 3]]);
 });
 
 test('an ADTS header is removed', () => {
-    expect(depacketize(AAC_TRACK, [buildAacPayload([9], [0xff, 0xf1, 0, 0, 0, 0, 0, 1, 2])])).toEqual([[1, 2]]);
+    expect(depacketizeAudio(AAC_TRACK, [buildAacPayload([9], [0xff, 0xf1, 0, 0, 0, 0, 0, 1, 2])])).toEqual([[1, 2]]);
 });
 
 test('a fragmented LATM frame with a two-byte length is joined', () => {
     const frame = Array(300).fill(7);
-    expect(depacketize(LATM_TRACK, [[255, 45, ...frame.slice(0, 100)], frame.slice(100)])).toEqual([frame]);
+    expect(depacketizeAudio(LATM_TRACK, [[255, 45, ...frame.slice(0, 100)], frame.slice(100)])).toEqual([frame]);
 });
 
 test.each([
@@ -51,7 +51,7 @@ test.each([
 ])('%s recovers from random payloads', (_name, track, validPayload) => {
     fc.assert(
         fc.property(fc.array(fc.uint8Array({ minLength: 1 })), (payloads) => {
-            expect(depacketize(track, payloads, [validPayload], [validPayload]).at(-1)).toEqual([1, 2]);
+            expect(depacketizeAudio(track, payloads, [validPayload], [validPayload]).at(-1)).toEqual([1, 2]);
         }),
     );
 });

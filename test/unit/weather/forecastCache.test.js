@@ -19,7 +19,7 @@ const weather = createWeather({
     appVersion: '1.2.3',
 });
 
-const refresh = (coordinates = COORDINATES) => refreshForecast(weather, coordinates);
+const refreshCache = (coordinates = COORDINATES) => refreshForecast(weather, coordinates);
 const setElapsedTime = (elapsedMs) => jest.setSystemTime(Date.parse(START) + elapsedMs);
 const respondWith = (body, options) => fetchMock.mockImplementation(async () => new Response(body, options));
 
@@ -34,7 +34,7 @@ async function listRequestMinutes(minuteCount) {
     const minutes = [];
     for (let minute = 0; minute <= minuteCount; minute += 1) {
         setElapsedTime(minute * MINUTE_MS);
-        await refresh();
+        await refreshCache();
         if (fetchMock.mock.calls.length > minutes.length) {
             minutes.push(minute);
         }
@@ -51,7 +51,7 @@ beforeEach(() => {
 });
 
 test('a request has rounded coordinates, the name of the app and no identifier', async () => {
-    await refresh();
+    await refreshCache();
     expect(fetchMock).toHaveBeenCalledWith('http://localhost/api/locationforecast/2.0/complete?lat=52.52&lon=-13.40', {
         headers: { 'User-Agent': 'Sconce/1.2.3 example.org' },
         credentials: 'omit',
@@ -60,12 +60,12 @@ test('a request has rounded coordinates, the name of the app and no identifier',
 });
 
 test('the cached forecast can be stored', async () => {
-    await refresh();
+    await refreshCache();
     expect(await saveStore(useForecastCache)).toBe(true);
 });
 
 test('simultaneous refreshes send one request', async () => {
-    await Promise.all([refresh(), refresh()]);
+    await Promise.all([refreshCache(), refreshCache()]);
     expect(fetchMock).toHaveBeenCalledTimes(1);
 });
 
@@ -83,10 +83,10 @@ test('waits half an hour when Expires is missing', async () => {
 });
 
 test('a conditional request that gets 304 keeps the forecast and renews its fetch time', async () => {
-    const { forecast } = await refresh();
+    const { forecast } = await refreshCache();
     setElapsedTime(HOUR_MS);
     respondWith(null, { status: 304 });
-    expect(await refresh()).toEqual({ forecast: { ...forecast, fetchedAt: Date.now() }, isOutdated: false });
+    expect(await refreshCache()).toEqual({ forecast: { ...forecast, fetchedAt: Date.now() }, isOutdated: false });
     expect(fetchMock.mock.lastCall[1].headers['If-Modified-Since']).toBe(LAST_MODIFIED);
 });
 
@@ -98,17 +98,17 @@ test.each([
     ['an empty time series', () => respondWithForecast({ temperatures: [] })],
     ['a network error', () => fetchMock.mockRejectedValue(new TypeError('Network request failed'))],
 ])('%s leaves the cached forecast as it was', async (_, arrangeFailure) => {
-    const { forecast } = await refresh();
+    const { forecast } = await refreshCache();
     setElapsedTime(HOUR_MS);
     arrangeFailure();
-    expect(await refresh()).toEqual({ forecast, isOutdated: true });
+    expect(await refreshCache()).toEqual({ forecast, isOutdated: true });
 });
 
 test('a request that hangs is aborted after 20 seconds', async () => {
     fetchMock.mockImplementation(
         (_, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
-    const result = refresh();
+    const result = refreshCache();
     await jest.advanceTimersByTimeAsync(20_000);
     expect(await result).toEqual({ forecast: null, isOutdated: true });
 });
@@ -126,36 +126,36 @@ test('waits for Retry-After', async () => {
 
 test('neither a retry nor a new place ends the delay after 429', async () => {
     respondWith('', { status: 429 });
-    await refresh();
+    await refreshCache();
     clearFailureDelay();
-    await refresh(OTHER_COORDINATES);
+    await refreshCache(OTHER_COORDINATES);
     expect(fetchMock).toHaveBeenCalledTimes(1);
 });
 
 test('a retry ends the delay after a network error', async () => {
     fetchMock.mockRejectedValueOnce(new TypeError('Network request failed'));
-    await refresh();
+    await refreshCache();
     clearFailureDelay();
-    expect((await refresh()).isOutdated).toBe(false);
+    expect((await refreshCache()).isOutdated).toBe(false);
 });
 
 test('the forecast of another place is not shown', async () => {
-    await refresh();
+    await refreshCache();
     respondWith('', { status: 500 });
-    expect((await refresh(OTHER_COORDINATES)).forecast).toBeNull();
+    expect((await refreshCache(OTHER_COORDINATES)).forecast).toBeNull();
 });
 
 test('a clock that is set back does not stop refreshes', async () => {
-    await refresh();
+    await refreshCache();
     setElapsedTime(-100 * HOUR_MS);
-    await refresh();
+    await refreshCache();
     expect(fetchMock).toHaveBeenCalledTimes(2);
 });
 
 test('the high of today does not shrink by evening', async () => {
-    await refresh();
+    await refreshCache();
     setElapsedTime(8 * HOUR_MS);
     respondWithForecast({ startTime: '2027-06-01T20:00:00Z', temperatures: [15, 14] });
-    const { forecast } = await refresh();
+    const { forecast } = await refreshCache();
     expect(createOutlook(forecast, Date.now()).days[0]).toMatchObject({ high: 25, low: 14 });
 });
