@@ -2,7 +2,7 @@ import { setLanguage } from '../../utils/i18n';
 import { openApp, test } from '../support/app';
 import { isPhone } from './catalogue/steps';
 
-const START_TIME = '2027-05-12T15:20:00+02:00';
+const START_TIME = '2027-05-13T15:20:00+02:00';
 const TIMEOUT_PER_SCREEN_MS = 30_000;
 
 /** Switches getText in this process to the language of the browser, so that steps find controls by translation key. */

@@ -37,7 +37,10 @@ export const dashboardFlows = {
                 createDeviceTile('sensor', 'kitchen-smoke', [5, 0, 1, 1]),
             ],
         }),
-        screens: { tiles: waitForHome },
+        screens: {
+            // The spinner gives way to "No response" after a timeout, which a slow machine can reach first.
+            tiles: (page) => page.locator('[role="progressbar"]').or(page.getByText(getText('status.noResponse'))).first().waitFor(),
+        },
     },
     faults: {
         getOptions: () => ({
@@ -109,14 +112,13 @@ export const dashboardFlows = {
                 await tapButton(page, 'status.relink');
                 await page.getByLabel(getText('access.search')).waitFor();
             },
-            async locked(page) {
-                await callStandIn(page, 'billing', 'lapseSubscription');
-                await page.reload();
-                await waitForText(page, 'floorPlan.seePremium');
-            },
             async missing(page) {
                 await page.goto('/floor-plan/removed');
                 await waitForText(page, 'floorPlan.missing');
+            },
+            async locked(page) {
+                await callStandIn(page, 'billing', 'lapseSubscription');
+                await waitForText(page, 'floorPlan.seePremium');
             },
         },
     },
