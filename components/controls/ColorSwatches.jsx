@@ -1,14 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-
 import { SWATCHES } from '../../constants/colors';
 import { getText } from '../../utils/i18n';
+import ChoiceGrid from './ChoiceGrid';
 import ColorSwatch from './ColorSwatch';
 import IconButton from './IconButton';
 
 /** Chooses one of the app's colours. With `hasAutomatic` the first choice is null. */
 export default function ColorSwatches({ label, value, hasAutomatic, onChange }) {
     return (
-        <View role="radiogroup" aria-label={label} style={styles.swatches}>
+        <ChoiceGrid label={label}>
             {hasAutomatic && (
                 <IconButton
                     role="radio"
@@ -27,10 +26,6 @@ export default function ColorSwatches({ label, value, hasAutomatic, onChange }) 
                     onPress={() => onChange(color)}
                 />
             ))}
-        </View>
+        </ChoiceGrid>
     );
 }
-
-const styles = StyleSheet.create({
-    swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

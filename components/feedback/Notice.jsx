@@ -15,18 +15,26 @@ const APPEARANCES = {
 };
 
 /** An inline message. `severity` is 'info', 'success', 'warning' or 'error'. */
-export default function Notice({ severity = 'info', message, actionLabel, onAction }) {
+export default function Notice({ severity = 'info', title, message, actionLabel, onAction }) {
     const theme = useTheme();
     const { icon, toneName } = APPEARANCES[severity];
     const color = theme.tones[toneName];
+    const role = severity === 'info' ? undefined : 'alert';
 
     return (
         <View style={[styles.notice, { backgroundColor: applyAlpha(color, 0.15) }]}>
             <View style={styles.body}>
                 <Icon name={icon} size={22} color={theme.getReadableColor(color)} />
-                <AppText role={severity === 'info' ? undefined : 'alert'} size={15} style={styles.message}>
-                    {message}
-                </AppText>
+                <View style={styles.text}>
+                    {title ? (
+                        <AppText role={role} weight="bold">
+                            {title}
+                        </AppText>
+                    ) : null}
+                    <AppText role={title ? undefined : role} size={15}>
+                        {message}
+                    </AppText>
+                </View>
             </View>
             {onAction && <Button isCompact label={actionLabel} onPress={onAction} />}
         </View>
@@ -44,5 +52,5 @@ const styles = StyleSheet.create({
         gap: 10,
     },
     body: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', alignItems: 'center', gap: 10 },
-    message: { flex: 1 },
+    text: { flex: 1, gap: 2 },
 });

@@ -19,6 +19,7 @@ const TOP_MARGIN = 24;
  * - `isFullHeight`: set it when the sheet has a text field, so the field can scroll above the keyboard.
  * - `hasOwnList`: the children are their own scrollable, such as a BottomSheetFlatList. Implies full height.
  * - `hasUnsavedChanges`: dismissing asks first.
+ * - `scrollViewRef`: receives the scroll view around the children.
  */
 export default function Sheet({
     title,
@@ -28,6 +29,7 @@ export default function Sheet({
     isFullHeight = false,
     hasOwnList = false,
     hasUnsavedChanges = false,
+    scrollViewRef,
     onClose,
     children,
 }) {
@@ -69,6 +71,7 @@ export default function Sheet({
                             children
                         ) : (
                             <BottomSheetScrollView
+                                ref={scrollViewRef}
                                 automaticallyAdjustKeyboardInsets
                                 keyboardShouldPersistTaps="handled"
                             >

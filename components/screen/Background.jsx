@@ -17,7 +17,13 @@ export default function Background() {
         <LinearGradient aria-hidden colors={BACKGROUND_PRESETS[preset][theme.scheme]} style={StyleSheet.absoluteFill}>
             {photoUri ? (
                 <>
-                    <Image source={{ uri: photoUri }} contentFit="cover" style={StyleSheet.absoluteFill} />
+                    <Image
+                        aria-hidden
+                        alt=""
+                        source={{ uri: photoUri }}
+                        contentFit="cover"
+                        style={StyleSheet.absoluteFill}
+                    />
                     <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.photoScrim }]} />
                 </>
             ) : null}

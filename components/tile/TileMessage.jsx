@@ -15,11 +15,18 @@ export default function TileMessage({ icon, title, message, actionLabel, isError
     const messageLineCount = estimateLineCount(message, contentWidth, messageSize);
     const lineCount = messageLineCount + [title, actionLabel].filter(Boolean).length;
     const iconSize = Math.round(24 * scale);
-    const fitsIcon = iconSize + lineCount * messageSize * 1.4 <= contentHeight;
+    const spareHeight = contentHeight - iconSize - lineCount * messageSize * 1.4;
 
     return (
         <View style={[styles.container, { gap: scale }]}>
-            {fitsIcon && <Icon name={icon} size={iconSize} color={isError ? theme.errorText : theme.textSecondary} />}
+            {spareHeight >= 0 && (
+                <Icon
+                    name={icon}
+                    size={iconSize}
+                    color={isError ? theme.errorText : theme.textSecondary}
+                    style={{ marginBottom: Math.min(spareHeight / 4, 6 * scale) }}
+                />
+            )}
             <AppText size={messageSize} weight="bold" numberOfLines={3} style={styles.text}>
                 {message}
             </AppText>

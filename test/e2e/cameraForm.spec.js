@@ -1,5 +1,5 @@
 import { callStandIn, expect, readStoredConfig, test } from '../support/app';
-import { expectMovingVideo, getStandInCameras, openNewCameraForm } from '../support/cameras';
+import { expectMovingVideo, getStandInCameras, openAppWithCamera, openNewCameraForm } from '../support/cameras';
 
 const CLOSED_PORT_URL = 'rtsp://127.0.0.1:9/stream';
 const getPorchUrl = (password) => getStandInCameras().porch.url.replace('//', `//admin:${password}@`);
@@ -13,6 +13,21 @@ test('acceptance check 6: testing a wrong host shows "Camera unreachable" within
     const form = await openNewCameraForm(page);
     await testUrl(form, CLOSED_PORT_URL);
     await expect(form.getByText('Camera unreachable')).toBeVisible({ timeout: 10_000 });
+});
+
+test('on a small phone the result of Test scrolls into view', async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    const form = await openNewCameraForm(page);
+
+    await testUrl(form, CLOSED_PORT_URL);
+
+    await expect(form.getByText(/^Check that the camera is on/)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Settings lists a camera with its host', async ({ page }) => {
+    await openAppWithCamera(page, getStandInCameras().drive, { path: '/settings/cameras' });
+
+    await expect(page.getByRole('button', { name: 'Drive, 127.0.0.1', exact: true })).toBeVisible();
 });
 
 test('Test previews a camera behind a login', async ({ page }) => {

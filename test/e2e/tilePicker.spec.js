@@ -43,6 +43,15 @@ test('a placed device is hidden even when its stored id is from another device',
     await expect(picker.getByText('Pendant')).toBeHidden();
 });
 
+test('an iPad mini shows every category without scrolling', async ({ page }) => {
+    await page.setViewportSize({ width: 1133, height: 700 });
+    await openApp(page);
+
+    const picker = await openPicker(page, 'Camera');
+
+    await expect(picker.getByLabel('Categories').getByRole('tab').last()).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a room tab narrows the list', async ({ page }) => {
     await openApp(page);
     const picker = await openPicker(page, 'Light');

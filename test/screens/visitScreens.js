@@ -12,14 +12,18 @@ async function applyBrowserLanguage(page) {
     setLanguage(language, require(`../../locales/${language}.json`), (count) => pluralRules.select(count));
 }
 
-/** Waits until no control has moved, appeared or disappeared between two polls. */
+/** Waits until the top sheet is on screen and no control has moved, appeared or disappeared between two polls. */
 async function waitForStableLayout(page) {
     const state = await page.evaluateHandle(() => ({ layout: null }));
     await page.waitForFunction(
         (previous) => {
             const elements = [...document.querySelectorAll('[role]:not([role="progressbar"])')];
             const layout = JSON.stringify(elements.map((element) => element.getBoundingClientRect()));
-            const isStable = layout === previous.layout;
+            const sheetTitle = [...document.querySelectorAll('[role="dialog"]')]
+                .at(-1)
+                ?.querySelector('[role="heading"]');
+            const isSheetOffScreen = sheetTitle?.getBoundingClientRect().bottom > innerHeight;
+            const isStable = layout === previous.layout && !isSheetOffScreen;
             previous.layout = layout;
             return isStable;
         },

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     prominent: { alignSelf: 'stretch', alignItems: 'center', marginBottom: 16, gap: 6 },
     icon: { marginBottom: 18 },
     text: { textAlign: 'center' },
-    advice: { maxWidth: MAX_CONTENT_WIDTH, marginTop: 18, marginBottom: 10 },
+    advice: { maxWidth: MAX_CONTENT_WIDTH, marginVertical: 18 },
     card: {
         width: '100%',
         maxWidth: MAX_CONTENT_WIDTH,

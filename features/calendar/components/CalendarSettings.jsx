@@ -1,5 +1,6 @@
 import ListRow from '../../../components/list/ListRow';
 import ListSection from '../../../components/list/ListSection';
+import useTheme from '../../../hooks/useTheme';
 import { useConfigStore } from '../../../stores/configStore';
 import { openOverlay } from '../../../stores/overlayStore';
 import { getText } from '../../../utils/i18n';
@@ -13,6 +14,7 @@ import CountdownListRow from './CountdownListRow';
 const CountdownSheet = createLazyComponent(() => import('./CountdownSheet'));
 
 export default function CalendarSettings() {
+    const theme = useTheme();
     const { status, selectedCalendar } = useCalendars();
     const countdowns = useConfigStore((config) => config.countdowns);
     const todayTime = useToday();
@@ -37,6 +39,7 @@ export default function CalendarSettings() {
                 ))}
                 <ListRow
                     icon="plus"
+                    iconColor={theme.accent}
                     title={getText('calendar.countdowns.add')}
                     onPress={() => openOverlay(CountdownSheet)}
                 />

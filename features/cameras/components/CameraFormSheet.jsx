@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/controls/Button';
@@ -17,11 +18,15 @@ import LoginFields from './LoginFields';
 /** Adds an RTSP camera, or edits `camera`. Closes with the saved record. */
 export default function CameraFormSheet({ camera, canDelete, onClose }) {
     const form = useCameraForm(camera, onClose);
+    const scrollViewRef = useRef(null);
     const { fields, error } = form;
     const getErrorText = (field) =>
         error?.field === field
             ? getText(`cameraForm.errors.${error.code}`, { limit: formatNumber(MAX_ADDRESS_LENGTH) })
             : undefined;
+
+    // The scroll view has its new content size one frame after the layout event.
+    const revealTestResult = () => requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
 
     async function discoverCamera() {
         const found = await openOverlay(DiscoverySheet);
@@ -46,6 +51,7 @@ export default function CameraFormSheet({ camera, canDelete, onClose }) {
             action={<Button variant="primary" isCompact label={getText('common.save')} onPress={form.submitForm} />}
             isFullHeight
             hasUnsavedChanges={form.hasChanges}
+            scrollViewRef={scrollViewRef}
             onClose={onClose}
         >
             <TextField
@@ -88,7 +94,11 @@ export default function CameraFormSheet({ camera, canDelete, onClose }) {
                     style={styles.action}
                 />
             </View>
-            {form.testFeed && <CameraTestResult feed={form.testFeed} onReviewCertificate={form.reviewCertificate} />}
+            {form.testFeed && (
+                <View onLayout={revealTestResult}>
+                    <CameraTestResult feed={form.testFeed} onReviewCertificate={form.reviewCertificate} />
+                </View>
+            )}
             {canDelete && <Button variant="destructive" label={getText('cameraForm.delete')} onPress={deleteCamera} />}
         </Sheet>
     );

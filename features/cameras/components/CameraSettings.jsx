@@ -1,7 +1,7 @@
 import ListRow from '../../../components/list/ListRow';
 import ListSection from '../../../components/list/ListSection';
 import useTheme from '../../../hooks/useTheme';
-import { getAddressEndpoint } from '../../../services/camera/cameraAddress';
+import { parseRtspUrl } from '../../../services/rtsp/rtspUrl';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import DoorbellSettings from '../../doorbell/components/DoorbellSettings';
@@ -29,7 +29,7 @@ export default function CameraSettings() {
                         key={camera.id}
                         icon="cctv"
                         title={camera.name}
-                        subtitle={getAddressEndpoint(camera.url)}
+                        subtitle={parseRtspUrl(camera.url)?.host}
                         onPress={() => openCameraForm({ camera, canDelete: true })}
                     />
                 ))}

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/controls/Button';
-import EmptyState from '../../../components/feedback/EmptyState';
-import ListSection from '../../../components/list/ListSection';
+import Notice from '../../../components/feedback/Notice';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import { CODEC_NAMES } from '../../../services/camera/codecNames';
 import { useServices } from '../../../services/ServicesContext';
@@ -23,18 +21,12 @@ export default function CameraTestResult({ feed, onReviewCertificate }) {
     const problem = describeFeedProblem(feed);
 
     if (problem) {
-        return (
-            <ListSection>
-                <EmptyState icon={problem.icon} title={problem.title} titleRole="alert" message={problem.advice}>
-                    {problem.actions.includes('trust') && (
-                        <Button label={getText('camera.reviewCertificate')} onPress={onReviewCertificate} />
-                    )}
-                    {problem.actions.includes('settings') && (
-                        <Button label={getText('common.openSettings')} onPress={systemSettings.openAppSettings} />
-                    )}
-                </EmptyState>
-            </ListSection>
-        );
+        const propsByAction = {
+            trust: { actionLabel: getText('camera.reviewCertificate'), onAction: onReviewCertificate },
+            settings: { actionLabel: getText('common.openSettings'), onAction: systemSettings.openAppSettings },
+        };
+        const actionProps = problem.actions.map((action) => propsByAction[action]).find(Boolean);
+        return <Notice severity="error" title={problem.title} message={problem.advice} {...actionProps} />;
     }
     return (
         <View style={styles.preview}>

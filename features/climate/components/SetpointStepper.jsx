@@ -47,7 +47,7 @@ export default function SetpointStepper({ snapshot, name, unit, tint, width, hei
                 },
             ]}
         >
-            <View accessible style={[styles.readout, { left: iconAreaWidth, width: textWidth }]}>
+            <View accessible style={[styles.readout, { left: iconAreaWidth / 2, width: width - iconAreaWidth }]}>
                 <AppText
                     size={fitFontSize(label, textWidth, Math.max(11, height * 0.2))}
                     isSecondary

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconChip from '../../../components/IconChip';
@@ -9,7 +9,9 @@ import { getText } from '../../../utils/i18n';
 
 export default function RingWithoutCamera() {
     const { amber } = useTheme().tones;
-    const size = useFormFactor() === 'tablet' ? 170 : 96;
+    const isTablet = useFormFactor() === 'tablet';
+    const { height } = useWindowDimensions();
+    const size = Math.round(height * (isTablet ? 0.2 : 0.09));
     const haloStyle = { padding: size / 4, borderRadius: size, backgroundColor: applyAlpha(amber, 0.1) };
 
     return (
@@ -19,7 +21,7 @@ export default function RingWithoutCamera() {
                     <IconChip icon="bell-ring" size={size} color={amber} isActive />
                 </View>
             </View>
-            <AppText variant="display" size={size / 4} style={styles.text}>
+            <AppText variant="display" size={isTablet ? 42 : 22} style={styles.text}>
                 {getText('doorbell.visitor')}
             </AppText>
         </View>
@@ -27,6 +29,6 @@ export default function RingWithoutCamera() {
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, gap: 20 },
+    container: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 16, gap: 16 },
     text: { textAlign: 'center' },
 });

@@ -7,11 +7,16 @@ import { getText } from '../../../utils/i18n';
 import StepArtwork from './StepArtwork';
 import StepProgress from './StepProgress';
 
+const MIN_ARTWORK_SIZE = 150;
+/** The height that the text, a notice and the buttons need below the artwork. */
+const PHONE_CONTENT_HEIGHT = 490;
+
 /** The artwork and text of `step`, followed by `children` and the buttons in `actions`. */
 export default function StepLayout({ step, actions, children }) {
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const isTablet = useFormFactor() === 'tablet';
+    const phoneArtworkHeight = Math.max(MIN_ARTWORK_SIZE, height - insets.top - insets.bottom - PHONE_CONTENT_HEIGHT);
     const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
 
     const explanation = (
@@ -43,7 +48,7 @@ export default function StepLayout({ step, actions, children }) {
     return (
         <View style={[styles.phoneScreen, safeArea]}>
             <ScrollView contentContainerStyle={styles.phoneContent}>
-                <StepArtwork step={step} size={Math.min(width - 48, height * 0.38)} />
+                <StepArtwork step={step} size={Math.min(width - 48, phoneArtworkHeight)} />
                 {explanation}
             </ScrollView>
             <View style={[styles.actions, styles.phoneActions]}>{actions}</View>

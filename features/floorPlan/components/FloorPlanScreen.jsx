@@ -23,7 +23,7 @@ export default function FloorPlanScreen({ id }) {
 
     if (!isPremium) {
         return (
-            <Screen title={getText('kinds.floorPlan')}>
+            <Screen title={getText('kinds.floorPlan')} hasOwnLayout>
                 <EmptyState
                     icon={definition.icon}
                     title={getText('status.premiumRequired')}
@@ -40,7 +40,7 @@ export default function FloorPlanScreen({ id }) {
     }
     if (!floorPlan) {
         return (
-            <Screen title={getText('kinds.floorPlan')}>
+            <Screen title={getText('kinds.floorPlan')} hasOwnLayout>
                 <EmptyState
                     icon={definition.icon}
                     title={getText('floorPlan.missing')}

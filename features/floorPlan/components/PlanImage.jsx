@@ -20,7 +20,9 @@ export default function PlanImage({ floorPlan, size }) {
 
     return (
         <View style={[styles.container, size]}>
-            {uri ? <Image alt="" source={{ uri }} contentFit="fill" style={StyleSheet.absoluteFill} /> : null}
+            {uri ? (
+                <Image aria-hidden alt="" source={{ uri }} contentFit="fill" style={StyleSheet.absoluteFill} />
+            ) : null}
             {uri === null && (
                 <View style={[styles.placeholder, { backgroundColor: theme.fill }]}>
                     <AppText size={12} isSecondary numberOfLines={2}>

@@ -42,7 +42,11 @@ export default function ChartTileContent({
                     >
                         {value}
                     </AppText>
-                    <AppText size={isStacked ? 13 : Math.round(rowHeight * 0.23)} isSecondary numberOfLines={1}>
+                    <AppText
+                        size={fitFontSize(title, textWidth, isStacked ? 13 : Math.round(rowHeight * 0.23))}
+                        isSecondary
+                        numberOfLines={1}
+                    >
                         {title}
                     </AppText>
                 </View>

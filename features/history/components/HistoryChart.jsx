@@ -77,12 +77,12 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
                     strokeLinecap="round"
                     strokeLinejoin="round"
                 />
-                {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={inset} fill={color} />}
+                {lastPoint && !isEmpty && <Circle cx={lastPoint.x} cy={lastPoint.y} r={inset} fill={color} />}
             </Svg>
             {hasAxes && <TimeAxis series={series} width={width} height={axisHeight} fontSize={fontSize} />}
             {isEmpty && (
                 <View style={styles.emptyMessage}>
-                    <AppText {...textProps} numberOfLines={2} style={styles.centered}>
+                    <AppText {...textProps} numberOfLines={3} style={styles.centered}>
                         {getText('history.empty')}
                     </AppText>
                 </View>

@@ -32,14 +32,17 @@ function getColumnLayout({ contentWidth, contentHeight, scale }, statCount) {
     const count = Math.min(statCount, Math.floor(contentWidth / MIN_STAT_WIDTH));
     const statsHeight = hasStatsBeside || count === 0 ? 0 : rowHeight;
     const chartHeight = contentHeight - headerHeight - statsHeight - 10;
+    const hasChart = chartHeight >= MIN_CHART_HEIGHT;
+    // Without a chart, a row of values below the header grows into the free height.
+    const extraRowHeight = hasChart ? 0 : clamp(chartHeight, 0, statsHeight / 2);
     return {
         header: {
             width: contentWidth - (hasStatsBeside ? Math.ceil(statsWidth) + 1 : 0),
             height: headerHeight,
             isStacked,
         },
-        stats: { count, width: hasStatsBeside ? statsWidth : contentWidth, rowHeight },
-        chart: chartHeight >= MIN_CHART_HEIGHT ? { width: contentWidth, height: chartHeight } : null,
+        stats: { count, width: hasStatsBeside ? statsWidth : contentWidth, rowHeight: rowHeight + extraRowHeight },
+        chart: hasChart ? { width: contentWidth, height: chartHeight } : null,
     };
 }
 

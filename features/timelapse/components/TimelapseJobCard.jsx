@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import AppText from '../../../components/AppText';
 import Button from '../../../components/controls/Button';
 import Notice from '../../../components/feedback/Notice';
@@ -51,16 +53,29 @@ export default function TimelapseJobCard({ job }) {
                         actionLabel={getText('common.openSettings')}
                         onAction={job.failure === 'photosDenied' ? services.systemSettings.openAppSettings : undefined}
                     />
-                    {canRetry && (
+                    <View style={styles.actions}>
+                        {canRetry && (
+                            <Button
+                                variant="primary"
+                                label={getText('common.retry')}
+                                onPress={() => exportTimelapse(services, job.id)}
+                                style={styles.action}
+                            />
+                        )}
                         <Button
-                            variant="primary"
-                            label={getText('common.retry')}
-                            onPress={() => exportTimelapse(services, job.id)}
+                            variant="destructive"
+                            label={getText('common.delete')}
+                            onPress={deleteJob}
+                            style={styles.action}
                         />
-                    )}
-                    <Button variant="destructive" label={getText('common.delete')} onPress={deleteJob} />
+                    </View>
                 </>
             )}
         </ListSection>
     );
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+    action: { flexGrow: 1 },
+});

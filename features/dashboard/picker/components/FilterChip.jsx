@@ -7,7 +7,7 @@ import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../../../constants/metrics';
 import useTheme from '../../../../hooks/useTheme';
 
 /** One tab of the categories or the rooms. `isSubtle` marks the selection without the accent. */
-export default function FilterChip({ label, icon, isSelected, isSubtle, onPress }) {
+export default function FilterChip({ label, icon, isSelected, isSubtle, isGridCell, onPress }) {
     const theme = useTheme();
     const selectedColors = isSubtle ? [theme.fill, theme.text] : [theme.accent, theme.onAccent];
     const unselectedColors = ['transparent', isSubtle ? theme.textSecondary : theme.text];
@@ -19,11 +19,13 @@ export default function FilterChip({ label, icon, isSelected, isSubtle, onPress 
             label={label}
             aria-selected={isSelected}
             onPress={onPress}
-            style={[styles.chip, { backgroundColor }]}
+            style={[styles.chip, isGridCell && styles.gridCell, { backgroundColor }]}
         >
-            {icon ? <Icon name={icon} size={20} color={isSelected ? color : theme.textSecondary} /> : null}
+            {icon ? (
+                <Icon name={icon} size={isGridCell ? 24 : 20} color={isSelected ? color : theme.textSecondary} />
+            ) : null}
             <AppText
-                size={15}
+                size={isGridCell ? 14 : 15}
                 weight={isSelected ? 'bold' : 'medium'}
                 color={color}
                 numberOfLines={1}
@@ -46,5 +48,13 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 10,
     },
-    label: { flexShrink: 1 },
+    gridCell: {
+        width: 118,
+        minHeight: 66,
+        paddingHorizontal: 4,
+        flexDirection: 'column',
+        justifyContent: 'center',
+        gap: 2,
+    },
+    label: { flexShrink: 1, maxWidth: '100%' },
 });

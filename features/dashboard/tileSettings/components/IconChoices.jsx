@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
+import ChoiceGrid from '../../../../components/controls/ChoiceGrid';
 import IconButton from '../../../../components/controls/IconButton';
 import useTheme from '../../../../hooks/useTheme';
 import { getText } from '../../../../utils/i18n';
@@ -42,7 +41,7 @@ export default function IconChoices({ value, onChange }) {
     const theme = useTheme();
 
     return (
-        <View role="radiogroup" aria-label={getText('tileSettings.icon')} style={styles.choices}>
+        <ChoiceGrid label={getText('tileSettings.icon')}>
             {Object.entries(ICONS).map(([name, icon]) => (
                 <IconButton
                     key={name}
@@ -55,10 +54,6 @@ export default function IconChoices({ value, onChange }) {
                     onPress={() => onChange(icon)}
                 />
             ))}
-        </View>
+        </ChoiceGrid>
     );
 }
-
-const styles = StyleSheet.create({
-    choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

@@ -70,12 +70,7 @@ export default function TileSettingsSheet({ initialTile, onClose }) {
             <ListSection title={getText('tileSettings.icon')} isPadded>
                 <IconChoices value={tile.icon} onChange={(icon) => changeTile({ icon })} />
             </ListSection>
-            <Button
-                variant="destructive"
-                icon="trash-can-outline"
-                label={getText('tileSettings.delete')}
-                onPress={deleteAndClose}
-            />
+            <Button variant="destructive" label={getText('tileSettings.delete')} onPress={deleteAndClose} />
         </Sheet>
     );
 }
