@@ -98,6 +98,16 @@ test('a separate phone layout places freely and leaves the tablet layout alone',
     expect(await readStoredTiles(page, 0)).toMatchObject({ clock: { x: 0, y: 0 } });
 });
 
+test('after a lapse, editing a separate phone layout offers Premium and then the shared layout', async ({ page }) => {
+    const layouts = splitLayout(buildConfig({ tiles: [createClock('clock')] }).layouts[0]);
+    await openApp(page, { layouts, isPremium: false });
+
+    await getButton(page, 'Edit').tap();
+    await getButton(page.getByRole('dialog', { name: 'Sconce Premium' }), 'Close').tap();
+
+    await expect(page.getByRole('alertdialog')).toContainText('Go back to one layout?');
+});
+
 test('the screen scrolls to a tile that was moved to a later page', async ({ page }) => {
     await openApp(page, { pages: LONG_LAYOUT });
     await enterEditMode(page);

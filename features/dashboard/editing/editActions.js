@@ -5,14 +5,15 @@ import { showToast } from '../../../stores/toastStore';
 import { getText } from '../../../utils/i18n';
 import { requirePin } from '../../pin/requirePin';
 import { insertPage, removePage, removeTile } from '../layout/layoutEdits';
+import { requireEditableLayout } from '../separateLayoutActions';
 import { applyEdit, discardDraft, getDraft, startDraft, useEditStore } from './editStore';
 
-/** Resolves to true once `layout` is being edited, or to false if the PIN was not given. */
+/** Resolves to true once `layout` is being edited, or to false without the PIN or the Premium that it needs. */
 export async function enterEditMode(layout) {
     if (getDraft()?.id === layout.id) {
         return true;
     }
-    if (!(await requirePin('edit'))) {
+    if (!(await requirePin('edit')) || !(await requireEditableLayout(layout))) {
         return false;
     }
     startDraft(layout);
