@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
+import { INTERVAL_MS } from '../../features/history/utils/series';
 import { callStandIn, openApp, readStoredConfig } from '../support/app';
 import { getTile } from '../support/dashboard';
 import { AWAKE_BRIGHTNESS, DIM_BRIGHTNESS, expectBrightness, getButton } from '../support/panel';
 import { EPISODES, expectLiveCamera, showPage } from './support/episodes';
 import { emitHomeEvents, homeEventArbitrary } from './support/homeEvents';
 import { createResourceMonitor, expectStableHeap } from './support/resources';
-import { expect, listFaults, printFigures, sampleValues, selectSize, test } from './support/soakTest';
+import { disablePainting, expect, listFaults, printFigures, sampleValues, selectSize, test } from './support/soakTest';
 
 const HOUR_MS = 3_600_000;
 // The full run crosses the end of a month and the change to summer time.
@@ -28,10 +29,18 @@ async function wakePanel(page) {
     await expectLiveCamera(page, 'Porch');
 }
 
-/** Advances the clock to the next full hour, firing every timer on the way. */
-async function runUntilNextHour(page) {
+/** Fires every timer until the panel has dimmed and its cameras have disconnected. */
+async function runUntilIdle(page) {
+    await page.clock.runFor('04:00');
+    await expectBrightness(page, DIM_BRIGHTNESS);
+}
+
+/** Jumps to the next full hour, one history interval at a time. Each timer that is due fires once per jump. */
+async function skipToNextHour(page) {
     const now = await page.evaluate(() => Date.now());
-    await page.clock.runFor(HOUR_MS - (now % HOUR_MS));
+    for (let remainingMs = HOUR_MS - (now % HOUR_MS); remainingMs > 0; remainingMs -= INTERVAL_MS) {
+        await page.clock.fastForward(Math.min(remainingMs, INTERVAL_MS));
+    }
 }
 
 async function simulateDay(page, { episodes, hourlyBatches }) {
@@ -39,12 +48,12 @@ async function simulateDay(page, { episodes, hourlyBatches }) {
         if (hour % HOURS_PER_EPISODE === 0) {
             await wakePanel(page);
             await episodes[hour / HOURS_PER_EPISODE](page, events);
+            await runUntilIdle(page);
         } else {
             await emitHomeEvents(page, events);
         }
-        await runUntilNextHour(page);
+        await skipToNextHour(page);
     }
-    await expectBrightness(page, DIM_BRIGHTNESS);
     expect(await listFaults(page)).toEqual([]);
     // The stand-ins' request logs would count as heap growth.
     await page.evaluate(() => {
@@ -89,11 +98,12 @@ test(
             short: { warmUpDayCount: 1, dayCount: 1 },
         });
         const days = sampleValues(dayArbitrary, warmUpDayCount + dayCount);
+        await disablePainting(page);
         await page.clock.install({ time: START_TIME });
         const monitor = await createResourceMonitor(page);
         await openApp(page, { scenario: 'demo' });
         await expectLiveCamera(page, 'Porch');
-        await runUntilNextHour(page);
+        await runUntilIdle(page);
 
         for (const day of days.slice(0, warmUpDayCount)) {
             await simulateDay(page, day);

@@ -1,3 +1,4 @@
+import { RETRY_DELAY_MS } from '../../../services/camera/retryPolicy';
 import { callStandIn } from '../../support/app';
 import { enterEditMode, getCurrentPageDot, getTile } from '../../support/dashboard';
 import { getButton, setAppState, setDeviceValue } from '../../support/panel';
@@ -45,6 +46,7 @@ async function interruptNetwork(page, events) {
 async function dropCameraConnection(page, events) {
     await callStandIn(page, 'networkCamera', 'closeSockets');
     await emitHomeEvents(page, events);
+    await page.clock.fastForward(RETRY_DELAY_MS);
     await expect.poll(() => callStandIn(page, 'networkCamera', 'getOpenSocketCount')).toBe(1);
     await expectLiveCamera(page, 'Porch');
 }

@@ -37,6 +37,23 @@ export const test = appTest.extend({
     },
 });
 
+/** Applies `cssText` to each document that `page` loads. */
+export function addStyleSheet(page, cssText) {
+    return page.addInitScript((text) => {
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync(text);
+        document.adoptedStyleSheets.push(styleSheet);
+    }, cssText);
+}
+
+/** Skips painting and endless CSS animations, which are slow without a GPU. Layout and hit testing still run. */
+export function disablePainting(page) {
+    return addStyleSheet(
+        page,
+        'body { opacity: 0 } * { backdrop-filter: none !important; animation-iteration-count: 1 !important }',
+    );
+}
+
 /** Returns `short` under `npm run soak:short`, otherwise `full`. */
 export function selectSize({ full, short }) {
     return test.info().project.name === 'soak-short' ? short : full;
