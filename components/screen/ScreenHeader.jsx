@@ -9,7 +9,7 @@ export default function ScreenHeader({ title, action, onBack = navigateBack }) {
     return (
         <View style={styles.header}>
             <IconButton icon="chevron-left" label={getText('common.back')} onPress={() => onBack()} />
-            <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
                 {title}
             </AppText>
             {action}

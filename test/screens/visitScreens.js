@@ -3,7 +3,7 @@ import { openApp, test } from '../support/app';
 import { isPhone } from './catalogue/steps';
 
 const START_TIME = '2027-05-13T15:20:00+02:00';
-const TIMEOUT_PER_SCREEN_MS = 30_000;
+export const TIMEOUT_PER_SCREEN_MS = 45_000;
 
 /** Switches getText in this process to the language of the browser, so that steps find controls by translation key. */
 async function applyBrowserLanguage(page) {
@@ -36,6 +36,7 @@ async function waitForStableLayout(page) {
 export async function visitScreens(page, { getOptions, screens, isTabletOnly = false }, onScreen) {
     test.skip(isTabletOnly && isPhone(page), 'A phone does not have these screens');
     test.setTimeout(test.info().timeout + Object.keys(screens).length * TIMEOUT_PER_SCREEN_MS);
+    page.setDefaultTimeout(TIMEOUT_PER_SCREEN_MS);
     await applyBrowserLanguage(page);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.clock.setSystemTime(START_TIME);

@@ -12,12 +12,13 @@ import useIsLayerShown from '../hooks/useIsLayerShown';
 import { useLiveCamerasStore } from '../liveCamerasStore';
 import { showCamera } from '../navigation';
 import { describeFeedProblem } from '../utils/feedProblems';
+import { choosePictureFit } from '../utils/pictureFit';
 import CameraPicture from './CameraPicture';
 import FeedBadge from './FeedBadge';
 import MediaBadge from './MediaBadge';
 
 export default function CameraTile({ tile }) {
-    const { scale } = useTile();
+    const { width, height, scale } = useTile();
     const isVisible = useIsTileVisible();
     const id = tile.config.cameraId ?? tile.accessoryIds[0];
     const source = useCameraSource(id);
@@ -28,6 +29,7 @@ export default function CameraTile({ tile }) {
     const problem = describeFeedProblem(feed);
     const title = tile.title || source.name;
     const frameProps = { title, snapshots: source.snapshots, onPress: () => showCamera(id) };
+    const contentFit = choosePictureFit(feed.pictureSize, { width, height });
     const badgeSize = Math.round(11 * Math.sqrt(Math.max(1, scale)));
 
     if (problem) {
@@ -42,7 +44,7 @@ export default function CameraTile({ tile }) {
             {...frameProps}
             stateText={getText(`camera.${feed.status}`)}
             isPadded={false}
-            underlay={<CameraPicture source={source} feed={feed} contentFit="cover" />}
+            underlay={<CameraPicture source={source} feed={feed} contentFit={contentFit} />}
         >
             <View style={[styles.badges, { padding: badgeSize * 0.8 }]}>
                 <View style={styles.row}>

@@ -7,6 +7,7 @@ export const MIN_STEPPER_WIDTH = 108;
 const ROW_MIN_WIDTH = 200;
 const WIDE_ROW_MIN_WIDTH = 480;
 const ROW_STEPPER_WIDTH = 190;
+const SPLIT_MIN_WIDTH = 340;
 const SPLIT_MIN_ASPECT_RATIO = 1.6;
 const MODE_ROW_MIN_WIDTH = 220;
 const CHIP_MIN_WIDTH = 230;
@@ -76,6 +77,8 @@ export function getClimateLayout(metrics, setpointCount) {
     if (metrics.contentHeight < TALL_MIN_HEIGHT) {
         return getShortLayout(metrics, setpointCount);
     }
-    const isWide = metrics.contentWidth / metrics.contentHeight >= SPLIT_MIN_ASPECT_RATIO;
+    const isWide =
+        metrics.contentWidth >= SPLIT_MIN_WIDTH &&
+        metrics.contentWidth / metrics.contentHeight >= SPLIT_MIN_ASPECT_RATIO;
     return isWide ? getSplitLayout(metrics, setpointCount) : getColumnLayout(metrics, setpointCount);
 }

@@ -7,16 +7,18 @@ import { getText } from '../../../utils/i18n';
 import StepArtwork from './StepArtwork';
 import StepProgress from './StepProgress';
 
-const MIN_ARTWORK_SIZE = 150;
-/** The height that the text, a notice and the buttons need below the artwork. */
-const PHONE_CONTENT_HEIGHT = 490;
+const MIN_ARTWORK_SIZE = 140;
+/** The heights that a phone reserves below the artwork: for the text and buttons, and for `children`. */
+const PHONE_CONTENT_HEIGHT = 420;
+const PHONE_CHILDREN_HEIGHT = 80;
 
 /** The artwork and text of `step`, followed by `children` and the buttons in `actions`. */
 export default function StepLayout({ step, actions, children }) {
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const isTablet = useFormFactor() === 'tablet';
-    const phoneArtworkHeight = Math.max(MIN_ARTWORK_SIZE, height - insets.top - insets.bottom - PHONE_CONTENT_HEIGHT);
+    const reservedHeight = insets.top + insets.bottom + PHONE_CONTENT_HEIGHT + (children ? PHONE_CHILDREN_HEIGHT : 0);
+    const phoneArtworkHeight = Math.max(MIN_ARTWORK_SIZE, height - reservedHeight);
     const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
 
     const explanation = (

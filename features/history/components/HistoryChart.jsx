@@ -41,7 +41,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
     const strokeWidth = plotHeight > 150 ? 3 : 2;
     const inset = 2 * strokeWidth;
     const box = { left: strokeWidth, right: width - inset, top: inset, bottom: plotHeight - inset };
-    const { linePath, areaPath, lastPoint } = plotValues(values, axisMax, box);
+    const { linePath, areaPath, lastPoint } = plotValues(isEmpty ? [] : values, axisMax, box);
     const gridLines = hasAxes ? [box.top, box.bottom] : [box.bottom];
     const textProps = { size: fontSize, isSecondary: true, allowFontScaling: false };
 
@@ -77,7 +77,7 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
                     strokeLinecap="round"
                     strokeLinejoin="round"
                 />
-                {lastPoint && !isEmpty && <Circle cx={lastPoint.x} cy={lastPoint.y} r={inset} fill={color} />}
+                {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={inset} fill={color} />}
             </Svg>
             {hasAxes && <TimeAxis series={series} width={width} height={axisHeight} fontSize={fontSize} />}
             {isEmpty && (

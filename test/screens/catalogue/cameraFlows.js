@@ -96,6 +96,10 @@ export const cameraFlows = {
                 await page.goto('/camera/porch');
                 await waitForText(page, 'camera.problems.loginRefused.advice');
             },
+            async edit(page) {
+                await tapButton(page, 'cameraForm.editTitle');
+                await waitForText(page, 'cameraForm.urlHint');
+            },
             async missing(page) {
                 await page.goto('/camera/removed');
                 await waitForText(page, 'camera.missing');

@@ -30,7 +30,10 @@ export const infoFlows = {
             countdowns: [{ id: 'holidays', title: 'Holidays', date: '2027-07-01' }],
         }),
         screens: {
-            panel: (page) => openTileSheet(page, 'calendar'),
+            async panel(page) {
+                await page.getByText('Book club').first().waitFor();
+                await openTileSheet(page, 'calendar');
+            },
             async picker(page) {
                 await page.goto('/settings/calendar');
                 await page.getByRole('button', { name: 'Family' }).tap();
