@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHomeStore } from '../../stores/homeStore';
 import { getText } from '../../utils/i18n';
-import { matchesQuery } from '../../utils/textSearch';
+import { filterByQuery } from '../../utils/textSearch';
 import SearchField from '../controls/SearchField';
 import EmptyState from '../feedback/EmptyState';
 import ListRow from '../list/ListRow';
@@ -20,7 +20,7 @@ export default function DevicePickerSheet({ title, acceptsDevice, getDeviceIcon,
     const [query, setQuery] = useState('');
     const devices = useHomeStore((home) => home.devices).filter(acceptsDevice);
     const matches = sortBy(
-        devices.filter(({ name, roomName }) => matchesQuery(`${name} ${roomName}`, query)),
+        filterByQuery(devices, query, ({ name, roomName }) => `${name} ${roomName}`),
         [({ roomName }) => !roomName, 'roomName', 'name'],
     );
 

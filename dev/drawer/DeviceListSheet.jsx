@@ -6,7 +6,7 @@ import ListSection from '../../components/list/ListSection';
 import Sheet from '../../components/overlay/Sheet';
 import { useHomeStore } from '../../stores/homeStore';
 import { openOverlay } from '../../stores/overlayStore';
-import { matchesQuery } from '../../utils/textSearch';
+import { filterByQuery } from '../../utils/textSearch';
 import DeviceSheet from './DeviceSheet';
 
 const MAX_ROW_COUNT = 80;
@@ -14,9 +14,11 @@ const MAX_ROW_COUNT = 80;
 export default function DeviceListSheet({ controls, onClose }) {
     const [searchText, setSearchText] = useState('');
     const devices = useHomeStore((state) => state.devices);
-    const matches = devices
-        .filter(({ type }) => type !== 'group')
-        .filter(({ id, name, roomName, type }) => matchesQuery(`${id} ${name} ${roomName} ${type}`, searchText));
+    const matches = filterByQuery(
+        devices.filter(({ type }) => type !== 'group'),
+        searchText,
+        ({ id, name, roomName, type }) => `${id} ${name} ${roomName} ${type}`,
+    );
     const shownDevices = matches.slice(0, MAX_ROW_COUNT);
 
     return (

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -15,6 +16,8 @@ export default function PagedGrid({ geometry, motion }) {
     const { pages, viewport } = geometry;
     const pageCount = pages.length;
     const pageIndex = usePageStore((state) => Math.min(state.pageIndex, pageCount - 1));
+    // The tiles follow at low priority, so that rendering them blocks neither the slide nor the next touch.
+    const shownIndex = useDeferredValue(pageIndex);
     const settledIndex = useSettledValue(pageIndex);
     const { swipeGesture, scrollOffset } = usePageSwipe({
         pageIndex,
@@ -34,9 +37,9 @@ export default function PagedGrid({ geometry, motion }) {
                             geometry={geometry}
                             motion={motion}
                             isPageMounted={({ index }) =>
-                                index === pageIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1)
+                                index === shownIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1)
                             }
-                            isOnScreen={(placement) => placement.pageIndex === pageIndex}
+                            isOnScreen={(placement) => placement.pageIndex === shownIndex}
                         />
                     </Animated.View>
                 </View>

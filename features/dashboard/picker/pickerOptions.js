@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
 import { getLanguage, getText } from '../../../utils/i18n';
-import { matchesQuery } from '../../../utils/textSearch';
+import { filterByQuery } from '../../../utils/textSearch';
 
 // An option is one row of the picker: `{ key, kind, icon, title, roomName, fields }`. `fields` go to createTile, and
 // are null for a kind's own row, which stands for no device or camera and can be chosen any number of times.
@@ -62,7 +62,7 @@ export function sortByRoom(options) {
 export function searchOptions(options, query) {
     return Object.entries(groupBy(options, 'kind')).flatMap(([kind, kindOptions]) => {
         const kindName = getText(`kinds.${kind}`);
-        return kindOptions.filter(({ roomName, title }) => matchesQuery(`${roomName} ${title} ${kindName}`, query));
+        return filterByQuery(kindOptions, query, ({ roomName, title }) => `${roomName} ${title} ${kindName}`);
     });
 }
 

@@ -1,4 +1,4 @@
-import { matchesQuery } from '../../../utils/textSearch';
+import { filterByQuery } from '../../../utils/textSearch';
 
 test.each([
     ['', true],
@@ -6,5 +6,7 @@ test.each([
     ["zoe's", true],
     ['lamp hall', false],
 ])('whether "%s" matches "Zoë’s Lamp Küche" is %s', (query, expected) => {
-    expect(matchesQuery('Zoë’s Lamp Küche', query)).toBe(expected);
+    const lamp = { name: 'Zoë’s Lamp Küche' };
+
+    expect(filterByQuery([lamp], query, ({ name }) => name).includes(lamp)).toBe(expected);
 });
