@@ -24,8 +24,8 @@ export default function BlindTile({ tile }) {
     const metrics = useTile();
     const [id] = tile.accessoryIds;
     const control = useBlind(id, tile.config);
-    const { device, snapshots, blind } = control;
-    const title = useTileTitle(tile, device);
+    const { snapshots, blind } = control;
+    const title = useTileTitle(tile);
     const layout = getBlindLayout(metrics, blind.position?.isWritable === true);
     const { gap, textWidth, drawingHeight } = layout;
     const conditionText = describeCondition(blind);

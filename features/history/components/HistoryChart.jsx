@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import AppText from '../../../components/AppText';
+import ChartArea from '../../../components/ChartArea';
 import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
 import { getText } from '../../../utils/i18n';
@@ -26,7 +26,6 @@ function describeRange(values, formatValue) {
  */
 export default function HistoryChart({ snapshot, quantity, color, width, height }) {
     const theme = useTheme();
-    const gradientId = useId();
     const { characteristicName, formatValue, convertValue = Number, label } = quantity;
     const series = useHistory(snapshot, characteristicName);
     const values = series.values.map((value) => (value === null ? null : convertValue(value)));
@@ -61,14 +60,8 @@ export default function HistoryChart({ snapshot, quantity, color, width, height 
                 )}
             </View>
             <Svg width={width} height={plotHeight}>
-                <Defs>
-                    <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                        <Stop offset="0" stopColor={color} stopOpacity={0.45} />
-                        <Stop offset="1" stopColor={color} stopOpacity={0.04} />
-                    </LinearGradient>
-                </Defs>
                 <Path d={gridLines.map((y) => `M0 ${y}H${width}`).join('')} stroke={theme.fill} />
-                <Path d={areaPath} fill={`url(#${gradientId})`} />
+                <ChartArea path={areaPath} color={color} topOpacity={0.45} bottomOpacity={0.04} />
                 <Path
                     d={linePath}
                     fill="none"

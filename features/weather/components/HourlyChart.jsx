@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import AppText from '../../../components/AppText';
+import ChartArea from '../../../components/ChartArea';
 import { getLineHeight } from '../../../constants/typography';
 import useTheme from '../../../hooks/useTheme';
 import { formatDegrees } from '../../../utils/temperature';
@@ -23,7 +23,6 @@ const MIN_LABELLED_PRECIPITATION_MM = 0.15;
  */
 export default function HourlyChart({ hours, unit, maxHoursPerColumn, width, height }) {
     const theme = useTheme();
-    const gradientId = useId();
     const labelSize = Math.round(clamp(height * 0.07, 11, 15));
     const degreesSize = Math.round(clamp(height * 0.1, 14, 22));
     const symbolSize = Math.round(clamp(height * 0.18, 22, 40));
@@ -48,13 +47,7 @@ export default function HourlyChart({ hours, unit, maxHoursPerColumn, width, hei
     return (
         <View style={[styles.chart, { width, height }]}>
             <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-                <Defs>
-                    <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                        <Stop offset="0" stopColor={curveColor} stopOpacity={0.26} />
-                        <Stop offset="1" stopColor={curveColor} stopOpacity={0} />
-                    </LinearGradient>
-                </Defs>
-                <Path d={areaPath} fill={`url(#${gradientId})`} />
+                <ChartArea path={areaPath} color={curveColor} topOpacity={0.26} bottomOpacity={0} />
                 <Path d={curvePath} fill="none" stroke={curveColor} strokeWidth={degreesSize / 7} />
                 {bars.map((bar) => (
                     <Rect key={bar.x} {...bar} rx={2} fill={theme.tones.blue} />
