@@ -47,6 +47,18 @@ test('the doorbell closes after 60 s without a touch', async ({ page }) => {
     await expect(getDoorbell(page)).toBeHidden();
 });
 
+test('a ring beneath an alert stays until it has been shown', async ({ page }) => {
+    await page.clock.install();
+    await openLoadedApp(page);
+    await callStandIn(page, 'home', 'setValue', 'utility-leak', 'leakDetected', true);
+    await expect(page.getByText(/Washer Leak/)).toBeVisible();
+    await ringDoorbell(page);
+    await expect(page.getByText(/Rang at/)).toBeAttached();
+    await page.clock.fastForward(90_000);
+    await callStandIn(page, 'home', 'setValue', 'utility-leak', 'leakDetected', false);
+    await expect(getDoorbell(page)).toBeVisible();
+});
+
 test('a ring over a form keeps what was typed', async ({ page }) => {
     const form = await openNewCameraForm(page);
     await form.getByLabel('Name', { exact: true }).fill('Shed');

@@ -34,7 +34,8 @@ export default function DoorbellCall({ ring, onDismiss }) {
     const pairedCameraId = useConfigStore((config) => findPairedCamera(config.cameras, doorbell?.id)?.id);
     const cameraId = doorbell?.cameraId ?? pairedCameraId;
     const source = useCameraSource(cameraId);
-    const call = useCameraCall(source, useIsLayerShown('doorbell'));
+    const isShown = useIsLayerShown('doorbell');
+    const call = useCameraCall(source, isShown);
     const timeoutMs = call.isTalking ? TALKING_TIMEOUT_MS : IDLE_TIMEOUT_MS;
     const screenStyle = {
         backgroundColor: theme.mediaBackground,
@@ -42,7 +43,11 @@ export default function DoorbellCall({ ring, onDismiss }) {
         paddingBottom: insets.bottom,
     };
 
-    useEffect(() => startIdleTimer(timeoutMs, onDismiss), [timeoutMs, onDismiss, ring]);
+    useEffect(() => {
+        if (isShown) {
+            return startIdleTimer(timeoutMs, onDismiss);
+        }
+    }, [isShown, timeoutMs, onDismiss, ring]);
 
     return (
         <View
