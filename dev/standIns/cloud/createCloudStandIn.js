@@ -28,8 +28,10 @@ export function createCloudStandIn({ query, files, account = connectToAccount(qu
     }
 
     async function listItems() {
-        const readItem = async (key) => [key, decodeUtf8(await account.get(`items/${key}`))];
-        return Object.fromEntries(await Promise.all((await listKeys('items/')).map(readItem)));
+        const readItem = async (key) => [key, await account.get(`items/${key}`)];
+        const items = await Promise.all((await listKeys('items/')).map(readItem));
+        // Another device can remove an item after the keys were listed.
+        return Object.fromEntries(items.filter(([, bytes]) => bytes).map(([key, bytes]) => [key, decodeUtf8(bytes)]));
     }
 
     async function writeFile(cloudPath, bytes) {

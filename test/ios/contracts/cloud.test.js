@@ -104,3 +104,14 @@ test("another device's change reaches the listener", () => {
     unsubscribe();
     expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('the stand-in omits an item that is removed while it lists the items', async () => {
+    const account = new Map();
+    const cloud = createCloudStandIn({ query: new URLSearchParams(), files, account });
+    await cloud.setItem('removed', 'text');
+
+    const items = cloud.listItems();
+    account.clear();
+
+    expect(await items).toEqual({});
+});
