@@ -39,7 +39,12 @@ export const dashboardFlows = {
         }),
         screens: {
             // The spinner gives way to "No response" after a timeout, which a slow machine can reach first.
-            tiles: (page) => page.locator('[role="progressbar"]').or(page.getByText(getText('status.noResponse'))).first().waitFor(),
+            tiles: (page) =>
+                page
+                    .locator('[role="progressbar"]')
+                    .or(page.getByText(getText('status.noResponse')))
+                    .first()
+                    .waitFor(),
         },
     },
     faults: {
