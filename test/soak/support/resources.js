@@ -4,6 +4,8 @@ import round from 'lodash/round';
 import { expect, softExpect } from './soakTest';
 
 const MAX_HEAP_GROWTH_PERCENT = 5;
+// Chromium's listener count moves up and down by 3 between equal states. One leak a day would add 30 in the full run.
+const COUNT_TOLERANCES = { domListeners: 9 };
 
 /** Runs in the page, after any simulated clock is installed. `window.pendingTimers` maps each timer to its delay. */
 function installTimerProbe() {
@@ -107,7 +109,8 @@ export async function createResourceMonitor(page) {
     function expectCountsToReturn(startCounts, beforeCount) {
         async function listGrownCounts() {
             await beforeCount?.();
-            return pickBy(await countResources(), (count, name) => count > startCounts[name]);
+            const hasGrown = (count, name) => count > startCounts[name] + (COUNT_TOLERANCES[name] ?? 0);
+            return pickBy(await countResources(), hasGrown);
         }
         const message = `Counts above ${JSON.stringify(startCounts)}`;
         return softExpect.poll(listGrownCounts, message).toEqual({});
