@@ -76,15 +76,19 @@ async function readDeviceTiles(page) {
     return contents;
 }
 
+/** Runs in the page. Gives `homes` to the home stand-in as soon as it exists, before the app reads from it. */
+function launchWithHomes(homes) {
+    Object.defineProperty(window, 'standIns', { set: (standIns) => standIns.home.setHomes(homes) });
+}
+
 /** Compares each tile with what a new launch reads from the same home. Resolves to the number of tiles. */
 async function expectTilesToEqualHome(page) {
     // A time inside a history interval, so that no chart gains a value between the two readings.
     await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
     const tiles = await readDeviceTiles(page);
-    const homes = await callStandIn(page, 'home', 'getHomes');
+    await page.addInitScript(launchWithHomes, await callStandIn(page, 'home', 'getHomes'));
     await page.reload();
     await expect(getButton(page, 'Edit')).toBeVisible();
-    await callStandIn(page, 'home', 'setHomes', homes);
     await expect.poll(() => readDeviceTiles(page)).toEqual(tiles);
     return Object.keys(tiles).length;
 }

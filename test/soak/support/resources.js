@@ -119,9 +119,9 @@ export async function createResourceMonitor(page) {
     return { countResources, measureHeapBytes, expectCountsToReturn };
 }
 
-/** Fails the test, without ending it, if the heap grew by 5% or more. Returns the figures to print. */
-export function expectStableHeap(startBytes, endBytes) {
+/** Fails the test, without ending it, if the heap grew by `maxPercent` or more. Returns the figures to print. */
+export function expectStableHeap(startBytes, endBytes, maxPercent = MAX_HEAP_GROWTH_PERCENT) {
     const growthPercent = round((100 * (endBytes - startBytes)) / startBytes, 2);
-    softExpect(growthPercent, 'Heap growth in percent').toBeLessThan(MAX_HEAP_GROWTH_PERCENT);
+    softExpect(growthPercent, 'Heap growth in percent').toBeLessThan(maxPercent);
     return { startBytes, endBytes, growthPercent };
 }
