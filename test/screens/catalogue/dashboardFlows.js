@@ -10,7 +10,12 @@ const showPage = (page, number) => tapRow(page, getText('dashboard.pageOfTotal',
 export const dashboardFlows = {
     dashboard: {
         getOptions: () => ({ scenario: 'demo' }),
-        screens: { 'first-page': (page) => page.getByLabel(`Porch, ${getText('camera.live')}`).waitFor() },
+        screens: {
+            async 'first-page'(page) {
+                await page.getByLabel(`Porch, ${getText('camera.live')}`).waitFor();
+                await page.getByText('Book club').first().waitFor();
+            },
+        },
     },
     pages: {
         isTabletOnly: true,
