@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import sortBy from 'lodash/sortBy';
-import { useDeferredValue } from 'react';
 
 import { useDisplayStore } from '../../../stores/displayStore';
 import { useOverlayStore } from '../../../stores/overlayStore';
@@ -25,8 +24,8 @@ export default function TileLayer({ geometry, motion, isPageMounted, isOnScreen 
     const { layout, formFactor, viewport, pages, isEditing } = geometry;
     const isFocused = useIsFocused();
     const isMotionReduced = useReduceMotion();
-    // Motion behind an overlay would have its backdrop blurred again in every frame. The overlay renders first.
-    const isCovered = useDeferredValue(useOverlayStore(({ overlays }) => isEditing && overlays.length > 0));
+    // Motion behind an overlay would have its backdrop blurred again in every frame.
+    const isCovered = useOverlayStore(({ overlays }) => isEditing && overlays.length > 0);
     const isAnimated = useDisplayStore(({ isDimmed }) => isEditing && !isMotionReduced && !isCovered && !isDimmed);
     const drag = useDragStore((state) => state.drag);
     const lockedTileIds = findLockedTileIds(useUsage(layout));
