@@ -42,6 +42,25 @@ export const shellFlows = {
             'empty-dashboard': createContinueStep('dashboard.addFirstTile'),
         },
     },
+    'first-run-no-home': {
+        getOptions: () => ({ scenario: 'fresh', query: { home: 'none' } }),
+        screens: {
+            async explanation(page) {
+                await tapButton(page, 'firstRun.start');
+                await tapButton(page, 'common.continue');
+                await waitForText(page, 'firstRun.noHome.title');
+            },
+        },
+    },
+    'store-offline': {
+        getOptions: () => ({ path: '/settings/premium', query: { billingFailure: 'fail' } }),
+        screens: {
+            async paywall(page) {
+                await tapRow(page, getText('premium.title'));
+                await waitForText(page, 'premium.problems.offerFailed');
+            },
+        },
+    },
     alert: {
         getOptions: () => ({ tiles: CLOCK_TILES }),
         screens: {
