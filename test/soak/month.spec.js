@@ -69,6 +69,8 @@ async function readDeviceTiles(page) {
         kind === 'floorPlan' || (kind !== 'camera' && accessoryIds.length > 0);
     for (const { index, tiles } of (await readStoredConfig(page)).layouts[0].pages) {
         await showPage(page, index + 1);
+        // A tile that has just mounted shows its cached value until the device answers.
+        await page.clock.runFor(2000);
         for (const { id } of tiles.filter(showsDevices)) {
             contents[id] = await getTile(page, id).ariaSnapshot();
         }
