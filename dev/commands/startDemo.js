@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import sirv from 'sirv';
 import { EXPORT_DIRECTORY } from '../server/paths';
-import { runCommand } from '../server/runCommand';
+import { runMain } from '../server/runMain';
 import { startServers } from '../server/startServers';
 
-runCommand(async () => {
+runMain(async () => {
     if (!existsSync(path.join(EXPORT_DIRECTORY, 'index.html'))) {
         throw new Error(`${EXPORT_DIRECTORY} holds no export. Run "npm run build:demo" first.`);
     }

@@ -1,10 +1,10 @@
 import { createBundlerProxy } from '../server/bundlerProxy';
 import { findFreePort } from '../server/findFreePort';
-import { runCommand } from '../server/runCommand';
+import { runMain } from '../server/runMain';
 import { startServers } from '../server/startServers';
 import { runExpo } from './runExpo';
 
-runCommand(async () => {
+runMain(async () => {
     const bundlerPort = await findFreePort();
     const pageUrl = await startServers(createBundlerProxy(bundlerPort));
     runExpo(['start', 'dev', '--localhost', '--port', String(bundlerPort)], {
