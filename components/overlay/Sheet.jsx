@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,8 @@ export default function Sheet({
     children,
 }) {
     const insets = useSafeAreaInsets();
+    // A blur would be drawn again for each frame of the slide, so it starts once the sheet is open.
+    const [isOpen, setIsOpen] = useState(false);
     const fitsContent = !isFullHeight && !hasOwnList;
 
     async function dismissSheet() {
@@ -50,7 +53,7 @@ export default function Sheet({
             onAccessibilityEscape={dismissSheet}
             style={styles.container}
         >
-            <Backdrop onPress={dismissSheet} />
+            <Backdrop isBlurred={isOpen} onPress={dismissSheet} />
             <View style={[styles.column, { maxWidth }]}>
                 <SheetHeaderContext value={{ title, subtitle, action, onDismiss: dismissSheet }}>
                     <BottomSheet
@@ -65,6 +68,7 @@ export default function Sheet({
                         enableContentPanningGesture={false}
                         handleComponent={SheetHeader}
                         backgroundComponent={SheetBackground}
+                        onChange={() => setIsOpen(true)}
                         onClose={() => onClose()}
                     >
                         {hasOwnList ? (
