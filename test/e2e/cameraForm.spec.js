@@ -94,6 +94,8 @@ test('closing the login of a discovered camera asks before it discards what was 
 test('discovery without local network access links to Settings', async ({ page }) => {
     const form = await openNewCameraForm(page, { query: { localNetwork: 'denied' } });
     await form.getByRole('button', { name: 'Discover' }).tap();
-    await page.getByRole('button', { name: 'Open Settings' }).tap();
-    expect(await callStandIn(page, 'systemSettings', 'getOpenCount')).toBe(1);
+    const settingsButton = page.getByRole('button', { name: 'Open Settings' });
+    await expect(settingsButton).toBeInViewport();
+    await settingsButton.tap();
+    await expect.poll(() => callStandIn(page, 'systemSettings', 'getOpenCount')).toBe(1);
 });
