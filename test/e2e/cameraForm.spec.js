@@ -1,5 +1,11 @@
 import { callStandIn, expect, readStoredConfig, test } from '../support/app';
-import { expectMovingVideo, getStandInCameras, openAppWithCamera, openNewCameraForm } from '../support/cameras';
+import {
+    expectMovingVideo,
+    getStandInCameras,
+    openAppWithCamera,
+    openNewCameraForm,
+    waitForFullHeightSheet,
+} from '../support/cameras';
 
 const CLOSED_PORT_URL = 'rtsp://127.0.0.1:9/stream';
 const getPorchUrl = (password) => getStandInCameras().porch.url.replace('//', `//admin:${password}@`);
@@ -94,8 +100,7 @@ test('closing the login of a discovered camera asks before it discards what was 
 test('discovery without local network access links to Settings', async ({ page }) => {
     const form = await openNewCameraForm(page, { query: { localNetwork: 'denied' } });
     await form.getByRole('button', { name: 'Discover' }).tap();
-    const settingsButton = page.getByRole('button', { name: 'Open Settings' });
-    await expect(settingsButton).toBeInViewport();
-    await settingsButton.tap();
+    const discovery = await waitForFullHeightSheet(page, 'Discover cameras');
+    await discovery.getByRole('button', { name: 'Open Settings' }).tap();
     await expect.poll(() => callStandIn(page, 'systemSettings', 'getOpenCount')).toBe(1);
 });
