@@ -12,7 +12,9 @@ import { ServicesContext } from './services/ServicesContext';
 import { reportError } from './utils/errorReporting';
 
 const routes = require.context('./app', true, /\.jsx?$/);
-const FONTS = { Inter_500Medium, Inter_700Bold, ...MaterialCommunityIcons.font };
+const fontsLoaded = Font.loadAsync({ Inter_500Medium, Inter_700Bold, ...MaterialCommunityIcons.font }).catch(
+    reportError,
+);
 
 SplashScreen.preventAutoHideAsync().catch(reportError);
 
@@ -21,11 +23,8 @@ export default function App({ services }) {
     const [isStarted, setIsStarted] = useState(false);
 
     useEffect(() => {
-        const startup = Promise.all([Font.loadAsync(FONTS).catch(reportError), loadAppState(services)]).then(() => {
-            const stopBackgroundTasks = startBackgroundTasks(services);
-            setIsStarted(true);
-            return stopBackgroundTasks;
-        });
+        const startup = loadAppState(services).then(() => startBackgroundTasks(services));
+        Promise.all([startup, fontsLoaded]).then(() => setIsStarted(true));
         // Evaluates the routes' modules while the fonts and the stored state are being read.
         routes.keys().forEach((routePath) => routes(routePath));
         return () => {
