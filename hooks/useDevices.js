@@ -7,7 +7,7 @@ function createSnapshotListStore(ids) {
     let snapshots = [];
     return {
         subscribe(onChange) {
-            return combineStopFunctions(ids.map((id) => watchDevice(id, onChange)));
+            return combineStopFunctions(ids.map((id) => watchDevice(id, onChange, { batchesReports: true })));
         },
         getSnapshots() {
             const nextSnapshots = ids.map((id) => getSnapshot(id));

@@ -1,31 +1,56 @@
+import throttle from 'lodash/throttle';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { createDeviceTracker } from '../services/home/createDeviceTracker';
 import { useConfigStore } from './configStore';
 import { findDevice, resolveDeviceId, useHomeStore } from './homeStore';
 
+const BATCH_INTERVAL_MS = 250;
+
 // These are keyed by current device id. Watchers of an unresolved id are under the key null.
 const trackers = new Map();
 let watchersByDeviceId = new Map();
 // This is keyed by the id that the caller passed.
 const snapshots = new Map();
+const batchedWatchers = new Set();
 let home = null;
 
 function getTracker(id) {
     if (!trackers.has(id)) {
-        trackers.set(id, createDeviceTracker({ home, id, onChange: () => notifyWatchers(id) }));
+        const callbacks = { onChange: () => notifyWatchers(id), onReport: () => notifyWatchersOfReport(id) };
+        trackers.set(id, createDeviceTracker({ home, id, ...callbacks }));
     }
     return trackers.get(id);
 }
 
-function notifyWatchers(deviceId) {
-    for (const watcher of watchersByDeviceId.get(deviceId) ?? []) {
-        const snapshot = getSnapshot(watcher.id);
-        if (snapshot === watcher.snapshot) {
-            continue;
-        }
+function notifyWatcher(watcher) {
+    if (!watcher.listener) {
+        return;
+    }
+    batchedWatchers.delete(watcher);
+    const snapshot = getSnapshot(watcher.id);
+    if (snapshot !== watcher.snapshot) {
         watcher.snapshot = snapshot;
         watcher.listener(snapshot);
+    }
+}
+
+function notifyWatchers(deviceId) {
+    watchersByDeviceId.get(deviceId)?.forEach(notifyWatcher);
+}
+
+const flushBatch = throttle(() => batchedWatchers.forEach(notifyWatcher), BATCH_INTERVAL_MS);
+
+function notifyWatchersOfReport(deviceId) {
+    for (const watcher of watchersByDeviceId.get(deviceId) ?? []) {
+        if (watcher.batchesReports) {
+            batchedWatchers.add(watcher);
+        } else {
+            notifyWatcher(watcher);
+        }
+    }
+    if (batchedWatchers.size > 0) {
+        flushBatch();
     }
 }
 
@@ -75,6 +100,7 @@ export function connectDeviceStore(homeSystem) {
         unsubscribeFromConfig();
         trackers.forEach((tracker) => tracker.stopTracking());
         trackers.clear();
+        flushBatch.cancel();
         home = null;
     };
 }
@@ -96,12 +122,18 @@ export function getSnapshot(id) {
     return snapshot;
 }
 
-/** Keeps the device up to date, and calls `listener(snapshot)` on each change. Returns an unsubscribe function. */
-export function watchDevice(id, listener) {
-    const watcher = { id, listener, snapshot: getSnapshot(id) };
+/**
+ * Keeps the device up to date, and calls any `listener(snapshot)` on each change. Returns an unsubscribe function.
+ *
+ * `batchesReports` is for views. The app's own writes and a lone event or read result still arrive at once. In a burst
+ * of those from any devices, the rest arrive together, at most BATCH_INTERVAL_MS late, so that they share one render.
+ */
+export function watchDevice(id, listener, { batchesReports = false } = {}) {
+    const watcher = { id, listener, batchesReports, snapshot: getSnapshot(id) };
     attachWatcher(watcher);
     return () => {
         watchersByDeviceId.get(watcher.deviceId)?.delete(watcher);
+        batchedWatchers.delete(watcher);
         // Deferred, so that a component that resubscribes in the same commit causes no request.
         Promise.resolve(watcher.deviceId).then(stopUnwatchedTracker);
     };

@@ -49,7 +49,7 @@ export function startHistory() {
         unwatchFunctions.forEach((unwatch) => unwatch());
         sources = nextSources;
         // Watching keeps a device's values current while its tile is on another page.
-        unwatchFunctions = uniqBy(sources, 'id').map(({ id }) => watchDevice(id, () => {}));
+        unwatchFunctions = uniqBy(sources, 'id').map(({ id }) => watchDevice(id));
     }
 
     function takeSamples({ now }) {

@@ -11,15 +11,18 @@ const SLOW_AFTER_MS = 3000;
 const ERROR_DURATION_MS = 5000;
 const READ_BACK_DELAY_MS = 1000;
 
-/** Tracks the live state of the device `id` of the HomeSystem `home`. Calls `onChange()` when it may have changed. */
-export function createDeviceTracker({ home, id, onChange }) {
+/**
+ * Tracks the live state of the device `id` of the HomeSystem `home`. When the state may have changed it calls
+ * `onReport()` if the cause is an event or a read result, and otherwise `onChange()`.
+ */
+export function createDeviceTracker({ home, id, onChange, onReport }) {
     const echoFilter = createEchoFilter();
     const writeQueue = createWriteQueue({ sendBatch, onSettled: onChange });
     const reader = createDeviceReader({
         getCachedValues: () => home.getCachedValues(id),
         needsPolling: () => home.needsPolling(id),
         readValues: () => monitorRequest('read', home.read(id)),
-        onChange,
+        onChange: onReport,
     });
     const activeRequests = new Map();
     let error = null;
@@ -98,7 +101,7 @@ export function createDeviceTracker({ home, id, onChange }) {
         } else if (reader.getStatus() === 'unreachable') {
             reader.readNow();
         }
-        onChange();
+        onReport();
     }
 
     function rejectRequest(failure) {

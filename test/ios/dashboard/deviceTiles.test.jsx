@@ -15,9 +15,13 @@ import { TileContext } from '../../../hooks/useTile';
 import { getTileMetrics } from '../../../utils/tileMetrics';
 import { startTestHome } from '../../support/startTestHome';
 
+/** Long enough for the reads to finish and for the batch of their results to be delivered. */
+const SETTLE_MS = 1000;
+
 let testHome;
 
 beforeEach(async () => {
+    jest.useFakeTimers();
     testHome = await startTestHome();
 });
 
@@ -33,7 +37,7 @@ async function renderInTile(element, width = 276, height = 232) {
             </ThemeProvider>
         </GestureHandlerRootView>,
     );
-    await act(async () => {});
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
 }
 
 describe.each([

@@ -6,7 +6,10 @@ import { startTestHome } from '../../support/startTestHome';
 
 let testHome;
 
-const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(0));
+/** Long enough for the reads to finish and for the batch of their results to be delivered. */
+const SETTLE_MS = 1000;
+
+const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
 
 beforeEach(async () => {
     jest.useFakeTimers();
