@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { CARD_RADIUS } from '../../constants/metrics';
+import { CARD_INNER_RADIUS, CARD_RADIUS } from '../../constants/metrics';
 import useTheme from '../../hooks/useTheme';
 import useTile from '../../hooks/useTile';
 import { applyAlpha } from '../../utils/color';
@@ -65,7 +65,15 @@ export default function TileFrame({
     const content = (
         <>
             {(tint || underlay) && (
-                <View style={[styles.underlay, tint && { backgroundColor: applyAlpha(tint, 0.14) }]}>{underlay}</View>
+                <View
+                    style={[
+                        styles.underlay,
+                        underlay && styles.clipped,
+                        tint && { backgroundColor: applyAlpha(tint, 0.14) },
+                    ]}
+                >
+                    {underlay}
+                </View>
             )}
             {onPress && hasControls && (
                 <Pressable {...accessibleButtonProps} onPress={onPress} style={StyleSheet.absoluteFill} />
@@ -94,7 +102,9 @@ export default function TileFrame({
 }
 
 const styles = StyleSheet.create({
-    card: { flex: 1, borderRadius: CARD_RADIUS, borderWidth: 1, overflow: 'hidden' },
-    underlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    // A rounded clip costs an offscreen pass, so only the underlay has one.
+    card: { flex: 1, borderRadius: CARD_RADIUS, borderWidth: 1 },
+    underlay: { position: 'absolute', inset: 0, borderRadius: CARD_INNER_RADIUS, pointerEvents: 'none' },
+    clipped: { overflow: 'hidden' },
     pressed: { opacity: 0.75 },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { CARD_INNER_RADIUS } from '../../constants/metrics';
 import useTheme from '../../hooks/useTheme';
 import { getContrastingColor } from '../../utils/color';
 import { getText } from '../../utils/i18n';
@@ -52,6 +53,8 @@ const styles = StyleSheet.create({
         right: 0,
         paddingHorizontal: 10,
         paddingVertical: 6,
+        borderTopLeftRadius: CARD_INNER_RADIUS,
+        borderTopRightRadius: CARD_INNER_RADIUS,
         pointerEvents: 'none',
     },
     errorText: { textAlign: 'center' },

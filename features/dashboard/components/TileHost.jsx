@@ -4,8 +4,8 @@ import Animated from 'react-native-reanimated';
 import { CARD_RADIUS } from '../../../constants/metrics';
 import useTheme from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../utils/color';
+import JigglingView from '../editing/components/JigglingView';
 import TileEditControls from '../editing/components/TileEditControls';
-import { getJiggleStyle } from '../editing/jiggle';
 import TileContent from './TileContent';
 
 const DISPLACEMENT_TRANSITION = { transitionProperty: ['left', 'top'], transitionDuration: 180 };
@@ -26,7 +26,7 @@ export default function TileHost({
     motion,
     dragMode,
     isEditing,
-    isAnimated,
+    isMotionReduced,
     isVisible,
     isOffPage,
     isLocked,
@@ -34,7 +34,7 @@ export default function TileHost({
     const theme = useTheme();
     const frame = { left, top, width, height };
     const isMoving = dragMode === 'move';
-    const isJiggling = isEditing && isAnimated && isVisible && !dragMode;
+    const isJiggling = isEditing && !isMotionReduced && isVisible && !dragMode;
     const previewColors = { borderColor: theme.accentText, backgroundColor: applyAlpha(theme.accent, 0.22) };
 
     return (
@@ -43,15 +43,14 @@ export default function TileHost({
             aria-hidden={isOffPage}
             style={[styles.host, frame, isJiggling && DISPLACEMENT_TRANSITION]}
         >
-            <Animated.View
+            <JigglingView
+                tile={tile}
+                width={width}
+                height={height}
+                isJiggling={isJiggling}
                 aria-hidden={isEditing}
                 inert={isEditing || isOffPage}
-                style={[
-                    styles.content,
-                    isEditing && styles.inert,
-                    isMoving && styles.hidden,
-                    isJiggling && getJiggleStyle({ tile, width, height }),
-                ]}
+                style={[styles.content, isEditing && styles.inert, isMoving && styles.hidden]}
             >
                 <TileContent
                     tile={tile}
@@ -62,7 +61,7 @@ export default function TileHost({
                     isEditing={isEditing}
                     isLocked={isLocked}
                 />
-            </Animated.View>
+            </JigglingView>
             {isMoving && <View testID="drop-preview" style={[styles.preview, previewColors]} />}
             {isEditing && (!isOffPage || dragMode) && (
                 <TileEditControls
@@ -79,7 +78,7 @@ export default function TileHost({
 
 const styles = StyleSheet.create({
     host: { position: 'absolute' },
-    content: { flex: 1 },
+    content: { flex: 1, overflow: 'hidden' },
     inert: { pointerEvents: 'none' },
     hidden: { opacity: 0 },
     preview: { position: 'absolute', inset: 0, borderRadius: CARD_RADIUS, borderWidth: 2 },

@@ -1,8 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 
-import { useDisplayStore } from '../../../stores/displayStore';
-import { useOverlayStore } from '../../../stores/overlayStore';
 import { findLockedTileIds } from '../../premium/utils/gate';
 import EmptyCells from '../editing/components/EmptyCells';
 import { useDragStore } from '../editing/dragStore';
@@ -24,9 +22,6 @@ export default function TileLayer({ geometry, motion, isPageMounted, isOnScreen 
     const { layout, formFactor, viewport, pages, isEditing } = geometry;
     const isFocused = useIsFocused();
     const isMotionReduced = useReduceMotion();
-    // Motion behind an overlay would have its backdrop blurred again in every frame.
-    const isCovered = useOverlayStore(({ overlays }) => isEditing && overlays.length > 0);
-    const isAnimated = useDisplayStore(({ isDimmed }) => isEditing && !isMotionReduced && !isCovered && !isDimmed);
     const drag = useDragStore((state) => state.drag);
     const lockedTileIds = findLockedTileIds(useUsage(layout));
     const mountedPlacements = orderPlacements(geometry, drag).filter(
@@ -46,7 +41,7 @@ export default function TileLayer({ geometry, motion, isPageMounted, isOnScreen 
                     motion={motion}
                     dragMode={placement.tile.id === drag?.tile.id ? drag.mode : null}
                     isEditing={isEditing}
-                    isAnimated={isAnimated}
+                    isMotionReduced={isMotionReduced}
                     isVisible={isFocused && isOnScreen(placement)}
                     isOffPage={formFactor === 'tablet' && !isOnScreen(placement)}
                     isLocked={lockedTileIds.has(placement.tile.id)}
