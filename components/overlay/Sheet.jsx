@@ -1,16 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_PADDING } from '../../constants/metrics';
 import Backdrop from './Backdrop';
 import { confirmDiscard } from './confirmAction';
+import { OPENING_ANIMATION, SLIDE_ANIMATION } from './sheetAnimations';
 import SheetBackground from './SheetBackground';
 import SheetHeader, { SheetHeaderContext } from './SheetHeader';
 
-const ANIMATION = { duration: 220, easing: Easing.out(Easing.exp) };
 const FULL_HEIGHT = ['100%'];
 const TOP_MARGIN = 24;
 
@@ -38,6 +38,15 @@ export default function Sheet({
     // A blur would be drawn again for each frame of the slide, so it starts once the sheet is open.
     const [isOpen, setIsOpen] = useState(false);
     const fitsContent = !isFullHeight && !hasOwnList;
+    const topInset = insets.top + TOP_MARGIN;
+    // Given this estimate, BottomSheet starts to move a frame earlier. It replaces it with its own measurement.
+    const containerLayout = useSharedValue({
+        height: useWindowDimensions().height - topInset,
+        offset: { top: topInset, bottom: 0, left: 0, right: 0 },
+    });
+    // BottomSheet measures itself before it moves. Content that does not set its height renders during that wait.
+    const isContentMounted = useDeferredValue(true, fitsContent);
+    const content = isContentMounted ? children : null;
 
     async function dismissSheet() {
         if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -60,8 +69,9 @@ export default function Sheet({
                         accessible={false}
                         accessibilityRole={null}
                         accessibilityLabel={null}
-                        animationConfigs={ANIMATION}
-                        topInset={insets.top + TOP_MARGIN}
+                        animationConfigs={isOpen ? SLIDE_ANIMATION : OPENING_ANIMATION}
+                        topInset={topInset}
+                        containerLayoutState={containerLayout}
                         snapPoints={fitsContent ? undefined : FULL_HEIGHT}
                         enableDynamicSizing={fitsContent}
                         enablePanDownToClose={!hasUnsavedChanges}
@@ -72,14 +82,14 @@ export default function Sheet({
                         onClose={() => onClose()}
                     >
                         {hasOwnList ? (
-                            children
+                            content
                         ) : (
                             <BottomSheetScrollView
                                 ref={scrollViewRef}
                                 automaticallyAdjustKeyboardInsets
                                 keyboardShouldPersistTaps="handled"
                             >
-                                <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>{children}</View>
+                                <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>{content}</View>
                             </BottomSheetScrollView>
                         )}
                     </BottomSheet>
