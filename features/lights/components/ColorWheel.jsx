@@ -5,6 +5,7 @@ import ColorPicker, { Panel3 } from 'reanimated-color-picker';
 
 import ColorSwatch from '../../../components/controls/ColorSwatch';
 import ListSection from '../../../components/list/ListSection';
+import DeferredSheetContent from '../../../components/overlay/DeferredSheetContent';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useFormFactor from '../../../hooks/useFormFactor';
 import { isResponding } from '../../../utils/deviceStatus';
@@ -29,6 +30,7 @@ const LAYOUTS = {
 /** Sets the hue and saturation of the light or group `id`, and shows those of the lamp `snapshot`. */
 export default function ColorWheel({ id, snapshot }) {
     const { wheelSize, presetSize, columnCount, gap } = LAYOUTS[useFormFactor()];
+    const height = Math.max(wheelSize, (PRESETS.length / columnCount) * (presetSize + gap) - gap);
     const { hue = 0, saturation = 0 } = snapshot.values;
     const lampColor = `hsv(${Math.round(hue)}, ${Math.round(saturation)}%, 100%)`;
     // The picker animates its thumb to each new `value`, so `value` stays fixed while a finger moves the thumb.
@@ -43,41 +45,43 @@ export default function ColorWheel({ id, snapshot }) {
 
     return (
         <ListSection title={getText('lights.color')} isPadded>
-            <View style={styles.row}>
-                <ColorPicker
-                    value={colorBeforeDrag ?? lampColor}
-                    boundedThumb
-                    enableColorAnnouncements={false}
-                    onChangeJS={handleDrag}
-                    onCompleteJS={() => setColorBeforeDrag(null)}
-                    style={[{ width: wheelSize }, isDisabled && styles.disabled]}
-                >
-                    <Panel3
-                        accessibilityLabel={getText('lights.colorWheel')}
-                        accessibilityHint={getText('lights.colorWheelHint')}
-                    />
-                </ColorPicker>
-                <View
-                    role="radiogroup"
-                    aria-label={getText('lights.color')}
-                    style={[styles.presets, { gap, width: columnCount * (presetSize + gap) - gap }]}
-                >
-                    {PRESETS.map(({ labelKey, h, s }) => {
-                        const color = colord({ h, s, v: 100 }).toHex();
-                        const isSelected = h === Math.round(hue) && s === Math.round(saturation);
-                        return (
-                            <ColorSwatch
-                                key={labelKey}
-                                label={getText(labelKey)}
-                                color={color}
-                                size={presetSize}
-                                isSelected={isSelected}
-                                isDisabled={isDisabled}
-                                onPress={() => setColor(id, h, s)}
-                            />
-                        );
-                    })}
-                </View>
+            <View style={[styles.row, { height }]}>
+                <DeferredSheetContent>
+                    <ColorPicker
+                        value={colorBeforeDrag ?? lampColor}
+                        boundedThumb
+                        enableColorAnnouncements={false}
+                        onChangeJS={handleDrag}
+                        onCompleteJS={() => setColorBeforeDrag(null)}
+                        style={[{ width: wheelSize }, isDisabled && styles.disabled]}
+                    >
+                        <Panel3
+                            accessibilityLabel={getText('lights.colorWheel')}
+                            accessibilityHint={getText('lights.colorWheelHint')}
+                        />
+                    </ColorPicker>
+                    <View
+                        role="radiogroup"
+                        aria-label={getText('lights.color')}
+                        style={[styles.presets, { gap, width: columnCount * (presetSize + gap) - gap }]}
+                    >
+                        {PRESETS.map(({ labelKey, h, s }) => {
+                            const color = colord({ h, s, v: 100 }).toHex();
+                            const isSelected = h === Math.round(hue) && s === Math.round(saturation);
+                            return (
+                                <ColorSwatch
+                                    key={labelKey}
+                                    label={getText(labelKey)}
+                                    color={color}
+                                    size={presetSize}
+                                    isSelected={isSelected}
+                                    isDisabled={isDisabled}
+                                    onPress={() => setColor(id, h, s)}
+                                />
+                            );
+                        })}
+                    </View>
+                </DeferredSheetContent>
             </View>
         </ListSection>
     );

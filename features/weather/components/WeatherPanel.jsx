@@ -5,6 +5,7 @@ import Touchable from '../../../components/controls/Touchable';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Notice from '../../../components/feedback/Notice';
 import ListSection from '../../../components/list/ListSection';
+import DeferredSheetContent from '../../../components/overlay/DeferredSheetContent';
 import Sheet from '../../../components/overlay/Sheet';
 import { MIN_TARGET_SIZE } from '../../../constants/metrics';
 import useSheetContentWidth from '../../../hooks/useSheetContentWidth';
@@ -95,13 +96,18 @@ export default function WeatherPanel({ title, onClose }) {
                 footer={getText('weather.credit')}
             >
                 <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.chart}>
-                    <HourlyChart
-                        hours={selectedDay.isToday ? upcomingHours : selectedDay.hours}
-                        unit={unit}
-                        maxHoursPerColumn={3}
-                        width={Math.max(contentWidth - 2 * (CARD_PADDING + 1), MIN_CHART_WIDTH)}
-                        height={CHART_HEIGHT}
-                    />
+                    <View style={{ height: CHART_HEIGHT }}>
+                        <DeferredSheetContent>
+                            {' '}
+                            <HourlyChart
+                                hours={selectedDay.isToday ? upcomingHours : selectedDay.hours}
+                                unit={unit}
+                                maxHoursPerColumn={3}
+                                width={Math.max(contentWidth - 2 * (CARD_PADDING + 1), MIN_CHART_WIDTH)}
+                                height={CHART_HEIGHT}
+                            />
+                        </DeferredSheetContent>
+                    </View>
                 </ScrollView>
             </ListSection>
         </Sheet>

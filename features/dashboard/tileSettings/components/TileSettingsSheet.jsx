@@ -5,6 +5,7 @@ import ColorSwatches from '../../../../components/controls/ColorSwatches';
 import TextField from '../../../../components/controls/TextField';
 import Notice from '../../../../components/feedback/Notice';
 import ListSection from '../../../../components/list/ListSection';
+import DeferredSheetContent from '../../../../components/overlay/DeferredSheetContent';
 import Sheet from '../../../../components/overlay/Sheet';
 import { MAX_NAME_LENGTH } from '../../../../constants/metrics';
 import useDefaultTitle from '../../../../hooks/useDefaultTitle';
@@ -59,18 +60,21 @@ export default function TileSettingsSheet({ initialTile, onClose }) {
             )}
             <Suspense>{SettingsRows && !isLocked && <SettingsRows tile={tile} onChange={changeTile} />}</Suspense>
             {location && <PlacementSection layout={draft} tile={tile} pageIndex={location.pageIndex} />}
-            <ListSection title={getText('tileSettings.color')} isPadded>
-                <ColorSwatches
-                    label={getText('tileSettings.color')}
-                    value={tile.colour}
-                    hasAutomatic
-                    onChange={(colour) => changeTile({ colour })}
-                />
-            </ListSection>
-            <ListSection title={getText('tileSettings.icon')} isPadded>
-                <IconChoices value={tile.icon} onChange={(icon) => changeTile({ icon })} />
-            </ListSection>
-            <Button variant="destructive" label={getText('tileSettings.delete')} onPress={deleteAndClose} />
+            <DeferredSheetContent>
+                {' '}
+                <ListSection title={getText('tileSettings.color')} isPadded>
+                    <ColorSwatches
+                        label={getText('tileSettings.color')}
+                        value={tile.colour}
+                        hasAutomatic
+                        onChange={(colour) => changeTile({ colour })}
+                    />
+                </ListSection>
+                <ListSection title={getText('tileSettings.icon')} isPadded>
+                    <IconChoices value={tile.icon} onChange={(icon) => changeTile({ icon })} />
+                </ListSection>
+                <Button variant="destructive" label={getText('tileSettings.delete')} onPress={deleteAndClose} />
+            </DeferredSheetContent>{' '}
         </Sheet>
     );
 }
