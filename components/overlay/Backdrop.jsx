@@ -1,15 +1,18 @@
-import { BlurView } from 'expo-blur';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import useTheme from '../../hooks/useTheme';
+import Blur from './Blur';
 
-/** Covers what is behind an overlay. Assistive technology skips it and uses the overlay's own close button. */
-export default function Backdrop({ isBlurred = true, onPress }) {
+/**
+ * Covers what is behind an overlay. Assistive technology skips it and uses the overlay's own close button.
+ * `blur` is an element, or false, to use instead of a blur of the whole screen.
+ */
+export default function Backdrop({ blur, onPress }) {
     const theme = useTheme();
 
     return (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-            {isBlurred && <BlurView intensity={20} tint={theme.scheme} style={StyleSheet.absoluteFill} />}
+            {blur ?? <Blur style={StyleSheet.absoluteFill} />}
             <Pressable tabIndex={-1} onPress={onPress} style={[styles.cover, { backgroundColor: theme.backdrop }]} />
         </View>
     );

@@ -9,6 +9,7 @@ import Backdrop from './Backdrop';
 import { confirmDiscard } from './confirmAction';
 import { OPENING_ANIMATION, SLIDE_ANIMATION } from './sheetAnimations';
 import SheetBackground from './SheetBackground';
+import SheetBlur from './SheetBlur';
 import SheetHeader, { SheetHeaderContext } from './SheetHeader';
 
 const FULL_HEIGHT = ['100%'];
@@ -37,6 +38,7 @@ export default function Sheet({
     const insets = useSafeAreaInsets();
     // A blur would be drawn again for each frame of the slide, so it starts once the sheet is open.
     const [isOpen, setIsOpen] = useState(false);
+    const sheetTop = useSharedValue(0);
     const fitsContent = !isFullHeight && !hasOwnList;
     const topInset = insets.top + TOP_MARGIN;
     // Given this estimate, BottomSheet starts to move a frame earlier. It replaces it with its own measurement.
@@ -62,7 +64,7 @@ export default function Sheet({
             onAccessibilityEscape={dismissSheet}
             style={styles.container}
         >
-            <Backdrop isBlurred={isOpen} onPress={dismissSheet} />
+            <Backdrop blur={isOpen && <SheetBlur maxWidth={maxWidth} sheetTop={sheetTop} />} onPress={dismissSheet} />
             <View style={[styles.column, { maxWidth }]}>
                 <SheetHeaderContext value={{ title, subtitle, action, onDismiss: dismissSheet }}>
                     <BottomSheet
@@ -70,6 +72,7 @@ export default function Sheet({
                         accessibilityRole={null}
                         accessibilityLabel={null}
                         animationConfigs={isOpen ? SLIDE_ANIMATION : OPENING_ANIMATION}
+                        animatedPosition={sheetTop}
                         topInset={topInset}
                         containerLayoutState={containerLayout}
                         snapPoints={fitsContent ? undefined : FULL_HEIGHT}
