@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const SOURCE_DIRECTORIES = ['app', 'components', 'dev', 'features', 'hooks', 'modules', 'services', 'stores', 'utils'];
+const SOURCE_DIRECTORIES = ['app', 'components', 'dev', 'features', 'hooks', 'stores'];
 
 function listPaths(directory, options) {
     return readdirSync(directory, options).map((name) => path.join(directory, name));
