@@ -98,7 +98,6 @@ export default function WeatherPanel({ title, onClose }) {
                 <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.chart}>
                     <View style={{ height: CHART_HEIGHT }}>
                         <DeferredSheetContent>
-                            {' '}
                             <HourlyChart
                                 hours={selectedDay.isToday ? upcomingHours : selectedDay.hours}
                                 unit={unit}

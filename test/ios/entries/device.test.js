@@ -46,6 +46,7 @@ describe('the device entry, which starts with Premium', () => {
         await pressButton('Edit');
         await pressButton(/^Edit /);
         expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Delete tile' })).toBeOnTheScreen();
     });
 
     test('typing restarts the idle timers', async () => {

@@ -61,7 +61,6 @@ export default function TileSettingsSheet({ initialTile, onClose }) {
             <Suspense>{SettingsRows && !isLocked && <SettingsRows tile={tile} onChange={changeTile} />}</Suspense>
             {location && <PlacementSection layout={draft} tile={tile} pageIndex={location.pageIndex} />}
             <DeferredSheetContent>
-                {' '}
                 <ListSection title={getText('tileSettings.color')} isPadded>
                     <ColorSwatches
                         label={getText('tileSettings.color')}
@@ -74,7 +73,7 @@ export default function TileSettingsSheet({ initialTile, onClose }) {
                     <IconChoices value={tile.icon} onChange={(icon) => changeTile({ icon })} />
                 </ListSection>
                 <Button variant="destructive" label={getText('tileSettings.delete')} onPress={deleteAndClose} />
-            </DeferredSheetContent>{' '}
+            </DeferredSheetContent>
         </Sheet>
     );
 }

@@ -14,13 +14,26 @@ import { listIosProblems } from './listIosProblems';
 const WINDOW_SIZES = { tablet: { width: 1180, height: 820 }, phone: { width: 390, height: 844 } };
 // The bottom sheet asks for a native view tag, which the test renderer does not assign.
 const TEST_RENDERER_WARNING = "Couldn't find the scrollable node handle id!";
+const SHEET_VIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 300 };
 const SETTLING_STEP_MS = 200;
 const SETTLING_STEP_COUNT = 4;
+
+/** The test renderer lays nothing out, and a sheet opens only once its views have reported a size. */
+function reportSheetLayouts() {
+    const views = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === 'dialog').flatMap(
+        (dialog) => dialog.findAll(({ type }) => typeof type === 'string'),
+    );
+    for (const { props } of views) {
+        props.onLayout?.({ nativeEvent: { layout: SHEET_VIEW_LAYOUT } });
+        props.onContentSizeChange?.(SHEET_VIEW_LAYOUT.width, SHEET_VIEW_LAYOUT.height);
+    }
+}
 
 /** Runs timers and effects in turn, since `act` applies state updates only when it ends. Then checks the views. */
 export async function settleApp() {
     for (let stepIndex = 0; stepIndex < SETTLING_STEP_COUNT; stepIndex += 1) {
         await act(() => jest.advanceTimersByTimeAsync(SETTLING_STEP_MS));
+        act(reportSheetLayouts);
     }
     expect(listIosProblems(screen.toJSON())).toEqual([]);
 }
