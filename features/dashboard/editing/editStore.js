@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { useConfigStore } from '../../../stores/configStore';
 import { setPageCount, showPage, usePageStore } from '../../../stores/pageStore';
 import { findTile } from '../layout/layoutEdits';
+import { canRebase, rebaseLayout } from '../layout/rebaseLayout';
 import { saveLayout, saveLayouts } from '../saveLayouts';
 
 const MAX_UNDO_COUNT = 200;
@@ -12,13 +13,30 @@ const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null, baseLayout: nu
 /** `draft` is the layout being edited, or null outside Edit mode. It is independent of what is mounted. */
 export const useEditStore = create(() => NOT_EDITING);
 
-// A link can open Settings above Edit mode. Saving a draft that predates a restore there would overwrite the restore.
-useConfigStore.subscribe(({ layouts }) => {
-    const { baseLayout } = useEditStore.getState();
-    if (baseLayout && !layouts.some((layout) => isEqual(layout, baseLayout))) {
-        useEditStore.setState(NOT_EDITING);
+/**
+ * The saved layout can change while a draft is suspended, or beneath Settings that a link opened. A relink or a deleted
+ * camera carries over to the draft. Any other change, such as a restore, ends it: saving it would undo that change.
+ */
+function followSavedLayout({ layouts }) {
+    const { baseLayout, draft, suspendedDraft, undoStack } = useEditStore.getState();
+    const savedLayout = layouts.find(({ id }) => id === baseLayout?.id);
+    if (!baseLayout || isEqual(savedLayout, baseLayout)) {
+        return;
     }
-});
+    if (!savedLayout || !canRebase(baseLayout, savedLayout)) {
+        useEditStore.setState(NOT_EDITING);
+        return;
+    }
+    const rebaseDraft = (layout) => layout && rebaseLayout(layout, baseLayout, savedLayout);
+    useEditStore.setState({
+        baseLayout: savedLayout,
+        draft: rebaseDraft(draft),
+        suspendedDraft: rebaseDraft(suspendedDraft),
+        undoStack: undoStack.map((entry) => ({ ...entry, draft: rebaseDraft(entry.draft) })),
+    });
+}
+
+useConfigStore.subscribe(followSavedLayout);
 
 export function getDraft() {
     return useEditStore.getState().draft;

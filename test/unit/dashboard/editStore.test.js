@@ -8,6 +8,7 @@ import {
     undoEdit,
 } from '../../../features/dashboard/editing/editStore';
 import { removeTile, updateTile } from '../../../features/dashboard/layout/layoutEdits';
+import { saveLayout } from '../../../features/dashboard/saveLayouts';
 import { listTiles } from '../../../stores/configQueries';
 import { updateConfig, useConfigStore } from '../../../stores/configStore';
 import { buildConfig } from '../../support/configFixtures';
@@ -95,6 +96,38 @@ test('replacing the saved layout ends its draft', () => {
     useConfigStore.setState(buildConfig({ tiles: [{ kind: 'weather' }] }));
 
     expect(getDraft()).toBeNull();
+});
+
+describe('a change of the saved layout while a draft is suspended', () => {
+    const listDraftTiles = () => listTiles({ layouts: [getDraft()] });
+
+    function resumeAfterSaving(layout) {
+        applyEdit(updateTile(getDraft(), 'clock', { title: 'Hall' }));
+        suspendDraft();
+        saveLayout(layout);
+        startDraft(getConfig().layouts[0]);
+    }
+
+    test('a removed tile leaves the draft, which keeps its edits', () => {
+        resumeAfterSaving(removeTile(savedLayout, 'plan'));
+        expect(listDraftTiles()).toMatchObject([{ id: 'clock', title: 'Hall' }]);
+    });
+
+    test('a relink reaches the draft, which keeps its edits', () => {
+        resumeAfterSaving(updateTile(savedLayout, 'clock', { accessoryIds: ['lamp'] }));
+        expect(listDraftTiles()[0]).toMatchObject({ title: 'Hall', accessoryIds: ['lamp'] });
+    });
+
+    test('Undo does not bring a removed tile back', () => {
+        resumeAfterSaving(removeTile(savedLayout, 'plan'));
+        undoEdit();
+        expect(listDraftTiles()).toMatchObject([{ id: 'clock', title: '' }]);
+    });
+
+    test('a moved tile ends the draft', () => {
+        resumeAfterSaving(updateTile(savedLayout, 'clock', { x: 3 }));
+        expect(getDraft()).toBe(getConfig().layouts[0]);
+    });
 });
 
 test('a suspended draft resumes after a save that left its layout equal', () => {
