@@ -1,40 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../constants/metrics';
 import useTheme from '../../hooks/useTheme';
 import AppText from '../AppText';
-import Touchable from './Touchable';
+import RadioGroup from './RadioGroup';
 
-/** Chooses one of `options`, each `{ value, label }`. `label` names the group. */
-export default function SegmentedControl({ label, options, value, onChange, isDisabled, style }) {
+/** A RadioGroup of text segments in one bar. */
+export default function SegmentedControl({ style, ...props }) {
     const theme = useTheme();
+    const renderOption = ({ label }, isSelected) => (
+        <AppText variant="label" weight="bold" color={isSelected ? theme.onAccent : theme.text} style={styles.label}>
+            {label}
+        </AppText>
+    );
 
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: theme.fill }, style]}>
-            {options.map((option) => {
-                const isSelected = option.value === value;
-                return (
-                    <Touchable
-                        key={option.value}
-                        role="radio"
-                        label={option.label}
-                        aria-checked={isSelected}
-                        isDisabled={isDisabled}
-                        onPress={() => onChange(option.value)}
-                        style={[styles.segment, isSelected && { backgroundColor: theme.accent }]}
-                    >
-                        <AppText
-                            variant="label"
-                            weight="bold"
-                            color={isSelected ? theme.onAccent : theme.text}
-                            style={styles.label}
-                        >
-                            {option.label}
-                        </AppText>
-                    </Touchable>
-                );
-            })}
-        </View>
+        <RadioGroup
+            {...props}
+            renderOption={renderOption}
+            getOptionStyle={(isSelected) => [styles.segment, isSelected && { backgroundColor: theme.accent }]}
+            style={[styles.group, { backgroundColor: theme.fill }, style]}
+        />
     );
 }
 
