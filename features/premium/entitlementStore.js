@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { listTiles } from '../../stores/configQueries';
 import { useConfigStore } from '../../stores/configStore';
 import { createPersistedStore } from '../../stores/createPersistedStore';
+import { getUsage } from './utils/gate';
 
 export const FREE_ENTITLEMENT = { premium: false, expiresAt: null, inTrial: false };
 
@@ -29,6 +29,5 @@ export function hasPremium() {
 
 /** Returns the `usage` argument of the gate's functions for the saved configuration. */
 export function getSavedUsage() {
-    const config = useConfigStore.getState();
-    return { tiles: listTiles(config), cameras: config.cameras, isPremium: hasPremium() };
+    return getUsage(useConfigStore.getState(), hasPremium());
 }

@@ -1,5 +1,6 @@
 import { startMinuteClock, useClockStore } from '../../stores/clockStore';
 import { subscribeToForeground } from '../../utils/appState';
+import { combineStopFunctions } from '../../utils/combineStopFunctions';
 import { applyDeviceRegion } from './deviceLocale';
 
 /** Runs the minute clock, and keeps date formats in step with the time zone and the system's region settings. */
@@ -19,9 +20,5 @@ export function startClock({ locale }) {
         stopMinuteClock = startMinuteClock();
     });
 
-    return () => {
-        unsubscribeFromTicks();
-        unsubscribeFromForeground();
-        stopMinuteClock();
-    };
+    return combineStopFunctions([unsubscribeFromTicks, unsubscribeFromForeground, () => stopMinuteClock()]);
 }

@@ -4,12 +4,11 @@ import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/screen/Screen';
 import ThemeProvider from '../../../components/ThemeProvider';
-import { listTiles } from '../../../stores/configQueries';
 import { useConfigStore } from '../../../stores/configStore';
 import { getText } from '../../../utils/i18n';
 import { useIsPremium } from '../../premium/entitlementStore';
 import { requirePremium } from '../../premium/requirePremium';
-import { canUse } from '../../premium/utils/gate';
+import { canUse, getUsage } from '../../premium/utils/gate';
 import useCameraSource from '../hooks/useCameraSource';
 import CameraViewer from './CameraViewer';
 
@@ -17,9 +16,7 @@ import CameraViewer from './CameraViewer';
 export default function CameraScreen({ id }) {
     const source = useCameraSource(id);
     const isPremium = useIsPremium();
-    const isAllowed = useConfigStore((config) =>
-        canUse({ tiles: listTiles(config), cameras: config.cameras, isPremium }, 'camera', id),
-    );
+    const isAllowed = useConfigStore((config) => canUse(getUsage(config, isPremium), 'camera', id));
 
     if (!source.camera && !source.device && source.snapshots[0]?.status !== 'loading') {
         return (

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
+import { listTiles } from '../../../stores/configQueries';
 import { getTileDefinition } from '../../tileDefinitions';
 
 /** Returns the id of what `tile` counts as. Tiles that show the same device or camera count once. */
@@ -29,7 +30,10 @@ function isFreeUsage(usageIdsByKind, kind, usageId) {
     return !requiresPremium && (index === -1 ? usageIds.length : index) < freeLimit;
 }
 
-// In the functions below, `usage` is `{ tiles, cameras, isPremium }`, with the tiles of all pages and layouts.
+/** Returns the `usage` argument of the functions below, which holds the tiles of all pages and layouts. */
+export function getUsage({ layouts, cameras }, isPremium) {
+    return { tiles: listTiles({ layouts }), cameras, isPremium };
+}
 
 /** Whether the tier allows `tile`, which may be placed already or about to be. */
 export function canAddTile(usage, tile) {
