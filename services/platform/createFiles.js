@@ -16,8 +16,6 @@ export function createFiles() {
     return {
         getUri: async (path) => getFile(path).uri,
         hasFile: async (path) => getFile(path).exists,
-        readBytes: async (path) => getFile(path).bytes(),
-        writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
         readBase64: async (path) => getFile(path).base64(),
         writeBase64: async (path, text) => prepareDestination(path).write(text, { encoding: 'base64' }),
         importFile: async (uri, path) => new File(uri).move(prepareDestination(path)),
