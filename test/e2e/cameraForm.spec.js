@@ -1,11 +1,6 @@
 import { callStandIn, expect, readStoredConfig, test } from '../support/app';
-import {
-    expectMovingVideo,
-    getStandInCameras,
-    openAppWithCamera,
-    openNewCameraForm,
-    waitForFullHeightSheet,
-} from '../support/cameras';
+import { expectMovingVideo, getStandInCameras, openAppWithCamera, openNewCameraForm } from '../support/cameras';
+import { waitForSheet } from '../support/stableLayout';
 
 const CLOSED_PORT_URL = 'rtsp://127.0.0.1:9/stream';
 const getPorchUrl = (password) => getStandInCameras().porch.url.replace('//', `//admin:${password}@`);
@@ -100,7 +95,7 @@ test('closing the login of a discovered camera asks before it discards what was 
 test('discovery without local network access links to Settings', async ({ page }) => {
     const form = await openNewCameraForm(page, { query: { localNetwork: 'denied' } });
     await form.getByRole('button', { name: 'Discover' }).tap();
-    const discovery = await waitForFullHeightSheet(page, 'Discover cameras');
+    const discovery = await waitForSheet(page, 'Discover cameras');
     await discovery.getByRole('button', { name: 'Open Settings' }).tap();
     await expect.poll(() => callStandIn(page, 'systemSettings', 'getOpenCount')).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { setLanguage } from '../../utils/i18n';
 import { openApp, test } from '../support/app';
+import { waitForStableLayout } from '../support/stableLayout';
 import { isPhone } from './catalogue/steps';
 
 const START_TIME = '2027-05-13T15:20:00+02:00';
@@ -10,26 +11,6 @@ async function applyBrowserLanguage(page) {
     const { language } = new Intl.Locale(await page.evaluate(() => navigator.language));
     const pluralRules = new Intl.PluralRules(language);
     setLanguage(language, require(`../../locales/${language}.json`), (count) => pluralRules.select(count));
-}
-
-/** Waits until the top sheet is on screen and no control has moved, appeared or disappeared between two polls. */
-async function waitForStableLayout(page) {
-    const state = await page.evaluateHandle(() => ({ layout: null }));
-    await page.waitForFunction(
-        (previous) => {
-            const elements = [...document.querySelectorAll('[role]:not([role="progressbar"])')];
-            const layout = JSON.stringify(elements.map((element) => element.getBoundingClientRect()));
-            const sheetTitle = [...document.querySelectorAll('[role="dialog"]')]
-                .at(-1)
-                ?.querySelector('[role="heading"]');
-            const isSheetOffScreen = sheetTitle?.getBoundingClientRect().bottom > innerHeight;
-            const isStable = layout === previous.layout && !isSheetOffScreen;
-            previous.layout = layout;
-            return isStable;
-        },
-        state,
-        { polling: 200 },
-    );
 }
 
 /** Launches the app for a flow of the catalogue, and awaits `onScreen(screenName)` on each of its screens. */
