@@ -11,8 +11,10 @@ export function saveLayouts(layouts) {
     }
 }
 
-/** Stores `layout` instead of the saved layout with the same id. */
+/** Stores `layout` instead of the saved layout with the same id. It deletes no floor plan: a draft may show one. */
 export function saveLayout(layout) {
     const updatedLayout = { ...layout, updatedAt: new Date().toISOString() };
-    saveLayouts(useConfigStore.getState().layouts.map((saved) => (saved.id === layout.id ? updatedLayout : saved)));
+    updateConfig(({ layouts }) => ({
+        layouts: layouts.map((saved) => (saved.id === layout.id ? updatedLayout : saved)),
+    }));
 }

@@ -14,16 +14,18 @@ const NOT_EDITING = { draft: null, undoStack: [], mergeKey: null, baseLayout: nu
 export const useEditStore = create(() => NOT_EDITING);
 
 /**
- * The saved layout can change while a draft is suspended, or beneath Settings that a link opened. A relink or a deleted
- * camera carries over to the draft. Any other change, such as a restore, ends it: saving it would undo that change.
+ * The saved layout can change while a draft is suspended, or beneath Settings that a link opened. A relinked or removed
+ * tile carries over to the draft. Any other change ends the draft, because saving it would undo that change.
  */
-function followSavedLayout({ layouts }) {
+function followSavedLayout({ layouts, settings }, previousConfig) {
     const { baseLayout, draft, suspendedDraft, undoStack } = useEditStore.getState();
     const savedLayout = layouts.find(({ id }) => id === baseLayout?.id);
     if (!baseLayout || isEqual(savedLayout, baseLayout)) {
         return;
     }
-    if (!savedLayout || !canRebase(baseLayout, savedLayout)) {
+    // Only a restore replaces the settings and a layout in one update.
+    const isRestore = settings !== previousConfig.settings;
+    if (isRestore || !savedLayout || !canRebase(baseLayout, savedLayout)) {
         useEditStore.setState(NOT_EDITING);
         return;
     }

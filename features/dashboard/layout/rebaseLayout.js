@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import { listTiles } from '../../../stores/configQueries';
 import { findTile, removeTile, updateTile } from './layoutEdits';
 
-/** Returns the fields that a relink changes. */
+/** Returns the fields that RelinkSheet changes. */
 function getSource({ accessoryIds, config }) {
     return { accessoryIds, config: pick(config, 'cameraId') };
 }

@@ -7,6 +7,8 @@ import { deleteUnreferencedImages } from '../../../features/backup/localImages';
 import { restoreBackup, undoRestore } from '../../../features/backup/restore/restoreBackup';
 import { summarizeBackup } from '../../../features/backup/restore/summarizeBackup';
 import { deleteExpiredSnapshots, useUndoStore } from '../../../features/backup/restore/undoStore';
+import { getDraft, startDraft } from '../../../features/dashboard/editing/editStore';
+import { removeTile } from '../../../features/dashboard/layout/layoutEdits';
 import { useConfigStore } from '../../../stores/configStore';
 import { loadStore, saveStore } from '../../../stores/createPersistedStore';
 import { setLoadProblem } from '../../../stores/storageStatusStore';
@@ -137,4 +139,14 @@ describe('image cleanup', () => {
         await deleteUnreferencedImages(services.files);
         expect(await services.files.listFiles('images')).toEqual(['images/old.jpg']);
     });
+});
+
+test('a restore ends an open draft, even if it only removes a tile', async () => {
+    const [layout] = useConfigStore.getState().layouts;
+    const config = { ...originalConfig, layouts: [removeTile(layout, layout.pages[0].tiles[0].id)] };
+    startDraft(layout);
+
+    await restoreBackup(services, { config, images: {} });
+
+    expect(getDraft()).toBeNull();
 });

@@ -124,6 +124,13 @@ describe('a change of the saved layout while a draft is suspended', () => {
         expect(listDraftTiles()).toMatchObject([{ id: 'clock', title: '' }]);
     });
 
+    test('a relink keeps a floor plan that no saved tile shows yet', () => {
+        const newPlan = { ...FLOOR_PLAN, id: 'attic' };
+        updateConfig(({ floorPlans }) => ({ floorPlans: [...floorPlans, newPlan] }));
+        resumeAfterSaving(updateTile(savedLayout, 'clock', { accessoryIds: ['lamp'] }));
+        expect(getConfig().floorPlans).toContain(newPlan);
+    });
+
     test('a moved tile ends the draft', () => {
         resumeAfterSaving(updateTile(savedLayout, 'clock', { x: 3 }));
         expect(getDraft()).toBe(getConfig().layouts[0]);
