@@ -46,7 +46,7 @@ export default function Sheet({
         height: useWindowDimensions().height - topInset,
         offset: { top: topInset, bottom: 0, left: 0, right: 0 },
     });
-    // BottomSheet measures itself before it moves. Content that does not set its height renders during that wait.
+    // BottomSheet measures itself before it moves. A full-height sheet renders its children during that wait.
     const isContentMounted = useDeferredValue(true, fitsContent);
     const content = isContentMounted ? children : null;
 

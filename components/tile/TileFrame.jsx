@@ -60,7 +60,7 @@ export default function TileFrame({
     }
 
     const label = [title, stateText].filter(Boolean).join(', ');
-    const style = [cardStyle, isPadded && { padding }, tint && { borderColor: applyAlpha(tint, 0.4) }];
+    const style = [cardStyle, isPadded ? { padding } : styles.clipped, tint && { borderColor: applyAlpha(tint, 0.4) }];
     const accessibleButtonProps = { role: 'button', 'aria-label': label, ...buttonProps };
     const content = (
         <>
@@ -102,7 +102,7 @@ export default function TileFrame({
 }
 
 const styles = StyleSheet.create({
-    // A rounded clip costs an offscreen pass, so only the underlay has one.
+    // A rounded clip costs an offscreen pass, so only what reaches the card's edges has one.
     card: { flex: 1, borderRadius: CARD_RADIUS, borderWidth: 1 },
     underlay: { position: 'absolute', inset: 0, borderRadius: CARD_INNER_RADIUS, pointerEvents: 'none' },
     clipped: { overflow: 'hidden' },
