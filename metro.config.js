@@ -3,14 +3,15 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const SOURCE_DIRECTORIES = ['app', 'components', 'dev', 'features', 'hooks', 'stores'];
+/** Their imports lead to the persisted stores and the lazy components, which register when they are evaluated. */
+const EAGER_IMPORT_DIRECTORIES = ['app', 'components', 'dev', 'features', 'hooks', 'stores'];
 
 function listPaths(directory, options) {
     return readdirSync(directory, options).map((name) => path.join(directory, name));
 }
 
-function listSourcePaths() {
-    const nestedPaths = SOURCE_DIRECTORIES.flatMap((name) =>
+function listEagerImportPaths() {
+    const nestedPaths = EAGER_IMPORT_DIRECTORIES.flatMap((name) =>
         listPaths(path.join(__dirname, name), { recursive: true }),
     );
     return [...listPaths(__dirname), ...nestedPaths];
@@ -18,12 +19,12 @@ function listSourcePaths() {
 
 const config = getDefaultConfig(__dirname);
 
-// A library's modules are evaluated on first use, which shortens the start. The app's own modules are evaluated on
-// import, because that registers the persisted stores and the lazy components.
+// Inline requires evaluate what a file imports on first use, which shortens the start. The files in the root and in
+// EAGER_IMPORT_DIRECTORIES are exempt. Metro lists them when it starts, so restart it after adding one.
 config.transformer.getTransformOptions = async () => ({
     transform: {
         experimentalImportSupport: true,
-        inlineRequires: { blockList: Object.fromEntries(listSourcePaths().map((sourcePath) => [sourcePath, true])) },
+        inlineRequires: { blockList: Object.fromEntries(listEagerImportPaths().map((filePath) => [filePath, true])) },
     },
 });
 
