@@ -12,7 +12,7 @@ import SheetBackground from './SheetBackground';
 import SheetBlur from './SheetBlur';
 import SheetHeader, { SheetHeaderContext } from './SheetHeader';
 
-const FULL_HEIGHT = ['100%'];
+/** It stays inside the container, because after a resize BottomSheet 5.2 ignores a move to the container's very top. */
 const TOP_MARGIN = 24;
 
 /**
@@ -40,11 +40,12 @@ export default function Sheet({
     const [isOpen, setIsOpen] = useState(false);
     const sheetTop = useSharedValue(0);
     const fitsContent = !isFullHeight && !hasOwnList;
-    const topInset = insets.top + TOP_MARGIN;
+    const containerHeight = useWindowDimensions().height - insets.top;
+    const maxHeight = containerHeight - TOP_MARGIN;
     // Given this estimate, BottomSheet starts to move a frame earlier. It replaces it with its own measurement.
     const containerLayout = useSharedValue({
-        height: useWindowDimensions().height - topInset,
-        offset: { top: topInset, bottom: 0, left: 0, right: 0 },
+        height: containerHeight,
+        offset: { top: insets.top, bottom: 0, left: 0, right: 0 },
     });
     // BottomSheet measures itself before it moves. A full-height sheet renders its children during that wait.
     const isContentMounted = useDeferredValue(true, fitsContent);
@@ -73,9 +74,10 @@ export default function Sheet({
                         accessibilityLabel={null}
                         animationConfigs={isOpen ? SLIDE_ANIMATION : OPENING_ANIMATION}
                         animatedPosition={sheetTop}
-                        topInset={topInset}
+                        topInset={insets.top}
                         containerLayoutState={containerLayout}
-                        snapPoints={fitsContent ? undefined : FULL_HEIGHT}
+                        snapPoints={fitsContent ? undefined : [maxHeight]}
+                        maxDynamicContentSize={maxHeight}
                         enableDynamicSizing={fitsContent}
                         enablePanDownToClose={!hasUnsavedChanges}
                         enableContentPanningGesture={false}
