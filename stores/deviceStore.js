@@ -1,4 +1,3 @@
-import throttle from 'lodash/throttle';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { createDeviceTracker } from '../services/home/createDeviceTracker';
@@ -13,6 +12,7 @@ let watchersByDeviceId = new Map();
 // This is keyed by the id that the caller passed.
 const snapshots = new Map();
 const batchedWatchers = new Set();
+let batchTimer = null;
 let home = null;
 
 function getTracker(id) {
@@ -39,7 +39,11 @@ function notifyWatchers(deviceId) {
     watchersByDeviceId.get(deviceId)?.forEach(notifyWatcher);
 }
 
-const flushBatch = throttle(() => batchedWatchers.forEach(notifyWatcher), BATCH_INTERVAL_MS);
+/** Delivers the waiting batch and times the next. Unlike lodash's throttle, it does not depend on the wall clock. */
+function flushBatch() {
+    batchTimer = batchedWatchers.size > 0 ? setTimeout(flushBatch, BATCH_INTERVAL_MS) : null;
+    batchedWatchers.forEach(notifyWatcher);
+}
 
 function notifyWatchersOfReport(deviceId) {
     for (const watcher of watchersByDeviceId.get(deviceId) ?? []) {
@@ -49,7 +53,7 @@ function notifyWatchersOfReport(deviceId) {
             notifyWatcher(watcher);
         }
     }
-    if (batchedWatchers.size > 0) {
+    if (batchTimer === null) {
         flushBatch();
     }
 }
@@ -100,7 +104,8 @@ export function connectDeviceStore(homeSystem) {
         unsubscribeFromConfig();
         trackers.forEach((tracker) => tracker.stopTracking());
         trackers.clear();
-        flushBatch.cancel();
+        clearTimeout(batchTimer);
+        batchTimer = null;
         home = null;
     };
 }

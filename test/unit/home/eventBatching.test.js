@@ -44,6 +44,14 @@ test('the rest of a burst arrives as its last value within the interval', async 
     expect(listBrightnesses(lampListener)).toEqual([12, 14]);
 });
 
+test('a batch arrives while the wall clock stands still', async () => {
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+    [12, 13].forEach((brightness) => controls.setValue(LAMP, 'brightness', brightness));
+    await advanceTime(BATCH_INTERVAL_MS);
+    nowSpy.mockRestore();
+    expect(listBrightnesses(lampListener)).toEqual([12, 13]);
+});
+
 test('one batch serves all devices', async () => {
     controls.setValue(LAMP, 'brightness', 12);
     controls.setValue(THERMOSTAT, 'currentTemperature', 17);
