@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, openApp, test } from '../support/app';
 import { getRestoreSheet, pickBackupFile } from '../support/backupScreen';
 import { createClock, enterEditMode, getTile } from '../support/dashboard';
@@ -12,7 +10,7 @@ const SAVED_TILES = [createClock('kept'), createClock('deleted', { x: 2 })];
 const getSaveFailure = (page) => page.getByText("Your changes couldn't be saved");
 
 async function openSavedLayout(page) {
-    await openApp(page, { isPremium: true, tiles: SAVED_TILES, query: { cloudAccount: randomUUID() } });
+    await openApp(page, { isPremium: true, tiles: SAVED_TILES });
     // A panel that has been used has both copies of its configuration, and the scenario stores only the first.
     await page.evaluate(() => localStorage.setItem('sconce.config.lastGood', localStorage.getItem('sconce.config')));
 }

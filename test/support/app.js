@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test as baseTest, expect } from '@playwright/test';
 
 import { buildConfig } from './configFixtures';
@@ -17,13 +19,14 @@ export const test = baseTest.extend({
 
 /**
  * Starts a new installation. `scenario` is 'empty', 'demo' or 'fresh'; `query` holds options for the stand-ins.
+ * It gets a cloud account of its own unless `query` names one, because backups that share one exhaust its quota.
  * Any other option goes to buildConfig and becomes the stored configuration.
  */
 export async function openApp(page, { scenario = 'empty', isPremium, query, path = '/', ...configOptions } = {}) {
     if (Object.keys(configOptions).length > 0) {
         await page.addInitScript(`window.initialConfig = ${JSON.stringify(buildConfig(configOptions))}`);
     }
-    const parameters = new URLSearchParams({ scenario, drawer: 'off', ...query });
+    const parameters = new URLSearchParams({ scenario, drawer: 'off', cloudAccount: randomUUID(), ...query });
     if (isPremium !== undefined) {
         parameters.set('premium', isPremium ? 'on' : 'off');
     }
