@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { english } from '../../../locales';
 import { getText } from '../../../utils/i18n';
 import { getStandInCameras } from '../../support/cameras';
@@ -29,7 +27,7 @@ export const settingsFlows = {
     settings: {
         getOptions: () => ({
             path: '/settings',
-            query: { home: 'several', camera: 'denied', cloudAccount: randomUUID() },
+            query: { home: 'several', camera: 'denied' },
             cameras: Object.values(getStandInCameras()),
         }),
         screens: {
@@ -60,7 +58,7 @@ export const settingsFlows = {
         getOptions: () => ({
             isPremium: true,
             path: '/settings/backup',
-            query: { cloud: 'signedOut', cloudAccount: randomUUID() },
+            query: { cloud: 'signedOut' },
         }),
         screens: {
             async errors(page) {
