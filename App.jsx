@@ -12,7 +12,7 @@ import { ServicesContext } from './services/ServicesContext';
 import { reportError } from './utils/errorReporting';
 
 const routes = require.context('./app', true, /\.jsx?$/);
-const fontsLoaded = Font.loadAsync({ Inter_500Medium, Inter_700Bold, ...MaterialCommunityIcons.font }).catch(
+const fontLoading = Font.loadAsync({ Inter_500Medium, Inter_700Bold, ...MaterialCommunityIcons.font }).catch(
     reportError,
 );
 
@@ -24,7 +24,7 @@ export default function App({ services }) {
 
     useEffect(() => {
         const startup = loadAppState(services).then(() => startBackgroundTasks(services));
-        Promise.all([startup, fontsLoaded]).then(() => setIsStarted(true));
+        Promise.all([startup, fontLoading]).then(() => setIsStarted(true));
         // Evaluates the routes' modules while the fonts and the stored state are being read.
         routes.keys().forEach((routePath) => routes(routePath));
         return () => {

@@ -12,7 +12,7 @@ import SheetBackground from './SheetBackground';
 import SheetBlur from './SheetBlur';
 import SheetHeader, { SheetHeaderContext } from './SheetHeader';
 
-/** It stays inside the container, because after a resize BottomSheet 5.2 ignores a move to the container's very top. */
+/** Not part of `topInset`: after a resize, BottomSheet 5.2 ignores a move to position 0 of its container. */
 const TOP_MARGIN = 24;
 
 /**

@@ -12,13 +12,8 @@ const FIXTURE_PATH = require.resolve('../fixtures/format1/backup.json');
 /** The widths in pixels of the fixture's background and floor plan. */
 const IMAGE_WIDTHS = [16, 48];
 
-function openBackupSettings(page, { query, ...options } = {}) {
-    return openApp(page, {
-        path: '/settings/backup',
-        isPremium: true,
-        query,
-        ...options,
-    });
+function openBackupSettings(page, options) {
+    return openApp(page, { path: '/settings/backup', isPremium: true, ...options });
 }
 
 async function backUpNow(page) {
