@@ -68,7 +68,7 @@ export default function TileFrame({
                 <View
                     style={[
                         styles.underlay,
-                        underlay && styles.clipped,
+                        underlay && isPadded && styles.clipped,
                         tint && { backgroundColor: applyAlpha(tint, 0.14) },
                     ]}
                 >
